@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useT } from "../../src/i18n/useT";
+import { color, radius, size, space } from "../../src/ui/tokens";
+import { Button } from "./Button";
+import { Text } from "./Text";
+
+type Props = { title: string; onClose: () => void; children: ReactNode };
+
+/** A dialog at the bottom of the screen, open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: Props) {
+  const t = useT();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View style={styles.sheet}>
+          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {children}
+            <Button variant="quiet" label={t("common.cancel")} onPress={onClose} />
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: color.scrim },
+  outside: { flex: 1 },
+  sheet: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: size.page,
+    maxHeight: "85%",
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: color.page,
+  },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xl },
+});

@@ -1,0 +1,82 @@
+export const check = {
+  suggestions: {
+    title: "Which is closest?",
+    youTyped: "You typed",
+    matched: "Matches “%{words}”",
+    pending: "Smart search is looking for more",
+    noneFit: "None fit",
+    unavailable: "Smart search unavailable",
+    ending: {
+      unavailable: "Searched by keyword instead.",
+      offline: "You seem to be offline. Searched by keyword instead.",
+    },
+    noMatch: "No symptom matched those words",
+    pickInstead: "Choose a body area instead.",
+  },
+  picker: {
+    title: "Choose by body area",
+    breadcrumb: "Your choices so far",
+    allAreas: "All areas",
+    area: "Where is the problem?",
+    category: "What kind of problem?",
+    symptom: "Which is closest?",
+  },
+  questions: {
+    number: "Question %{number}",
+    progress: "Progress",
+    pickFirst: "Pick the first one that applies.",
+  },
+  careLevel: {
+    call: {
+      name: "Call 119 now",
+      advice:
+        "This could be life-threatening. 119 will tell you what to do and find an emergency room that can take you.",
+    },
+    er: {
+      name: "Emergency room now",
+      advice: "This should not wait. Take a taxi or have someone drive, and call 119 if it gets worse on the way.",
+    },
+    clinicToday: {
+      name: "See a doctor today",
+      advice: "Your answers do not point to an emergency, but a doctor should look at this.",
+    },
+    pharmacy: {
+      name: "Ask a pharmacist",
+      advice: "A pharmacist can suggest something for this. Mention any other medicine being taken.",
+    },
+    selfCare: {
+      name: "Care at home",
+      advice: "This can usually be looked after at home. Seek care if it gets worse.",
+    },
+  },
+  result: {
+    label: "Result",
+    checkedAt: "Checked %{time}",
+    reopened: "This is a saved result. If anything has changed, check again.",
+    why: "Why",
+    department: "Ask for",
+    firstAid: "First-aid steps",
+    seekCareIf: "Seek care if",
+    urgentIf: "Do not wait if",
+    alsoConsider: "Also consider",
+    note: "Note",
+    noteExample: "e.g. medicine taken, and when",
+    noteTooLong: "Only the first %{max} characters are saved. Shorten the note.",
+    share: "Share",
+    shareFailed: "Sharing is not available here",
+    places: "Places",
+    startOver: "Start over",
+    gone: "This is no longer available",
+  },
+  staff: {
+    title: "Show to staff",
+    detail: "Your answers, in Korean and English",
+    symptom: "Symptom",
+    time: "Checked at (Korea time)",
+    findings: "Main findings",
+    answers: "Answers",
+    driver: "For a taxi driver",
+    takeMe: "Please take me here.",
+    choosePlace: "Choose where you are going",
+  },
+};

@@ -1,0 +1,3 @@
+import type { facility as english } from "../en/facility";
+
+export const facility: typeof english = {};

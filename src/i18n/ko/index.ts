@@ -1,0 +1,6 @@
+import { check } from "./check";
+import { emergency } from "./emergency";
+import { facility } from "./facility";
+import { general } from "./general";
+
+export const ko = { ...general, ...check, ...emergency, ...facility };
