@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { useT } from "../../src/i18n/useT";
+import { color, radius, space, tones } from "../../src/ui/tokens";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+/** The strip stays on screen, so large text must not let it crowd out the page. */
+const MAX_SCALE = 1.25;
+
+export function SaveFailedStrip({ onRetry }: { onRetry: () => void }) {
+  const t = useT();
+  return (
+    <View role="alert" aria-live="polite">
+      <Touchable onPress={onRetry} style={styles.strip}>
+        <Icon name="refresh" color={color.onSolid} />
+        <Text variant="label" color={color.onSolid} maxScale={MAX_SCALE}>
+          {t("storage.saveFailed")}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: tones.warning.solid,
+  },
+});

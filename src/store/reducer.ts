@@ -1,0 +1,16 @@
+import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
+import { checksSlice } from "./checks";
+import { draftsSlice } from "./drafts";
+import { facilitySlices } from "./facilitySlices";
+import { everythingErased } from "./persistence/requests";
+import { settingsSlice } from "./settings";
+import { readEnded, storageStatusSlice } from "./storageStatus";
+
+const slices = combineSlices(settingsSlice, checksSlice, draftsSlice, storageStatusSlice, ...facilitySlices);
+
+export type RootState = ReturnType<typeof slices>;
+
+export function reducer(state: RootState | undefined, action: UnknownAction): RootState {
+  // Erasing starts every slice afresh, with nothing left to read.
+  return everythingErased.match(action) ? slices(undefined, readEnded("complete")) : slices(state, action);
+}
