@@ -1,0 +1,101 @@
+import { union } from "es-toolkit/array";
+import type { Department } from "../catalog/departments";
+import { isChild, type Patient } from "../catalog/patient";
+import { MAX_ER_RADIUS_KM, MAX_RADIUS_KM } from "../contracts/facilitiesNear";
+import type { CareLevel } from "../triage/careLevel";
+import type { OpenState } from "./hours";
+import { byDistance, isOpen, within, type Place } from "./places";
+import { isWanted, type Search } from "./search";
+
+const MAX_RECOMMENDED = 5;
+const FIRST_RADIUS_KM = 3;
+const FAR_ERS_SHOWN = 3;
+const STATE_RANK: Record<OpenState, number> = { open: 0, unknown: 1, closed: 2 };
+
+export type Need = { careLevel: CareLevel; departments: readonly Department[]; patient: Patient };
+
+/**
+ * What to ask for. A 10 km reply holds all that a 3 km one would rank, so one round trip serves both
+ * the first search and the widened one.
+ */
+export function searchesFor({ careLevel, departments, patient }: Need): Search[] {
+  const radiusKm = MAX_RADIUS_KM;
+  switch (careLevel) {
+    case "call":
+    case "er":
+      return [{ type: "er", radiusKm }];
+    case "clinicToday": {
+      if (!isChild(patient)) return [{ type: "hospital", radiusKm, departments: [...departments] }];
+      const added: Department[] = departments.includes("dentistry") ? [] : ["paediatrics"];
+      return [
+        { type: "hospital", radiusKm, departments: union(departments, added) },
+        { type: "nightChildClinic", radiusKm },
+      ];
+    }
+    case "pharmacy":
+      return [{ type: "pharmacy", radiusKm }];
+    case "selfCare":
+      return [];
+  }
+}
+
+/** Asked for only when `needsFarErs`, since near a city it is most of the country's ERs. */
+export const FAR_ERS: Search = { type: "er", radiusKm: MAX_ER_RADIUS_KM };
+
+export function needsFarErs(searches: Search[], found: Place[]): boolean {
+  return searches.some(({ type }) => type === "er") && !within(found, MAX_RADIUS_KM).some(isOpen);
+}
+
+function hasBeds({ facility }: Place): boolean {
+  return (facility.erBedsAvailable ?? 0) > 0;
+}
+
+function byRank(a: Place, b: Place): number {
+  return STATE_RANK[a.state] - STATE_RANK[b.state] || Number(hasBeds(b)) - Number(hasBeds(a)) || byDistance(a, b);
+}
+
+function best(places: Place[]): Place[] {
+  return [...places].sort(byRank).slice(0, MAX_RECOMMENDED);
+}
+
+/** ERs the ranking leaves out that someone in an emergency must still hear of. */
+export type ErSection = { reason: "beyondReach" | "withBeds" | "nearestOpen"; places: Place[] };
+
+function erSections(ers: Place[], ranked: Place[]): ErSection[] {
+  const allFull = ranked.length > 0 && ranked.every(({ facility }) => facility.erBedsAvailable === 0);
+  const beyondReach = ranked.length === 0 ? ers.slice(0, FAR_ERS_SHOWN) : [];
+  const withBeds = allFull ? best(within(ers, MAX_RADIUS_KM).filter(hasBeds)) : [];
+  const nearestOpen = ers.find(isOpen);
+  const listed = [...ranked, ...beyondReach, ...withBeds];
+  const sections: ErSection[] = [
+    { reason: "beyondReach", places: beyondReach },
+    { reason: "withBeds", places: withBeds },
+    { reason: "nearestOpen", places: nearestOpen && !listed.includes(nearestOpen) ? [nearestOpen] : [] },
+  ];
+  return sections.filter(({ places }) => places.length > 0);
+}
+
+export type Recommendation = {
+  /** At most five: open first, then ERs with beds, then the nearest. */
+  ranked: Place[];
+  /** How far the ranking had to look. */
+  radiusKm: number;
+  sections: ErSection[];
+  /** When nothing ranked is open, the open places up to 10 km. Otherwise null. */
+  openFurther: Place[] | null;
+};
+
+/** `places` come from `placesAround`, and may be of any type and at any distance. */
+export function recommend(need: Need, places: Place[]): Recommendation {
+  const searches = searchesFor(need);
+  const wanted = places.filter(({ facility }) => searches.some((search) => isWanted(search, facility)));
+  const radiusKm = within(wanted, FIRST_RADIUS_KM).length > 0 ? FIRST_RADIUS_KM : MAX_RADIUS_KM;
+  const ranked = best(within(wanted, radiusKm));
+  const ers = within(wanted, MAX_ER_RADIUS_KM).filter(({ facility }) => facility.type === "er");
+  return {
+    ranked,
+    radiusKm,
+    sections: erSections(ers, ranked),
+    openFurther: ranked.some(isOpen) ? null : best(within(wanted, MAX_RADIUS_KM).filter(isOpen)),
+  };
+}
