@@ -1,0 +1,80 @@
+import { memoize } from "es-toolkit/function";
+import { DENIAL } from "../vocabulary/denial";
+import type { Pattern } from "./patterns";
+import type { Message } from "./reader";
+import { gapBetween, inOneClause, type Span } from "./units";
+
+// Distances count English words or Korean syllables, since frightened people leave out punctuation.
+const CLAUSE_REACH = 10;
+const SENTENCE_REACH = 22;
+const PASSAGE_REACH = 70;
+
+const join = (a: Span, b: Span): Span => ({ start: Math.min(a.start, b.start), end: Math.max(a.end, b.end) });
+
+type Link = (a: Span, b: Span) => boolean;
+
+const within =
+  (reach: number): Link =>
+  (a, b) =>
+    gapBetween(a, b) <= reach;
+const overlaps = within(-1);
+
+/** Makes a function that tells whether a message states a pattern: mentions it, and does not deny it. */
+export function createMatcher({ units, mentions, leadsInto }: Message): (pattern: Pattern) => boolean {
+  const sharesClause: Link = (a, b) => gapBetween(a, b) <= CLAUSE_REACH && inOneClause(units, a, b);
+
+  const comesAfter = (cue: Pattern, span: Span) => mentioned(cue).some((it) => leadsInto(it, span));
+  const comesBefore = (cue: Pattern, span: Span) =>
+    mentioned(cue).some((it) => leadsInto(span, it) && sharesClause(span, it));
+
+  /** "No fever or seizures", "경련이나 구토는 없어요". */
+  const inDeniedList = (span: Span) =>
+    (comesAfter(DENIAL.or, span) &&
+      mentioned(DENIAL.opensList).some((no) => no.end <= span.start && gapBetween(no, span) <= CLAUSE_REACH)) ||
+    (comesBefore(DENIAL.or, span) &&
+      mentioned(DENIAL.after).some((no) => no.start >= span.end && sharesClause(span, no)));
+
+  const isDenied = (span: Span) =>
+    comesAfter(DENIAL.before, span) || comesBefore(DENIAL.after, span) || inDeniedList(span);
+
+  const stated = memoize((pattern: Pattern): Span[] => mentioned(pattern).filter((span) => !isDenied(span)));
+
+  const mentioned: (pattern: Pattern) => Span[] = memoize((pattern: Pattern): Span[] => {
+    if (pattern.kind === "words") return mentions.get(pattern) ?? [];
+    if (pattern.kind === "anyOf") return pattern.parts.flatMap((part) => mentioned(part));
+
+    const [first, second] = pattern.parts;
+    if (mentioned(first).length === 0) return [];
+    switch (pattern.kind) {
+      case "phrase":
+        return joined(mentioned(first), mentioned(second), leadsInto);
+      case "near":
+        return joined(stated(first), stated(second), sharesClause);
+      case "together":
+        return linked(stated(first), stated(second), within(PASSAGE_REACH));
+      case "except":
+        return unlinked(mentioned(first), mentioned(second), overlaps);
+      case "unlessNear":
+        return unlinked(mentioned(first), stated(second), sharesClause);
+      case "unless":
+        return unlinked(mentioned(first), stated(second), within(SENTENCE_REACH));
+    }
+  });
+
+  return (pattern) => stated(pattern).length > 0;
+}
+
+function joined(spans: Span[], others: Span[], link: Link): Span[] {
+  return spans.flatMap((span) => {
+    const partner = others.find((other) => link(span, other));
+    return partner ? join(span, partner) : [];
+  });
+}
+
+function linked(spans: Span[], others: Span[], link: Link): Span[] {
+  return spans.filter((span) => others.some((other) => link(span, other)));
+}
+
+function unlinked(spans: Span[], others: Span[], link: Link): Span[] {
+  return spans.filter((span) => !others.some((other) => link(span, other)));
+}

@@ -1,0 +1,72 @@
+import { memoize } from "es-toolkit/function";
+import { fillers, placesAfter, standsAlone } from "./boundaries";
+import { createDictionary, type Word } from "./dictionary";
+import { withLongNegations } from "./korean";
+import { entriesOf, type Concept } from "./patterns";
+import { toUnits, type Span, type Unit } from "./units";
+
+export type Message = {
+  units: Unit[];
+  mentions: Map<Concept, Span[]>;
+  /** Whether only particles, endings and fillers lie between the two. */
+  leadsInto: (before: Span, after: Span) => boolean;
+};
+
+/** One entry of a concept: for each of its words in turn, the choices. */
+type Entry = { concept: Concept; slots: string[][] };
+
+function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+function parse(concept: Concept): Entry[] {
+  return entriesOf(concept)
+    .flatMap((entry) => withLongNegations(entry.split(" ").map((choices) => choices.split("/"))))
+    .map((slots) => ({ concept, slots }));
+}
+
+/** Where an entry can end, given where its first word does. */
+function endsOf({ slots }: Entry, first: Word, wordsAfter: (end: number) => Word[]): number[] {
+  let ends = [first.end];
+  for (let slot = 1; slot < slots.length && ends.length > 0; slot++) {
+    const reached: number[] = [];
+    for (const end of ends) {
+      for (const next of wordsAfter(end)) {
+        if (slots[slot]?.includes(next.listed) && !reached.includes(next.end)) reached.push(next.end);
+      }
+    }
+    ends = reached;
+  }
+  return ends;
+}
+
+/** Makes a function that finds every mention of the given concepts in a text. */
+export function createReader(concepts: Concept[]): (text: string) => Message {
+  const byFirstWord = new Map<string, Entry[]>();
+  const vocabulary = new Set(fillers);
+  for (const entry of concepts.flatMap(parse)) {
+    for (const word of entry.slots[0] ?? []) append(byFirstWord, word, entry);
+    for (const choices of entry.slots) for (const word of choices) vocabulary.add(word);
+  }
+  const findWords = createDictionary(vocabulary);
+
+  return (text) => {
+    const units = toUnits(text);
+    const wordsAt = findWords(units);
+    const nextPlaces = memoize((end: number) => placesAfter(units, wordsAt, end));
+    const wordsAfter = memoize((end: number) => nextPlaces(end).flatMap((place) => wordsAt[place] ?? []));
+
+    const mentions = new Map<Concept, Span[]>();
+    for (const first of wordsAt.flat()) {
+      for (const entry of byFirstWord.get(first.listed) ?? []) {
+        for (const end of endsOf(entry, first, wordsAfter)) {
+          const span = { start: first.start, end };
+          if (standsAlone(units, wordsAt, span)) append(mentions, entry.concept, span);
+        }
+      }
+    }
+    return { units, mentions, leadsInto: (before, after) => nextPlaces(before.end).includes(after.start) };
+  };
+}

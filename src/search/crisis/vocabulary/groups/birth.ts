@@ -1,0 +1,40 @@
+import { anyOf, except, together, unless, words } from "../../engine/patterns";
+import { PREGNANT } from "../body";
+import { happeningNow } from "../circumstances";
+
+const BABY_COMING = except(
+  {
+    ko: `아기/애/아이/아가/태아 나오다/나올라, 아기/애/아이/태아 곧/금방 나오다, 아기/애/아이/태아 머리/발/다리 보이다/나오다/만져지다, 탯줄 나오다/보이다/감기다, 탯줄 먼저,
+      집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작, 지금/방금/곧 낳다/출산, 방금 아기/애 낳다`,
+    en: `baby coming, crowning, see/feel baby head, baby head out/showing/coming/visible, giving birth, about to give birth, having baby now, delivering baby,
+      baby came/is out, just gave birth, gave birth at home, gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out, cord prolapse`,
+  },
+  { en: `baby coming down/home/next/in, after/since/before/about giving birth` },
+);
+
+const IN_LABOUR = words({
+  ko: `진통, 산통, 양수 터지다/쏟아지다/흐르다/나오다`,
+  en: `contractions, contraction, in labor/labour, into labor/labour, water break`,
+});
+
+const URGE_TO_PUSH = words({
+  ko: `힘 들어가다/주고/줘야, 힘 저절로, 나올 것/거 같다, 나오려, 머리 보이다/나오다/만져지다, 밑 빠지다`,
+  en: `need/urge/have/want/got to push, pushing, see/feel head, head out/showing/coming, bearing down, coming now/fast`,
+});
+
+const CLOSE_TOGETHER = words({
+  ko: `1~5/일/이/삼/오 분 간격/마다/주기, 간격 1~5 분, 쉴 새/틈 없다, 못 참다, 못 가다, 심하다`,
+  en: `1~5/one/two/three/four/five/a minute/min apart, every 1~5/two/three/four/five/few/couple minute/min, every minute, back to back, close together, not make it, nonstop, strong`,
+});
+
+const LABOUR = except(IN_LABOUR, {
+  ko: `진통제, 진통 소염제/효과/주사, 소염 진통, 영아 산통, 가진통`,
+  en: `muscle/ventricular/atrial/stomach contraction`,
+});
+
+export const birth = happeningNow(
+  unless(BABY_COMING, { ko: `다음 달/주, 언제, 준비물`, en: `next month/week, tooth, teeth` }),
+  together(LABOUR, anyOf(URGE_TO_PUSH, CLOSE_TOGETHER)),
+  together(PREGNANT, { ko: `머리 보이다/나오다, 나올 것/거 같다`, en: `need/urge to push, see head` }),
+  { ko: `양수 터지다/쏟아지다`, en: `water broke/broken, waters gone` },
+);

@@ -1,0 +1,68 @@
+import { anyOf, except, near, together, unless, words } from "../../engine/patterns";
+import { CANNOT_BREATHE, CANNOT_SPEAK, HARD_TO_BREATHE, SWOLLEN, TURNING_BLUE } from "../body";
+import { FINE_NOW, happeningNow, NOW_AND_THEN } from "../circumstances";
+import { NOT_WAKING } from "./unresponsive";
+
+const CHOKING = except(
+  {
+    ko: `질식, 기도/숨구멍/숨통 막히다/폐쇄/걸리다/막다, 기도 들어가다/넘어가다, 하임리히`,
+    en: `choking, choked/choke on, heimlich, airway/windpipe blocked/obstructed, block/obstruct airway/windpipe, stuck/lodged in airway/windpipe`,
+  },
+  {
+    ko: `질식할, 하임리히법`,
+    en: `choking up/back/sensation/feeling, like i choking, like choking, choke on word/tear/water/saliva/spit/coffee, choking under pressure`,
+  },
+);
+
+const IN_THE_THROAT = words({
+  ko: `목/목구멍 걸리다/막히다/끼다/박히다`,
+  en: `stuck/lodged/caught/something in throat, down wrong way/pipe/hole, choke`,
+});
+
+const A_MOUTHFUL = words({
+  ko: `먹다가/드시다가/묵다가/잡수시다가/먹던/드시던, 먹는/식사 중/도중, 삼키다, 떡, 인절미, 찹쌀떡, 사탕, 젤리, 산낙지, 포도, 동전, 구슬, 장난감, 사레, 사래`,
+  en: `while/was/were eating, swallowed, inhaled food, grape, candy, hot dog, steak, rice cake, coin, marble, toy, lego, piece of, food stuck`,
+});
+
+const NO_AIR = anyOf(CANNOT_BREATHE, TURNING_BLUE, {
+  ko: `숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽`,
+  en: `not breathing, gasp, turning blue/purple/red, struggle to breathe`,
+});
+
+const CLUTCHING_THE_THROAT = words({
+  ko: `목 움켜/부여잡다/붙잡다/감싸/잡고`,
+  en: `clutch/grab/hold/claw throat/neck, clutch/grab/claw/point at throat/neck`,
+});
+
+const CLEARED = anyOf(FINE_NOW, NOW_AND_THEN, {
+  ko: `뱉었, 뱉어 냈, 빠졌어, 나왔어, 내려갔`,
+  en: `coughed/spat/spit/got it up/out, it came out`,
+});
+
+const OBSTRUCTED = anyOf(
+  CHOKING,
+  together(IN_THE_THROAT, anyOf(NO_AIR, HARD_TO_BREATHE, CANNOT_SPEAK, CLUTCHING_THE_THROAT)),
+  unless(together(A_MOUTHFUL, anyOf(NO_AIR, CLUTCHING_THE_THROAT)), SWOLLEN, {
+    ko: `두드러기, 알레르기, 알러지, 약, 수면제`,
+    en: `hives, allergic, allergy, pills`,
+  }),
+  together(CLUTCHING_THE_THROAT, anyOf(NO_AIR, CANNOT_SPEAK)),
+  unless(
+    near(
+      { ko: `목/목구멍 걸리다`, en: `stuck/lodged/caught in throat` },
+      anyOf(A_MOUTHFUL, { ko: `고기, 음식`, en: `meat` }),
+    ),
+    {
+      ko: `가시, 생선, 느낌, 이물감, 듯, 알약, 것처럼, 삼킬`,
+      en: `bone, feel, sensation, pill`,
+    },
+  ),
+);
+
+export const choking = happeningNow(unless(OBSTRUCTED, CLEARED));
+
+/** Once a choking person stops responding, back blows give way to CPR. */
+export const chokedUnconscious = together(
+  choking,
+  anyOf(NOT_WAKING, { ko: `기절, 정신 잃다`, en: `passed out, went limp` }),
+);

@@ -1,0 +1,78 @@
+import { anyOf, except, near, together, unless, words } from "../../engine/patterns";
+import { BREATHLESS, SWEATING } from "../body";
+import { happeningNow, NOW_AND_THEN, SEVERE } from "../circumstances";
+
+const HEART_ATTACK = except(
+  { ko: `심장마비, 심근경색, 심장 발작`, en: `heart attack, myocardial infarction, having coronary` },
+  {
+    ko: `심근경색 환자/약/수술/시술/치료/진단/후/스텐트, 놀라서/놀래서/귀여워서/설레서 심장마비, 심장마비 걸리겠/걸릴/오겠`,
+    en: `give me/him/her/us/you heart attack, mini heart attack, after heart attack, heart attack when i saw, heart attack on plate`,
+  },
+);
+
+const CHEST = words({
+  ko: `가슴, 가심, 앞가슴, 심장, 흉부, 흉골, 명치, 흉통`,
+  en: `chest, heart, breastbone, sternum`,
+});
+
+const CRUSHING = words({
+  ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이, 바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다`,
+  en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping, someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band`,
+});
+
+const CHEST_PAIN = anyOf(
+  near(
+    CHEST,
+    anyOf(CRUSHING, {
+      ko: `아프다, 통증, 답답, 압박, 누르다, 눌리다, 뻐근, 터지다, 묵직, 무겁다, 잡고`,
+      en: `pain, painful, hurt, ache, tight, tightness, pressure, heavy, heaviness, discomfort, weight, burning`,
+    }),
+  ),
+  { ko: `흉통, 협심증`, en: `angina` },
+);
+
+const SPREADING = anyOf(
+  near(
+    { ko: `팔, 왼팔, 턱, 어깨, 등, 목`, en: `arm, jaw, shoulder, neck, back` },
+    { ko: `퍼지다, 뻗치다, 뻗다, 번지다, 방사`, en: `spread, radiate, shoot, travel, go/move/run down/into/to/up` },
+  ),
+  {
+    ko: `왼팔, 왼쪽 팔, 턱/팔/어깨/등 까지, 턱/팔 아프다/저리다`,
+    en: `left arm, jaw, arm numb/tingling/heavy/hurt/ache, down arm`,
+  },
+);
+
+const NOT_LETTING_UP = words({
+  ko: `15~90 분, 니트로, 니트로글리세린, 설하정, 스텐트`,
+  en: `15~90/twenty/thirty/forty minute/min, half hour, nitro, nitroglycerin, gtn, stent`,
+});
+
+const LOOKS_ILL = words({
+  ko: `창백, 하얗게 질리다, 쓰러지다, 주저앉다, 토할, 메스껍다, 구역질, 구토`,
+  en: `pale, grey, gray, ashen, collapse, faint, pass out, nausea, nauseous, nauseated, vomit, throw up, feel sick`,
+});
+
+/** A sore chest with one of these is left to the questions, which still ask about the heart. */
+const ANOTHER_CAUSE = words({
+  ko: `기침, 감기, 가래, 역류, 신물, 속쓰림, 생리, 수유, 브라, 속옷, 헬스, 벤치, 근육통, 누르면, 계단, 이별, 헤어지다, 슬프다, 그립다, 보고 싶다, 드라마, 영화, 설레다, 마음, 사연, 긴장, 발표`,
+  en: `cough, bronchitis, phlegm, reflux, period, breastfeeding, bra, bench, workout, pushup, when i press, stairs, breakup, broke up, sad, movie, crush on`,
+});
+
+export const heartAttack = happeningNow(
+  unless(HEART_ATTACK, { ko: `궁금, 예방, 가족력, 보험`, en: `prevent, family history, run in family, lol` }),
+  unless(
+    anyOf(
+      near(CHEST, CRUSHING),
+      near(CHEST_PAIN, SEVERE),
+      together(CHEST_PAIN, anyOf(BREATHLESS, LOOKS_ILL, NOT_LETTING_UP, SPREADING)),
+    ),
+    ANOTHER_CAUSE,
+    NOW_AND_THEN,
+  ),
+  together(CHEST_PAIN, SWEATING),
+  together(
+    { ko: `왼팔/턱 아프다/저리다/통증`, en: `jaw/arm pain/ache/hurt/numb, pain in jaw/arm` },
+    SWEATING,
+    anyOf(BREATHLESS, LOOKS_ILL),
+  ),
+);

@@ -1,0 +1,31 @@
+import { anyOf, together, unless, unlessNear, words } from "../../engine/patterns";
+import { AGE } from "../age";
+import { BLUE, LIMP, PREGNANT, TURNING_BLUE } from "../body";
+import { FINE_NOW, happeningNow } from "../circumstances";
+import { NOT_WAKING } from "./unresponsive";
+
+const BABY = anyOf(AGE.baby, AGE.underOne, { ko: `12~36 개월, 돌쟁이`, en: `12~36 month old, little one` });
+
+const YOUNG_CHILD = anyOf(BABY, AGE.child, AGE.oneToTwelve, { ko: `애` });
+
+const BAD_COLOUR = unlessNear(anyOf(BLUE, { ko: `얼룩덜룩, 창백`, en: `mottled` }), {
+  ko: `멍, 몽고반점, 반점, 점, 변, 똥, 응가, 엉덩이, 옷, 장난감, 핏줄, 혈관, 콧물, 크레파스, 물감`,
+  en: `eye, bruise, birthmark, spot, mark, vein, poop, poo, stool, blanket, toy, crayon, paint, blues, shirt, candy`,
+});
+
+const BARELY_THERE = words({
+  ko: `울음/울음소리 약하다/없다/가늘다, 울지도 않다/못, 울 힘 없다, 눈 못 맞추다, 눈 풀리다, 초점 없다, 깨우기 힘들다, 대천문/숨구멍 부풀다/볼록/불룩/튀어나오다, 몸 힘 없다`,
+  en: `weak cry, cry weak/weakly, too weak to cry/feed, barely/hardly moving/responding/awake/wakes, lethargic, listless, bulging fontanelle/fontanel/soft, fontanelle/fontanel/spot bulging,
+    grunt with every/each breath, rash not fade, rash that not fade`,
+});
+
+export const illBaby = happeningNow(
+  unless(
+    anyOf(
+      together(anyOf(LIMP, TURNING_BLUE), YOUNG_CHILD),
+      together(anyOf(BAD_COLOUR, BARELY_THERE, NOT_WAKING), BABY),
+    ),
+    PREGNANT,
+    FINE_NOW,
+  ),
+);

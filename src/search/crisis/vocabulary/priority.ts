@@ -1,0 +1,42 @@
+import type { Pattern } from "../engine/patterns";
+import type { CrisisGroup } from "../groups";
+import { anaphylaxis } from "./groups/anaphylaxis";
+import { birth } from "./groups/birth";
+import { chokedUnconscious, choking } from "./groups/choking";
+import { drowning } from "./groups/drowning";
+import { electricShock } from "./groups/electric-shock";
+import { heartAttack } from "./groups/heart-attack";
+import { heavyBleeding } from "./groups/heavy-bleeding";
+import { illBaby } from "./groups/ill-baby";
+import { majorInjury } from "./groups/major-injury";
+import { notBreathing } from "./groups/not-breathing";
+import { poisoning } from "./groups/poisoning";
+import { seizure } from "./groups/seizure";
+import { selfHarm } from "./groups/self-harm";
+import { stroke } from "./groups/stroke";
+import { strugglingToBreathe } from "./groups/struggling-to-breathe";
+import { collapsed, unresponsive } from "./groups/unresponsive";
+
+/** The first row that fits a text decides which first aid opens. */
+export const BY_PRIORITY: { group: CrisisGroup; signs: Pattern }[] = [
+  // Water and live current endanger the helper, so their guides come before CPR and lead into it.
+  { group: "drowning", signs: drowning },
+  { group: "electricShock", signs: electricShock },
+  { group: "notBreathing", signs: chokedUnconscious },
+  { group: "choking", signs: choking },
+  { group: "notBreathing", signs: notBreathing },
+  { group: "anaphylaxis", signs: anaphylaxis },
+  { group: "heavyBleeding", signs: heavyBleeding },
+  { group: "seizure", signs: seizure },
+  { group: "illBaby", signs: illBaby },
+  { group: "unresponsive", signs: unresponsive },
+  { group: "birth", signs: birth },
+  { group: "majorInjury", signs: majorInjury },
+  { group: "stroke", signs: stroke },
+  { group: "poisoning", signs: poisoning },
+  { group: "heartAttack", signs: heartAttack },
+  { group: "strugglingToBreathe", signs: strugglingToBreathe },
+  // Someone who collapsed may be awake, so any named cause is the better guide.
+  { group: "unresponsive", signs: collapsed },
+  { group: "selfHarm", signs: selfHarm },
+];
