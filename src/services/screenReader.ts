@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from "react-native";
+import { watchedValue } from "./watchedValue";
+
+export const screenReader = watchedValue<boolean>({
+  assumed: false,
+  read: () => AccessibilityInfo.isScreenReaderEnabled(),
+  watch: (onChange) => AccessibilityInfo.addEventListener("screenReaderChanged", onChange),
+});

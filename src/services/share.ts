@@ -1,0 +1,3 @@
+import { Share } from "react-native";
+
+export const share = (text: string) => Share.share({ message: text });
