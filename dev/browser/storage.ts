@@ -1,0 +1,17 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Storage } from "../../src/services/services";
+import { controls, hang } from "./phone";
+
+async function unless<Value>(fault: "full" | "unreadable", access: () => Promise<Value>): Promise<Value> {
+  if (controls().storage === "hanging") return hang();
+  if (controls().storage === fault) throw new Error(`Storage is ${fault}`);
+  return access();
+}
+
+export const storage: Storage = {
+  getAllKeys: () => unless("unreadable", () => AsyncStorage.getAllKeys()),
+  getItem: (key) => unless("unreadable", () => AsyncStorage.getItem(key)),
+  multiGet: (keys) => unless("unreadable", () => AsyncStorage.multiGet(keys)),
+  setItem: (key, value) => unless("full", () => AsyncStorage.setItem(key, value)),
+  multiRemove: (keys) => AsyncStorage.multiRemove(keys),
+};

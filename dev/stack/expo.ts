@@ -1,0 +1,2 @@
+/** Keeps Expo's commands off the network. */
+export const EXPO_OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
