@@ -1,10 +1,11 @@
 import { memoize } from "es-toolkit/function";
+import type { IconName } from "../ui/icons";
 import { AREAS } from "./areas";
 import { compile } from "./compile";
 import type { Localized } from "./localized";
 import { symptomSchema, type Question, type Symptom } from "./schema";
 
-export type Category = { id: string; name: Localized; bodyArea: string; order: number };
+export type Category = { id: string; name: Localized; icon: IconName; bodyArea: string; order: number };
 
 const entries = AREAS.flatMap((area) =>
   area.categories.flatMap((category) =>
@@ -13,7 +14,7 @@ const entries = AREAS.flatMap((area) =>
 );
 
 export const CATEGORIES: Category[] = AREAS.flatMap((area) =>
-  area.categories.map(({ id, name }, order) => ({ id, name, bodyArea: area.id, order })),
+  area.categories.map(({ id, name, icon }, order) => ({ id, name, icon, bodyArea: area.id, order })),
 );
 
 export const SYMPTOMS: Symptom[] = entries.map((entry) =>

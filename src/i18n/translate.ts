@@ -19,3 +19,7 @@ function translatorFor(locale: Language): Translate {
 }
 
 export const translators: Record<Language, Translate> = { ko: translatorFor("ko"), en: translatorFor("en") };
+
+export function inBothLanguages(write: (t: Translate) => string): Localized {
+  return { ko: write(translators.ko), en: write(translators.en) };
+}

@@ -26,3 +26,11 @@ export function careLevelOf(options: Scored[], pharmacySuitable: boolean): CareL
   if (score >= PHARMACY_FROM) return pharmacySuitable ? "pharmacy" : "clinicToday";
   return "selfCare";
 }
+
+export function isEmergency(level: CareLevel): boolean {
+  return level === "call" || level === "er";
+}
+
+export function needsDoctor(level: CareLevel): boolean {
+  return isEmergency(level) || level === "clinicToday";
+}

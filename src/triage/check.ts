@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { DEPARTMENTS } from "../catalog/departments";
+import { DEPARTMENTS, type Department } from "../catalog/departments";
 import { localizedSchema } from "../catalog/localized";
-import { patientSchema } from "../catalog/patient";
+import { isChild, patientSchema } from "../catalog/patient";
 import { FACILITY_TYPES } from "../facilities/facility";
-import { CARE_LEVELS } from "./careLevel";
+import { CARE_LEVELS, isEmergency } from "./careLevel";
 
 export const MAX_NOTE_LENGTH = 300;
 
@@ -36,3 +36,11 @@ export const checkSchema = z.object({
   selfHarm: z.boolean(),
 });
 export type Check = z.infer<typeof checkSchema>;
+
+/** Departments whose work a children's doctor does for anyone under 18. */
+const ADULT_MEDICINE: Department[] = ["internalMedicine", "familyMedicine", "neurology"];
+
+export function departmentToAskFor({ careLevel, departments: [first = "familyMedicine"], patient }: Check): Department {
+  if (isEmergency(careLevel)) return "emergency";
+  return isChild(patient) && ADULT_MEDICINE.includes(first) ? "paediatrics" : first;
+}

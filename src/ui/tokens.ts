@@ -38,7 +38,7 @@ export const size = {
   touch: 48,
   largeTouch: 60,
   tile: 44,
-  callButton: 136,
+  callButton: 124,
   /** Pages stop growing here, so that lines stay readable on a tablet. */
   page: 640,
   icon: { sm: 16, md: 22, lg: 28, xl: 44 },
@@ -49,6 +49,7 @@ export const font = { regular: "Pretendard-Regular", bold: "Pretendard-Bold" } a
 export const typeScale = {
   numeral: { fontSize: 56, leading: 1.15, fontFamily: font.bold },
   title: { fontSize: 26, leading: 1.3, fontFamily: font.bold },
+  prompt: { fontSize: 22, leading: 1.35, fontFamily: font.bold },
   heading: { fontSize: 19, leading: 1.35, fontFamily: font.bold },
   strong: { fontSize: 17, leading: 1.4, fontFamily: font.bold },
   body: { fontSize: 17, leading: 1.45, fontFamily: font.regular },

@@ -55,6 +55,7 @@ export const check = {
     reopened: "This is a saved result. If anything has changed, check again.",
     why: "Why",
     department: "Ask for",
+    departmentIfWorse: "If you do need a doctor, ask for",
     firstAid: "First-aid steps",
     seekCareIf: "Seek care if",
     urgentIf: "Do not wait if",
@@ -77,6 +78,6 @@ export const check = {
     answers: "Answers",
     driver: "For a taxi driver",
     takeMe: "Please take me here.",
-    choosePlace: "Choose where you are going",
+    choosePlace: "Show a taxi driver where to go",
   },
 };

@@ -29,7 +29,8 @@ export const general = {
   home: {
     call: "Call emergency",
     cpr: "CPR coach",
-    firstAid: "First aid",
+    text119: "Text 119",
+    firstAid: "First-aid guides",
     symptomLabel: "What is wrong?",
     symptomExample: "e.g. my child has a fever",
     search: "Search",

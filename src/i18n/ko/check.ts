@@ -56,6 +56,7 @@ export const check: typeof english = {
     reopened: "저장된 결과예요. 상태가 달라졌다면 다시 확인하세요.",
     why: "이렇게 안내하는 이유",
     department: "찾아갈 진료과",
+    departmentIfWorse: "진료가 필요해지면 찾아갈 곳",
     firstAid: "응급처치 방법",
     seekCareIf: "이럴 땐 진료를 받으세요",
     urgentIf: "이럴 땐 미루지 마세요",
@@ -78,6 +79,6 @@ export const check: typeof english = {
     answers: "답변",
     driver: "택시 기사님께",
     takeMe: "이곳으로 가 주세요.",
-    choosePlace: "갈 곳을 고르세요",
+    choosePlace: "택시 기사님께 보여 줄 곳",
   },
 };

@@ -59,6 +59,10 @@ export const emergency: typeof english = {
     latePregnancy: "임신 20주 이상",
     afterBirth: "출산 후 6주 이내",
   },
+  noDialer: {
+    title: "이 기기로는 통화가 어려워요",
+    advice: "다른 전화로 걸어 주세요",
+  },
   text119: {
     title: "119 문자 신고",
     detail: "말하거나 듣기 어려울 때",
@@ -116,7 +120,8 @@ export const emergency: typeof english = {
     },
     start: "박자 시작",
     stop: "잠시 멈춤",
-    perMinute: "회 / 분",
+    withBeat: "압박 박자 듣기",
+    perMinute: "1분에 %{beats}회",
     push: "누르세요",
     breathe: "인공호흡 2회",
     elapsed: "경과 시간 %{time}",

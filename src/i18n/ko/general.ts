@@ -31,7 +31,8 @@ export const general: typeof english = {
   home: {
     call: "긴급 전화",
     cpr: "심폐소생술",
-    firstAid: "응급처치",
+    text119: "문자 신고",
+    firstAid: "응급처치 안내",
     symptomLabel: "어디가 어떻게 아픈가요?",
     symptomExample: "예: 아이가 열이 나요",
     search: "검색",
