@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, type CompositeScreenProps, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Patient } from "../../src/catalog/patient";
 import type { EmergencyCause } from "../../src/emergency/situation";
 import type { FacilityType } from "../../src/facilities/facility";
 import type { GuideAge } from "../../src/first-aid/guide";
@@ -29,7 +30,7 @@ export type StackRoutes = {
   NoDialer: { number: string };
 
   Guides: undefined;
-  Guide: { guideId: string; age?: GuideAge };
+  Guide: { guideId: string; patient?: Patient };
   GuideSteps: { guideId: string };
   CprCoach: { age?: GuideAge } | undefined;
 

@@ -25,6 +25,11 @@ export function Columns({ children }: { children: ReactNode }) {
   );
 }
 
+/** The page's side margins, for what sits above a list that scrolls by itself. */
+export function Margins({ children }: { children: ReactNode }) {
+  return <View style={styles.margins}>{children}</View>;
+}
+
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
@@ -40,5 +45,6 @@ const styles = StyleSheet.create({
   inline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   columns: { flexDirection: "row", gap: space.sm },
   column: { flex: 1 },
+  margins: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   section: { gap: space.sm, marginTop: space.sm },
 });

@@ -1,0 +1,51 @@
+import { CheckList } from "../../components/history/CheckList";
+import { Banner } from "../../components/ui/Banner";
+import { ConfirmButton } from "../../components/ui/ConfirmButton";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Stack } from "../../components/ui/layout";
+import { Skeleton } from "../../components/ui/Skeleton";
+import { useAppDispatch, useAppSelector } from "../../src/hooks/useStore";
+import { useT } from "../../src/i18n/useT";
+import { checkDeleted, historyCleared, selectChecks } from "../../src/store/checks";
+import { readRequested } from "../../src/store/persistence/requests";
+import { useAppNavigation } from "../navigation/routes";
+
+export function SavedChecks() {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const checks = useAppSelector(selectChecks);
+  const read = useAppSelector((state) => state.storageStatus.read);
+
+  const start = { label: t("history.start"), onPress: () => navigation.navigate("StepPicker") };
+  const readAgain = { label: t("common.retry"), onPress: () => dispatch(readRequested()) };
+  const header = (
+    <Stack>
+      {read === "reading" && <Skeleton label={t("history.loading")} />}
+      {read === "newer" && <Banner title={t("storage.newer")} detail={t("storage.untouched")} />}
+      {(read === "partial" || read === "failed") && (
+        <Banner title={t(`storage.${read}`)} detail={t("storage.untouched")} action={readAgain} />
+      )}
+      {read === "complete" && checks.length === 0 && (
+        <EmptyState icon="time" title={t("history.empty")} detail={t("history.emptyDetail")} action={start} />
+      )}
+      {(checks.length > 0 || read === "partial") && (
+        <ConfirmButton
+          label={t("history.clearAll")}
+          question={t("history.clearTitle")}
+          consequence={t("history.permanent")}
+          onConfirm={() => dispatch(historyCleared())}
+        />
+      )}
+    </Stack>
+  );
+
+  return (
+    <CheckList
+      checks={checks}
+      header={header}
+      onOpen={(checkId) => navigation.navigate("Result", { checkId, reopened: true })}
+      onDelete={(checkId) => dispatch(checkDeleted(checkId))}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { Margins } from "../../components/ui/layout";
+import { Segmented } from "../../components/ui/Segmented";
+import { useT } from "../../src/i18n/useT";
+import { SavedChecks } from "../check/SavedChecks";
+import { FavouritesList } from "../facility/FavouritesList";
+import { Screen } from "../navigation/Screen";
+
+const LISTS = ["checks", "favourites"] as const;
+
+export function HistoryScreen() {
+  const t = useT();
+  const [list, setList] = useState<(typeof LISTS)[number]>("checks");
+  return (
+    <Screen label={t("history.label")} title={t("tabs.History")} scrolls={false}>
+      <Margins>
+        <Segmented
+          label={t("tabs.History")}
+          options={LISTS}
+          value={list}
+          labelOf={(name) => t(`history.${name}`)}
+          onChange={setList}
+        />
+      </Margins>
+      {list === "checks" ? <SavedChecks /> : <FavouritesList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState } from "react";
+import { useT } from "../../src/i18n/useT";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+
+type Props = { label: string; question: string; consequence: string; onConfirm: () => void };
+
+/** A deletion that asks first. */
+export function ConfirmButton({ label, question, consequence, onConfirm }: Props) {
+  const t = useT();
+  const [asking, setAsking] = useState(false);
+
+  function confirm() {
+    setAsking(false);
+    onConfirm();
+  }
+
+  return (
+    <>
+      <Button variant="quietDanger" icon="trash-outline" label={label} onPress={() => setAsking(true)} />
+      {asking && (
+        <Sheet title={question} onClose={() => setAsking(false)}>
+          <Text>{consequence}</Text>
+          <Button variant="danger" label={t("common.delete")} onPress={confirm} />
+        </Sheet>
+      )}
+    </>
+  );
+}
