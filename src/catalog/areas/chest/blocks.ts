@@ -52,6 +52,34 @@ export const suddenOneSidedPain = redFlag(
   "breathing-trouble",
 );
 
+export const breathlessAfterAllergen = redFlag(
+  "allergen",
+  "음식, 약, 벌 쏘임 직후에 숨이 차거나 쌕쌕거려요",
+  "Breathless or wheezy soon after a food, medicine or sting",
+  "anaphylaxis",
+);
+
+export const breathlessAfterSmoke = redFlag(
+  "smoke",
+  "화재 연기나 독한 가스를 마신 뒤 숨쉬기 힘들어요",
+  "Trouble breathing after fire smoke or chemical fumes",
+  "smoke-or-gas",
+);
+
+export const breathlessOnFewSteps = needsEr(
+  "few-steps",
+  "전과 달리 방 안에서 몇 걸음만 걸어도 숨이 차요",
+  "Newly breathless after just a few steps across a room",
+  "breathing-trouble",
+);
+
+export const coughAfterChoking = needsEr(
+  "after-choking",
+  "음식이나 물건이 목에 걸린 뒤로 기침이나 쌕쌕거림이 멎지 않아요",
+  "Coughing or wheezing that has not stopped since choking on something",
+  "breathing-trouble",
+);
+
 export const breathlessAtRest = needsEr(
   "at-rest",
   "가만히 앉아 있어도 숨이 차거나 가빠요 (코막힘 때문은 아니에요)",

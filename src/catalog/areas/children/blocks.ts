@@ -4,6 +4,9 @@ import { AGE, whoAmong } from "../../blocks/who";
 
 export const whichChild = whoAmong(AGE.under3Months, AGE.infant, AGE.child);
 
+/** For what healthy newborns also do, such as crying or spitting up. */
+export const whichChildOftenWell = whoAmong(AGE.under3MonthsOftenWell, AGE.infant, AGE.child);
+
 // Findings
 
 export const greenVomit = redFlag(
@@ -74,6 +77,13 @@ export const longFeverWithRedEyes = needsEr(
   "열이 5일 이상 나고 눈, 입술, 혀가 빨갛거나 손발이 부었어요",
   "Fever for 5 days or more, with red eyes, lips or tongue, or swollen hands and feet",
   "child-fever",
+);
+
+export const rashFromWristsAndAnkles = needsEr(
+  "spreading-rash",
+  "고열과 두통이 있고 손목, 발목에서 시작한 발진이 번져요",
+  "High fever and headache, with a rash spreading from the wrists and ankles",
+  "waiting-for-help",
 );
 
 export const feverAndWillNotWalk = needsEr(

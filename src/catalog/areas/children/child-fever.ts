@@ -38,6 +38,7 @@ import {
   highFeverUnderSixMonths,
   longFeverWithRedEyes,
   lowerRightBellyPain,
+  rashFromWristsAndAnkles,
   whichChild,
 } from "./blocks";
 
@@ -81,12 +82,7 @@ const setting = onlyFor(
   anyOf("child-setting", "아이의 열이 이런 경우인가요?", "Does any of these describe the child's fever?", [
     needsEr("very-high", "체온이 40.5 °C 이상이에요", "A temperature of 40.5 °C (105 °F) or more", "child-fever"),
     feverAfterOutdoors,
-    needsEr(
-      "palms-and-soles",
-      "고열과 두통이 있고 손목, 발목에서 시작한 발진이 번져요",
-      "High fever and headache, with a rash spreading from the wrists and ankles",
-      "waiting-for-help",
-    ),
+    rashFromWristsAndAnkles,
     feverAfterTravel,
     longFeverWithRedEyes,
     feverAndWillNotWalk,
