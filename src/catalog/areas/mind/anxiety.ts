@@ -9,7 +9,7 @@ import {
   inhalerNotWorking,
   racingPulse,
 } from "../chest/blocks";
-import { afterNewMedicine, ketoacidosisSigns, overactiveThyroidSigns } from "../whole-body/blocks";
+import { afterNewMedicine, ketoacidosisSigns, lowSugarNotLifting, overactiveThyroidSigns } from "../whole-body/blocks";
 import {
   alcoholWithdrawal,
   dangerToOthers,
@@ -102,12 +102,7 @@ export const anxiety: SymptomEntry = {
           "Still short of breath after 30 minutes of trying to calm down",
           "breathing-trouble",
         ),
-        needsEr(
-          "low-sugar",
-          "당뇨약이나 인슐린을 쓰는데 단것을 먹어도 떨리고 식은땀이 나요",
-          "On diabetes medicine, and still shaky and sweaty after sugar",
-          "low-blood-sugar",
-        ),
+        lowSugarNotLifting,
         needsEr(
           "stimulant",
           "각성제, 마약류, 다이어트약을 먹은 뒤 몹시 흥분돼요",

@@ -51,6 +51,27 @@ export const fastSpreadingSkin = redFlag(
   "waiting-for-help",
 );
 
+export const hotAndRigid = redFlag(
+  "hot-and-rigid",
+  "정신과 약을 먹는데 고열이 나고 근육이 굳거나 움찔거려요",
+  "High fever with rigid or jerking muscles, on a psychiatric medicine",
+  "waiting-for-help",
+);
+
+export const lockedJawAndSpasms = redFlag(
+  "locked-jaw",
+  "턱이 굳어 입이 안 벌어지고 근육이 아프게 뒤틀려요",
+  "The jaw is locked shut, with painful muscle spasms",
+  "waiting-for-help",
+);
+
+export const lowSugarNotLifting = needsEr(
+  "low-sugar",
+  "당뇨약이나 인슐린을 쓰는데 단것을 먹어도 떨리고 식은땀이 나요",
+  "On diabetes medicine, and still shaky and sweaty after sugar",
+  "low-blood-sugar",
+);
+
 export const feverAfterTravel = needsEr(
   "travel",
   "열대 지역이나 말라리아 유행 지역에 다녀온 뒤 3개월 안에 열이나 오한이 나요",
