@@ -11,6 +11,9 @@ export const NEAREST_PER_TYPE = 200;
 /** …and this many of the nearest that are open in each half hour of the week and of a holiday. */
 export const NEAREST_OPEN_PER_HALF_HOUR = 5;
 
+/** A position rounded to three decimals moves up to 73 m, so a reply reaches this far past the radius. */
+export const ROUNDING_MARGIN_M = 80;
+
 export const FACILITIES_DEADLINE_MS = 15_000;
 
 export const facilitiesRequestSchema = pointSchema

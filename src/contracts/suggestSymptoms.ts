@@ -5,6 +5,7 @@ export const MIN_TEXT_LENGTH = 2;
 export const MAX_TEXT_LENGTH = 200;
 export const MAX_SUGGESTIONS = 5;
 export const MIN_CONFIDENCE = 0.3;
+export const MAX_REASON_LENGTH = 120;
 export const SUGGEST_DEADLINE_MS = 8_000;
 
 export const suggestRequestSchema = z.object({

@@ -1,0 +1,59 @@
+import { memoize } from "es-toolkit/function";
+import { range, sumBy } from "es-toolkit/math";
+import { isNotNil } from "es-toolkit/predicate";
+import type { Logger } from "../logger";
+import { isRow, type Row } from "../rows/fields";
+import { createCaller, type Connection } from "./caller";
+import { ProviderFailure } from "./failure";
+import { OPERATIONS, type Filter, type OperationName } from "./operations";
+
+/** If the provider shrank its pages this far, one list would cost a fifth of the day's quota. */
+const MAX_PAGES = 200;
+
+export type ListQuery<Item> = {
+  operation: OperationName;
+  /** Each is asked for, and the answers are joined. */
+  filters?: Filter[];
+  /** Null leaves out that row alone. */
+  read: (row: Row) => Item | null;
+  /** Most lists cannot truly be empty, and the provider answers some mistakes with no rows and no error. */
+  mayBeEmpty?: boolean;
+};
+
+export type ProviderClient = ReturnType<typeof createProviderClient>;
+
+export function createProviderClient(connection: Connection, logger: Logger) {
+  const callerOf = memoize((operation: OperationName) => createCaller(connection, operation));
+
+  async function readAllPages<Item>({ operation, read }: ListQuery<Item>, filter: Filter): Promise<Item[]> {
+    // Rows are read as their page arrives, so that the raw pages are never all held at once.
+    async function page(pageNo: number, size: number) {
+      const { items, totalCount } = await callerOf(operation)({ ...filter, pageNo: `${pageNo}`, numOfRows: `${size}` });
+      return { totalCount, rowCount: items.length, kept: items.filter(isRow).map(read).filter(isNotNil) };
+    }
+
+    // The provider may return fewer rows than were asked for, so the first page sets the size of the rest.
+    const first = await page(1, OPERATIONS[operation].pageSize);
+    const pageCount = first.rowCount > 0 ? Math.ceil(first.totalCount / first.rowCount) : 1;
+    if (pageCount > MAX_PAGES) throw new ProviderFailure("pages-too-small", "person");
+    const others = await Promise.all(range(2, pageCount + 1).map((pageNo) => page(pageNo, first.rowCount)));
+    const pages = [first, ...others];
+    if (sumBy(pages, ({ rowCount }) => rowCount) < first.totalCount) throw new ProviderFailure("incomplete", "later");
+    return pages.flatMap(({ kept }) => kept);
+  }
+
+  /** The whole list or a failure, never a part of it. */
+  return async function readList<Item>(query: ListQuery<Item>): Promise<Item[]> {
+    const { operation, filters = [{}], mayBeEmpty = false } = query;
+    try {
+      const items = (await Promise.all(filters.map((filter) => readAllPages(query, filter)))).flat();
+      if (items.length === 0 && !mayBeEmpty) throw new ProviderFailure("empty", "later");
+      return items;
+    } catch (error) {
+      const failure = error instanceof ProviderFailure ? error : new ProviderFailure("unexpected", "person");
+      const level = failure.remedy === "person" || failure.remedy === "quota" ? "error" : "warn";
+      logger[level]("A provider list failed to load", { operation, code: failure.code });
+      throw failure;
+    }
+  };
+}
