@@ -3,6 +3,28 @@ import * as sign from "../../blocks/signs";
 
 // Findings
 
+/** Narrower than the shared heart-attack sign, which the tight chest of an ordinary cough would match. */
+export const crushingPainBetweenCoughs = redFlag(
+  "crushing",
+  "기침하지 않을 때도 가슴을 짓누르는 통증이 있어요",
+  "Heavy, crushing chest pain, even when not coughing",
+  "heart-attack",
+);
+
+export const tearingPain = redFlag(
+  "tearing",
+  "가슴이나 등이 갑자기 찢어지듯 아파요",
+  "Sudden tearing pain in the chest or back",
+  "waiting-for-help",
+);
+
+export const chestPainAfterVomiting = redFlag(
+  "after-vomiting",
+  "심하게 토한 직후부터 가슴이 참기 힘들게 아파요",
+  "Unbearable chest pain straight after hard vomiting",
+  "waiting-for-help",
+);
+
 export const lowOxygen = redFlag(
   "low-oxygen",
   "산소포화도가 92% 이하예요 (폐질환이 있다면 평소보다 떨어졌어요)",
@@ -109,8 +131,14 @@ export const lungDiseaseFlare = needsDoctor(
 
 export const breathlessOnWalking = needsDoctor(
   "on-walking",
-  "걸을 때 전보다 숨이 차거나 쌕쌕거려요",
-  "Newly short of breath or wheezy when walking about",
+  "쌕쌕거림이 새로 생겼거나, 걸을 때 전보다 숨이 차요",
+  "A new wheeze, or more short of breath than usual on walking",
+);
+
+export const betterThenWorse = needsDoctor(
+  "second-wave",
+  "낫는 듯하다가 열이 나며 다시 심해졌어요",
+  "It was getting better, then came back worse with a fever",
 );
 
 export const painOnBreathing = needsDoctor(
@@ -132,12 +160,6 @@ export const phlegm = ask("phlegm", "가래는 어떤가요?", "What is the phle
   answer("streaked", "피가 조금 묻거나 녹슨 색이에요", "Streaked with blood, or rusty"),
   answer("coloured", "누렇거나 초록색이에요", "Yellow or green"),
   answer("clear", "맑거나 가래가 없어요", "Clear, or there is none"),
-]);
-
-export const smoking = ask("smoking", "담배를 피우나요?", "Any smoking?", [
-  answer("current", "지금 피워요", "Yes, currently"),
-  answer("former", "예전에 피웠어요", "In the past"),
-  answer("never", "피운 적 없어요", "Never"),
 ]);
 
 export const heartHistory = ask(

@@ -6,10 +6,12 @@ import {
   breathlessAfterLyingUp,
   breathlessAtRest,
   breathlessWithSwollenLeg,
+  chestPainAfterVomiting,
   heartHistory,
   lowOxygen,
   pulseNow,
   suddenOneSidedPain,
+  tearingPain,
 } from "./blocks";
 
 export const chestPain: SymptomEntry = {
@@ -80,12 +82,7 @@ export const chestPain: SymptomEntry = {
           "Chest pain with a cold sweat, or with fainting",
           "heart-attack",
         ),
-        redFlag(
-          "tearing",
-          "가슴이나 등이 갑자기 찢어지듯 아파요",
-          "Sudden tearing pain in the chest or back",
-          "waiting-for-help",
-        ),
+        tearingPain,
         sign.fightingForBreath,
         sign.shockSigns,
       ]),
@@ -112,12 +109,7 @@ export const chestPain: SymptomEntry = {
           "Chest pain after cocaine or another stimulant",
           "heart-attack",
         ),
-        redFlag(
-          "after-vomiting",
-          "심하게 토한 직후부터 가슴이 참기 힘들게 아파요",
-          "Unbearable chest pain straight after hard vomiting",
-          "waiting-for-help",
-        ),
+        chestPainAfterVomiting,
       ]),
       anyOf("urgent", "이런 경우에 해당하나요?", "Is any of these true?", [
         lowOxygen,

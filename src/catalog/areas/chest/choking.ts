@@ -62,7 +62,24 @@ export const choking: SymptomEntry = {
     id: "choking",
     questions: [
       anyOf("danger", "지금 어떤 상태인가요?", "What is happening right now?", [
-        redFlag("collapsed", "목이 막힌 뒤 쓰러져 반응이 없어요", "Choked, and is now not responding", "unresponsive"),
+        redFlag(
+          "adult-collapsed",
+          "어른이 목이 막힌 뒤 쓰러져 반응이 없어요",
+          "An adult choked, and is now not responding",
+          "cpr-adult",
+        ),
+        redFlag(
+          "child-collapsed",
+          "돌이 지난 아이가 목이 막힌 뒤 반응이 없어요",
+          "A child over 1 choked, and is now not responding",
+          "cpr-child",
+        ),
+        redFlag(
+          "infant-collapsed",
+          "돌 전 아기가 목이 막힌 뒤 반응이 없어요",
+          "A baby under 1 choked, and is now not responding",
+          "cpr-infant",
+        ),
         redFlag(
           "adult",
           "어른이 목이 막혀 말, 기침, 숨쉬기를 못 해요",

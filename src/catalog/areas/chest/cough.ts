@@ -13,6 +13,7 @@ import {
   temperature,
 } from "../whole-body/blocks";
 import {
+  betterThenWorse,
   breathlessAfterLyingUp,
   breathlessAtRest,
   breathlessOnFewSteps,
@@ -21,6 +22,7 @@ import {
   cannotLieFlat,
   chestInfectionInOldAge,
   coughAfterChoking,
+  crushingPainBetweenCoughs,
   inhalerNotWorking,
   lowOxygen,
   lungDiseaseFlare,
@@ -85,7 +87,7 @@ export const cough: SymptomEntry = {
         noisyBreathIn,
         sign.droolingMuffledVoice,
         sign.coughedUpBlood,
-        sign.heartAttackSigns,
+        crushingPainBetweenCoughs,
         sign.sepsisSigns,
       ]),
       who,
@@ -155,11 +157,7 @@ export const cough: SymptomEntry = {
             "숨 쉴 틈 없이 몰아서 기침하다 '흡' 소리가 나거나 토해요",
             "Long fits of coughing that end in a whoop or vomiting",
           ),
-          needsDoctor(
-            "second-wave",
-            "낫는 듯하다가 열이 나며 다시 심해졌어요",
-            "It was getting better, then came back worse with a fever",
-          ),
+          betterThenWorse,
           weighs(
             10,
             "needs-relief",

@@ -37,6 +37,13 @@ export const swallowedBatteryOrMagnet = redFlag(
   "swallowed-object",
 );
 
+export const swallowedPoison = redFlag(
+  "poison",
+  "약, 세제 같은 해로운 것을 삼켰을 수 있어요",
+  "May have swallowed a medicine, cleaner or other poison",
+  "poisoning",
+);
+
 export const painfulGroin = redFlag(
   "groin",
   "고환이 갑자기 아프거나 부었거나, 사타구니에 단단하고 아픈 혹이 있어요",
@@ -49,6 +56,12 @@ export const driedOutChild = needsEr(
   "8시간 넘게 소변이 없고, 입이 마르거나 울어도 눈물이 안 나요",
   "No urine for over 8 hours, with a dry mouth or no tears",
   "dehydration",
+);
+
+export const vomitingEverySip = needsEr(
+  "no-sips",
+  "한 모금씩 먹여도 8시간 넘게 다 토해요",
+  "Even small sips have come back up for over 8 hours",
 );
 
 export const lowerRightBellyPain = needsEr(
@@ -120,8 +133,8 @@ export const feverLateInCold = needsDoctor(
 
 export const highFeverUnderSixMonths = needsDoctor(
   "young-and-hot",
-  "생후 3~6개월인데 체온이 39 °C 이상이에요",
-  "Aged 3–6 months, with 39 °C (102.2 °F) or more",
+  "생후 3~6개월인데 39 °C 이상이거나, 재 보진 못했지만 몸이 뜨거워요",
+  "Aged 3–6 months, with 39 °C (102.2 °F) or more, or feels hot with no thermometer",
 );
 
 // Questions

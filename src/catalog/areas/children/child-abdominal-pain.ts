@@ -14,6 +14,7 @@ import {
   paleAfterDiarrhea,
   screamingSpells,
   swallowedBatteryOrMagnet,
+  swallowedPoison,
   whichChild,
 } from "./blocks";
 
@@ -81,12 +82,7 @@ export const childAbdominalPain: SymptomEntry = {
       whichChild,
       anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
         swallowedBatteryOrMagnet,
-        redFlag(
-          "poison",
-          "약, 세제 같은 해로운 것을 삼켰을 수 있어요",
-          "May have swallowed a medicine, cleaner or other poison",
-          "poisoning",
-        ),
+        swallowedPoison,
         redFlag(
           "injury",
           "배를 세게 부딪친 뒤 계속 아파요",

@@ -14,6 +14,8 @@ import {
   painfulGroin,
   screamingSpells,
   swallowedBatteryOrMagnet,
+  swallowedPoison,
+  vomitingEverySip,
   whichChildOftenWell,
 } from "./blocks";
 
@@ -76,12 +78,7 @@ export const childVomiting: SymptomEntry = {
           "Vomiting soon after a food, with hives, swollen lips or wheezing",
           "anaphylaxis",
         ),
-        redFlag(
-          "poison",
-          "약, 세제 같은 해로운 것을 삼켰을 수 있어요",
-          "May have swallowed a medicine, cleaner or other poison",
-          "poisoning",
-        ),
+        swallowedPoison,
         swallowedBatteryOrMagnet,
         redFlag(
           "injury",
@@ -102,11 +99,7 @@ export const childVomiting: SymptomEntry = {
       anyOf("urgent", "지금 아이가 이런 상태인가요?", "Is the child like any of these now?", [
         feverOnChemotherapy,
         driedOutChild,
-        needsEr(
-          "no-sips",
-          "한 모금씩 먹여도 8시간 넘게 다 토해요",
-          "Even small sips have come back up for over 8 hours",
-        ),
+        vomitingEverySip,
         forcefulVomiting,
         lowerRightBellyPain,
         bloodyDiarrhea,

@@ -46,7 +46,7 @@ export const coldLimb = redFlag(
 );
 
 export const faintAfterAllergen = redFlag(
-  "allergen",
+  "faint-with-hives",
   "음식, 약, 벌 쏘임 직후에 두드러기나 부기와 함께 쓰러질 것 같아요",
   "Faint, with hives or swelling, soon after a food, medicine or sting",
   "anaphylaxis",

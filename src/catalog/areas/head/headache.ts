@@ -3,6 +3,8 @@ import { bloodThinners, fitToTravel, medicineTried, worseningNow } from "../../b
 import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverWithHeadacheAndGlare } from "../whole-body/blocks";
+import { nearFumes } from "./blocks";
 
 const where = ask("where", "머리 어디가 가장 아픈가요?", "Where does the head hurt most?", [
   answer("one-side", "한쪽 머리나 관자놀이", "One side, or a temple"),
@@ -33,6 +35,8 @@ export const headache: SymptomEntry = {
       "head about to burst",
       "pressure in the head",
       "pain in the temples",
+      "tension headache",
+      "throbbing head",
     ],
   },
   departments: ["neurology", "internalMedicine", "familyMedicine"],
@@ -56,6 +60,7 @@ export const headache: SymptomEntry = {
         sign.thunderclapHeadache,
         sign.newConfusion,
         sign.feverWithStiffNeck,
+        feverWithHeadacheAndGlare,
         sign.nonFadingRash,
       ]),
       who,
@@ -63,16 +68,11 @@ export const headache: SymptomEntry = {
       preEclampsiaSigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         sign.suddenSightLoss,
-        redFlag(
-          "fumes",
-          "보일러, 난로, 숯불 근처에서 시작됐거나 같은 방 사람들도 아파요",
-          "It began near a boiler, heater or charcoal fire, or others in the room have it too",
-          "smoke-or-gas",
-        ),
+        nearFumes,
         needsEr(
           "after-blow",
-          "머리를 부딪친 뒤 점점 심해져요",
-          "It is getting worse after a blow to the head",
+          "머리를 부딪친 뒤 두통이 점점 심해져요",
+          "A headache that is getting worse after a blow to the head",
           "head-injury",
         ),
         needsEr(
@@ -87,9 +87,16 @@ export const headache: SymptomEntry = {
           "Aged 50 or over, with a tender temple or jaw pain when chewing",
         ),
         needsEr(
+          "fever-after-trip",
+          "진드기 물림, 야외 활동, 열대 지역 여행 뒤에 고열과 두통이 생겼어요",
+          "Headache and high fever after a tick bite, camping or a trip to the tropics",
+          "waiting-for-help",
+        ),
+        needsEr(
           "unbearable",
           "전과 전혀 다른 두통이고 참기 힘들어요",
-          "It is unbearable and unlike any earlier headache",
+          "An unbearable headache, unlike any before",
+          "waiting-for-help",
         ),
       ]),
       onlyFor(
@@ -113,19 +120,39 @@ export const headache: SymptomEntry = {
         needsDoctor(
           "pressure-signs",
           "아파서 잠을 깨거나, 기침하거나 누우면 심해지거나, 아침마다 토해요",
-          "It breaks sleep, worsens with coughing or lying down, or brings morning vomiting",
+          "The headache breaks sleep, worsens with coughing or lying down, or brings morning vomiting",
         ),
         needsDoctor(
           "higher-risk",
           "50세가 넘어 처음 생겼거나, 암이나 면역 저하가 있거나, 피를 묽게 하는 약을 먹어요",
-          "It is new after age 50, or there is cancer, weak immunity or a blood thinner",
+          "A new headache after age 50, or with cancer, weak immunity or a blood thinner",
         ),
         needsDoctor(
           "lasting",
-          "3일 넘게 계속되거나 점점 잦아져요",
-          "It has lasted over 3 days, or comes more and more often",
+          "두통이 3일 넘게 계속되거나 점점 잦아져요",
+          "The headache has lasted over 3 days, or comes more and more often",
         ),
-        needsDoctor("no-relief", "진통제를 먹어도 일상생활이 어려워요", "It stops daily life even with a painkiller"),
+        needsDoctor(
+          "fever",
+          "두통과 함께 38.5 °C 이상 열이 나요",
+          "Headache with a fever of 38.5 °C (101.3 °F) or more",
+          "fever",
+        ),
+        needsDoctor(
+          "one-eye",
+          "한쪽 눈 주위가 몹시 아프고 눈물이 나는 두통이 되풀이돼요",
+          "Repeated attacks of intense pain around one watering eye",
+        ),
+        needsDoctor(
+          "first-aura",
+          "두통 전에 번쩍이는 빛이나 지그재그 선이 처음으로 보였어요",
+          "Flashing lights or zigzags before a headache, for the first time",
+        ),
+        needsDoctor(
+          "no-relief",
+          "진통제를 먹어도 일상생활이 어려워요",
+          "The headache stops daily life even with a painkiller",
+        ),
       ]),
       ask("relief", "쉬고 물을 마시면 두통이 어떤가요?", "How is the headache after rest and water?", [
         weighs(10, "needs-relief", "쉬어도 아파서 진통제가 필요해요", "It still hurts enough to need a painkiller"),

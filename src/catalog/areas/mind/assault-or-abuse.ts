@@ -29,7 +29,7 @@ export const assaultOrAbuse: SymptomEntry = {
   synonyms: {
     ko: [
       "폭행을 당했어요",
-      "맞았어요",
+      "구타를 당했어요",
       "가정폭력",
       "성폭행",
       "성추행",

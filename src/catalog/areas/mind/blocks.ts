@@ -9,6 +9,13 @@ export const recentAttempt = redFlag(
   "suicidal-thoughts",
 );
 
+export const voicesUrgingSelfHarm = redFlag(
+  "commands",
+  "스스로를 해치라는 목소리가 들려요",
+  "Voices are urging self-harm",
+  "suicidal-thoughts",
+);
+
 export const dangerToOthers = redFlag(
   "danger-to-others",
   "다른 사람을 해칠 것 같거나 말릴 수 없이 흥분해 있어요",

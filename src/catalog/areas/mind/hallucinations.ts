@@ -12,6 +12,7 @@ import {
   selfHarmQuestion,
   sleeplessAndReckless,
   substancesToday,
+  voicesUrgingSelfHarm,
 } from "./blocks";
 
 export const hallucinations: SymptomEntry = {
@@ -59,7 +60,7 @@ export const hallucinations: SymptomEntry = {
     questions: [
       anyOf("danger", "지금 이런 상황인가요?", "Is any of this happening now?", [
         sign.intentToSelfHarm,
-        redFlag("commands", "스스로를 해치라는 목소리가 들려요", "Voices are urging self-harm", "suicidal-thoughts"),
+        voicesUrgingSelfHarm,
         dangerToOthers,
         sign.hadSeizure,
         alcoholWithdrawalDelirium,

@@ -12,7 +12,7 @@ import {
 } from "../../authoring";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
-import { mentalHealthCare, recentAttempt, safeUntilSeen, substancesToday } from "./blocks";
+import { mentalHealthCare, recentAttempt, safeUntilSeen, substancesToday, voicesUrgingSelfHarm } from "./blocks";
 
 /** Every answer to the last question is a finding, so nobody who starts here is sent away without care. */
 export const selfHarmThoughts: SymptomEntry = {
@@ -96,7 +96,7 @@ export const selfHarmThoughts: SymptomEntry = {
       ),
       whoAmong(AGE.child, AGE.adult, AGE.older),
       anyOf("pressures", "이런 일도 함께 겪고 있나요?", "Is any of this part of it too?", [
-        redFlag("voices", "스스로를 해치라는 목소리가 들려요", "Voices are urging self-harm", "suicidal-thoughts"),
+        voicesUrgingSelfHarm,
         redFlag(
           "intoxicated",
           "술이나 약에 취한 채로 죽고 싶은 생각이 들어요",

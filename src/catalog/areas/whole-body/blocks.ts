@@ -149,6 +149,20 @@ export const colaUrine = needsEr(
   "waiting-for-help",
 );
 
+export const drugRashWithFever = needsEr(
+  "drug-rash",
+  "새 약을 먹은 뒤 온몸 발진과 함께 열이 나요",
+  "A widespread rash with fever after a new medicine",
+  "medicine-reaction",
+);
+
+export const thirstyChild = needsEr(
+  "thirsty-child",
+  "아이가 요즘 물을 몹시 찾고 소변이 부쩍 늘었으며 살이 빠지거나 지쳐요",
+  "A child is newly very thirsty and urinating a lot, and is thinner or worn out",
+  "high-blood-sugar",
+);
+
 export const feverOverThreeDays = needsDoctor(
   "fever-lasting",
   "38 °C 이상의 열이 3일 넘게 매일 나요",
@@ -250,6 +264,18 @@ export const dailyMedicines = ask(
   "매일 먹는 약이 있나요? 있다면 약 봉투를 챙겨 주세요.",
   "Is any medicine taken every day? If so, bring it along.",
   [yes(), no, notSure()],
+);
+
+export const diabetesTreatment = ask(
+  "diabetes-treatment",
+  "당뇨 치료는 어떻게 하고 있나요?",
+  "How is the diabetes treated?",
+  [
+    answer("insulin", "인슐린을 맞아요", "With insulin"),
+    answer("tablets", "먹는 약이나 다른 주사를 써요", "With tablets, or another injection"),
+    answer("untreated", "약을 안 쓰거나 당뇨가 없어요", "No medicine, or no diabetes"),
+    notSure(),
+  ],
 );
 
 export const illContacts = ask(

@@ -3,9 +3,11 @@ import { fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
+  betterThenWorse,
   breathlessAtRest,
   breathlessOnWalking,
   chestInfectionInOldAge,
+  crushingPainBetweenCoughs,
   inhalerNotWorking,
   lowOxygen,
   lungDiseaseFlare,
@@ -86,7 +88,7 @@ export const commonCold: SymptomEntry = {
         sign.hadSeizure,
         sign.fightingForBreath,
         sign.droolingMuffledVoice,
-        sign.heartAttackSigns,
+        crushingPainBetweenCoughs,
         sign.sepsisSigns,
         sign.feverWithStiffNeck,
         sign.nonFadingRash,
@@ -132,11 +134,7 @@ export const commonCold: SymptomEntry = {
           "한쪽 귀나 한쪽 뺨, 윗니가 계속 아파요",
           "Constant pain in one ear, or in one cheek or the upper teeth",
         ),
-        needsDoctor(
-          "second-wave",
-          "낫는 듯하다가 열이 나며 다시 심해졌어요",
-          "It was getting better, then came back worse with a fever",
-        ),
+        betterThenWorse,
         needsDoctor(
           "lasting",
           "코 증상이 10일 넘게 전혀 낫지 않거나 기침이 3주 넘게 가요",
