@@ -1,4 +1,4 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, redFlag, weighs, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, lastMeal, worseningNow } from "../../blocks/followUps";
 import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
@@ -11,6 +11,7 @@ import {
   hiddenHeartAttack,
   ketoacidosisSigns,
   lastStool,
+  latePregnancyBellySigns,
   losingWeight,
   lowerRightPain,
   steadyUpperPain,
@@ -82,35 +83,7 @@ export const abdominalPain: SymptomEntry = {
       childBellySigns,
       pregnancyFromTeens,
       ectopicSigns,
-      onlyFor(
-        ["latePregnancy", "afterBirth"],
-        anyOf(
-          "late-pregnancy",
-          "임신 중이나 출산 뒤에 위험한 신호예요. 해당하는 것이 있나요?",
-          "These matter in pregnancy and after birth. Do any apply?",
-          [
-            redFlag(
-              "bleeding",
-              "임신 중에 피나 물이 흐르거나, 출산 뒤 출혈이 많아졌어요",
-              "Bleeding or leaking fluid in pregnancy, or heavier bleeding after birth",
-              "pregnancy-warning",
-            ),
-            redFlag(
-              "tightening",
-              "배가 규칙적으로 뭉치거나 쉬지 않고 아파요",
-              "Regular tightenings, or belly pain that never lets up",
-              "pregnancy-warning",
-            ),
-            redFlag(
-              "pre-eclampsia",
-              "갈비뼈 바로 아래가 아프거나, 두통이 있거나, 눈앞이 흐려요",
-              "Pain just under the ribs, a headache or blurred vision",
-              "pregnancy-warning",
-            ),
-            redFlag("movements", "태동이 줄었어요", "The unborn baby is moving less", "pregnancy-warning"),
-          ],
-        ),
-      ),
+      latePregnancyBellySigns,
       anyOf("urgent", "어떻게 아픈가요?", "Is the pain like any of these?", [
         suddenTesticlePain,
         lowerRightPain,

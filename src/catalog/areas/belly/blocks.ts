@@ -146,6 +146,36 @@ export const ectopicSigns = onlyFor(
   ),
 );
 
+export const latePregnancyBellySigns = onlyFor(
+  ["latePregnancy", "afterBirth"],
+  anyOf(
+    "late-pregnancy",
+    "임신 중이나 출산 뒤에 위험한 신호예요. 해당하는 것이 있나요?",
+    "These matter in pregnancy and after birth. Do any apply?",
+    [
+      redFlag(
+        "bleeding",
+        "임신 중에 피나 물이 흐르거나, 출산 뒤 출혈이 많아졌어요",
+        "Bleeding or leaking fluid in pregnancy, or heavier bleeding after birth",
+        "pregnancy-warning",
+      ),
+      redFlag(
+        "tightening",
+        "배가 규칙적으로 뭉치거나 쉬지 않고 아파요",
+        "Regular tightenings, or belly pain that never lets up",
+        "pregnancy-warning",
+      ),
+      redFlag(
+        "pre-eclampsia",
+        "갈비뼈 바로 아래가 아프거나, 두통이 있거나, 눈앞이 흐려요",
+        "Pain just under the ribs, a headache or blurred vision",
+        "pregnancy-warning",
+      ),
+      redFlag("movements", "태동이 줄었어요", "The unborn baby is moving less", "pregnancy-warning"),
+    ],
+  ),
+);
+
 export const bellyWhere = ask("where", "배 어디가 가장 불편한가요?", "Where in the belly is it worst?", [
   answer("upper", "명치나 윗배", "The upper belly"),
   answer("lower-right", "오른쪽 아랫배", "Low on the right"),
