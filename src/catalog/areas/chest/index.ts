@@ -1,4 +1,5 @@
 import type { Area } from "../../authoring";
+import { breastProblem } from "./breast-problem";
 import { chestPain } from "./chest-pain";
 import { choking } from "./choking";
 import { cough } from "./cough";
@@ -29,6 +30,12 @@ export const chest: Area = {
       name: { ko: "기침·가래", en: "Cough and phlegm" },
       icon: "megaphone",
       symptoms: [cough, coughingBlood],
+    },
+    {
+      id: "breasts",
+      name: { ko: "유방", en: "Breasts" },
+      icon: "woman",
+      symptoms: [breastProblem],
     },
   ],
 };

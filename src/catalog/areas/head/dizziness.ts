@@ -1,5 +1,6 @@
 import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
+import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { afterNewMedicine, cannotKeepFluids, heatStrokeSigns, lowSugarNotLifting } from "../whole-body/blocks";
@@ -77,6 +78,8 @@ export const dizziness: SymptomEntry = {
         ),
       ]),
       who,
+      pregnancy,
+      preEclampsiaSigns,
       anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
         faintAfterAllergen,
         nearFumes,

@@ -26,7 +26,6 @@ export const numbnessTingling: SymptomEntry = {
       "다리가 저려요",
       "전기가 오는 느낌",
       "감각이 둔해요",
-      "손목터널증후군",
       "발바닥이 화끈거려요",
     ],
     en: [
@@ -38,7 +37,6 @@ export const numbnessTingling: SymptomEntry = {
       "arm fell asleep",
       "prickling sensation",
       "neuropathy",
-      "carpal tunnel",
       "trapped nerve",
       "pinched nerve",
     ],

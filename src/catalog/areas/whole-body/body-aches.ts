@@ -39,7 +39,6 @@ export const bodyAches: SymptomEntry = {
       "온몸이 욱신거려요",
       "알이 배겼어요",
       "몸이 찌뿌둥해요",
-      "뼈마디가 쑤셔요",
     ],
     en: [
       "aching all over",

@@ -27,7 +27,6 @@ export const swollenGlands: SymptomEntry = {
       "겨드랑이 멍울",
       "귀 뒤에 혹이 있어요",
       "임파선염",
-      "가래톳",
       "볼거리",
       "침샘이 부었어요",
     ],
