@@ -30,7 +30,7 @@ function collection<Value>(
     restore(stored) {
       const valid = Object.entries(stored).flatMap(([id, value]) => {
         const parsed = parse(value, id);
-        return parsed.success ? [{ id, value: parsed.data }] : [];
+        return value !== undefined && parsed.success ? [{ id, value: parsed.data }] : [];
       });
       return { action: loaded(valid.map(({ value }) => value)), ids: valid.map(({ id }) => id) };
     },

@@ -13,6 +13,8 @@ import { everythingErased, readRequested, saveRetried } from "./requests";
 const STORAGE_DEADLINE_MS = 5_000;
 
 const forcesSave = isAnyOf(everythingErased, historyCleared, saveRetried);
+/** Clearing History also removes its unreadable records, which changes what there is to report. */
+const forcesRead = isAnyOf(readRequested, historyCleared);
 
 export function persistTo(storage: Storage): Middleware<object, RootState> {
   return (store) => {
@@ -44,10 +46,10 @@ export function persistTo(storage: Storage): Middleware<object, RootState> {
         ({ recordsIn }) => recordsIn(before) !== recordsIn(store.getState()),
       );
 
-      if (readRequested.match(action)) read();
       if (everythingErased.match(action)) mirror.wipeOnNextSave(APP_PREFIX);
       if (historyCleared.match(action)) mirror.wipeOnNextSave(CHECKS.prefix);
       if (changed || forcesSave(action)) save();
+      if (forcesRead(action)) read();
       return result;
     };
   };
