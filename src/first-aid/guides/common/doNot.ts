@@ -9,3 +9,68 @@ export const pauseCpr = {
   ko: "가슴 압박을 10초 넘게 멈추지 마세요. 맥박을 찾느라 시간을 쓰지 마세요.",
   en: "Do not stop pushing for more than 10 seconds, or spend time feeling for a pulse.",
 };
+
+export const prickOrDose = {
+  ko: "손을 따거나 우황청심원을 먹이지 마세요. 치료가 늦어지고 기도가 막힐 수 있어요.",
+  en: "Do not prick the fingers or give cheongsimwon (a herbal pill). They delay care, and the pill can choke.",
+};
+
+export const shakeBaby = { ko: "아기를 절대 흔들지 마세요.", en: "Never shake a baby." };
+
+export const sweepMouth = {
+  ko: "보이지 않는 것을 꺼내려고 입에 손가락을 넣지 마세요. 더 깊이 들어가요.",
+  en: "Do not feel in the mouth for something you cannot see. That pushes it deeper.",
+};
+
+export const giveByMouth = { ko: "물, 음식, 약을 먹이지 마세요.", en: "Do not give food, drink or medicine by mouth." };
+
+export const leaveAlone = { ko: "혼자 두지 마세요.", en: "Do not leave them alone." };
+
+export const drive = { ko: "아픈 사람이 직접 운전하게 하지 마세요.", en: "Do not let the person who is ill drive." };
+
+export const pullOutObject = {
+  ko: "깊이 박힌 물체를 뽑지 마세요. 피가 더 많이 날 수 있어요.",
+  en: "Do not pull out anything deeply stuck in a wound. It may be holding back the bleeding.",
+};
+
+export const causeVomiting = { ko: "억지로 토하게 하지 마세요.", en: "Do not try to cause vomiting." };
+
+export const folkDressing = {
+  ko: "상처에 된장, 소주, 담뱃가루를 바르지 마세요.",
+  en: "Do not put doenjang (soybean paste), soju or tobacco on the wound.",
+};
+
+export const leftoverAntibiotics = {
+  ko: "남은 항생제나 다른 사람의 약을 쓰지 마세요.",
+  en: "Do not use leftover antibiotics or someone else's medicine.",
+};
+
+export const stopPrescribed = {
+  ko: "처방받은 약을 의사나 약사와 상의 없이 끊거나 늘리지 마세요.",
+  en: "Do not stop or increase a prescribed medicine without asking a doctor or pharmacist.",
+};
+
+export const thrustWhileCoughing = {
+  ko: "기침을 세게 하거나 소리를 낼 수 있을 때는 등을 치거나 밀어내기를 하지 마세요.",
+  en: "Do not give blows or thrusts while they can cough hard or make a sound.",
+};
+
+export const washDown = {
+  ko: "물이나 밥을 먹여 넘기려 하지 마세요.",
+  en: "Do not try to wash it down with water or rice.",
+};
+
+export const popBlisters = {
+  ko: "물집을 터뜨리거나 껍질을 벗기지 마세요.",
+  en: "Do not pop blisters or peel the skin.",
+};
+
+export const moveInjured = {
+  ko: "불이나 달리는 차 같은 위험이 없으면 옮기지 마세요.",
+  en: "Do not move them unless there is danger, such as fire or traffic.",
+};
+
+export const removeHelmet = {
+  ko: "숨을 쉬고 있다면 헬멧을 벗기지 마세요.",
+  en: "Do not take off a helmet while they are breathing.",
+};

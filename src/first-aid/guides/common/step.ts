@@ -1,5 +1,7 @@
 /** Steps that several guides share, so that each is worded once. */
 
+export const call119 = { ko: "119에 전화하고 스피커폰을 켜세요.", en: "Call 119 and put the phone on speaker." };
+
 export const callAndSendForAed = {
   ko: "스피커폰으로 119에 전화하고, 주변 사람에게 자동심장충격기(AED)를 부탁하세요.",
   en: "Call 119 on speaker, and send someone for an AED.",
@@ -8,4 +10,66 @@ export const callAndSendForAed = {
 export const checkBreathing = {
   ko: "10초 안에 숨을 확인하세요. 숨이 없거나 헐떡이기만 하면 바로 시작하세요.",
   en: "Check breathing for up to 10 seconds. If there is none, or only gasps, start now.",
+};
+
+export const cprIfNeeded = {
+  ko: "반응이 없고 숨을 정상적으로 쉬지 않으면 심폐소생술을 시작하세요.",
+  en: "If they stop responding and are not breathing normally, start CPR.",
+};
+
+export const sideIfDrowsy = {
+  ko: "숨은 쉬는데 처지거나 토하면 옆으로 눕히세요.",
+  en: "If they are breathing but drowsy or vomiting, roll them onto their side.",
+};
+
+export const keepWarm = { ko: "담요나 겉옷을 덮어 따뜻하게 해 주세요.", en: "Keep them warm with a blanket or coat." };
+
+export const coldPack = {
+  ko: "수건에 싼 얼음주머니를 한 번에 20분 이내로 대세요.",
+  en: "Hold a cold pack wrapped in a towel on it, for up to 20 minutes at a time.",
+};
+
+export const gatherMedicines = {
+  ko: "먹고 있는 약이나 약 봉투를 챙기세요.",
+  en: "Gather current medicines, or their packets, to show the staff.",
+};
+
+export const removeRings = {
+  ko: "붓기 전에 반지, 시계, 조이는 것을 빼세요.",
+  en: "Take off rings, watches and anything tight before swelling starts.",
+};
+
+export const repeatChildCpr = {
+  ko: "구급대가 오거나 아이가 깨어날 때까지 압박 30번, 숨 2번을 반복하세요.",
+  en: "Repeat 30 pushes and 2 breaths until the crew takes over or the child wakes.",
+};
+
+export const useAed = {
+  ko: "자동심장충격기가 오면 바로 켜고 음성 안내를 따르세요.",
+  en: "When the AED arrives, turn it on and do what it says.",
+};
+
+export const encourageCoughing = {
+  ko: "소리 내어 기침할 수 있으면 계속 기침하게 두세요.",
+  en: "If they can cough loudly, let them keep coughing.",
+};
+
+export const cprIfChokingCollapses = {
+  ko: "의식을 잃으면 바닥에 눕히고 심폐소생술을 시작하세요.",
+  en: "If they stop responding, lay them on the floor and start CPR.",
+};
+
+export const checkAfterChoking = {
+  ko: "이물질이 나왔어도 바로 진료를 받으세요.",
+  en: "Even if it comes out, have a doctor check them right away.",
+};
+
+export const loosenClothes = {
+  ko: "목, 가슴, 허리를 조이는 옷을 풀어 주세요.",
+  en: "Loosen anything tight at the neck, chest and waist.",
+};
+
+export const washWithSoap = {
+  ko: "그 부위를 비누와 물로 부드럽게 씻으세요.",
+  en: "Wash the area gently with soap and water.",
 };

@@ -29,10 +29,7 @@ export const cprAdult: GuideEntry = {
       ko: "할 줄 알면 30번마다 턱을 들고 코를 막아 숨을 2번 불어넣으세요. 모르면 계속 누르기만 하세요.",
       en: "If you know how, lift the chin, pinch the nose and give 2 breaths after every 30 pushes. If not, just keep pushing.",
     },
-    {
-      ko: "자동심장충격기가 오면 바로 켜고 음성 안내를 따르세요.",
-      en: "When the AED arrives, turn it on and do what it says.",
-    },
+    step.useAed,
     {
       ko: "구급대가 넘겨받거나, 환자가 움직이고 정상적으로 숨 쉴 때까지 계속하세요.",
       en: "Keep going until the crew takes over, or the person moves and breathes normally.",

@@ -1,0 +1,48 @@
+import type { GuideEntry } from "../../guide";
+import * as callIf from "../common/callIf";
+
+export const afterAFall: GuideEntry = {
+  id: "after-a-fall",
+  title: { ko: "넘어졌을 때", en: "After a fall" },
+  keywords: {
+    ko: ["낙상", "넘어졌어요", "미끄러졌어요", "못 일어나요", "엉덩방아"],
+    en: ["fell", "fall", "slipped", "can't get up", "elderly fall"],
+  },
+  steps: [
+    {
+      ko: "바로 일어나지 말고, 머리, 목, 엉덩이가 아픈지 잠시 살피세요.",
+      en: "Stay down a moment and check for pain in the head, neck and hips.",
+    },
+    {
+      ko: "많이 아프거나 일어날 수 없으면 119에 전화하고 몸을 덮으세요.",
+      en: "If it hurts badly or you cannot get up, call 119 and cover yourself.",
+    },
+    {
+      ko: "괜찮으면 옆으로 돌아 손과 무릎을 짚으세요.",
+      en: "If you are unhurt, roll to your side and onto hands and knees.",
+    },
+    { ko: "튼튼한 의자를 짚고 천천히 올라앉아 쉬세요.", en: "Use a sturdy chair to rise slowly, then sit and rest." },
+    {
+      ko: "머리를 부딪쳤거나, 넘어진 이유를 모르거나, 65세 이상이면 오늘 진료를 받으세요.",
+      en: "See a doctor today if you hit your head, do not know why you fell, or are 65 or over.",
+    },
+  ],
+  warnings: [
+    { ko: "넘어진 사람의 팔을 당겨 일으키지 마세요.", en: "Do not pull someone up by the arms." },
+    { ko: "엉덩이나 허리가 아픈데 참고 걷지 마세요.", en: "Do not walk on a painful hip or back." },
+  ],
+  callWhen: [
+    {
+      ko: "일어서지 못하거나 목, 등, 엉덩이가 심하게 아플 때",
+      en: "They cannot stand, or the neck, back or hip hurts badly",
+    },
+    { ko: "피를 묽게 하는 약을 먹는데 머리를 부딪쳤을 때", en: "They hit their head and take a blood thinner" },
+    callIf.hardToWake,
+    callIf.strokeSigns,
+  ],
+  nextIds: ["head-injury", "fracture"],
+  source: "Torbay and South Devon NHS Foundation Trust, What to do if a fall occurs",
+  sourceUrl:
+    "https://www.torbayandsouthdevon.nhs.uk/services/falls-fracture-prevention-bone-health/what-to-do-if-a-fall-occurs/",
+  reviewedOn: "2027-01-07",
+};

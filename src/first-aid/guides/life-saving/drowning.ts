@@ -1,0 +1,51 @@
+import type { GuideEntry } from "../../guide";
+import * as step from "../common/step";
+
+export const drowning: GuideEntry = {
+  id: "drowning",
+  title: { ko: "물에 빠졌을 때", en: "Drowning" },
+  keywords: {
+    ko: ["익수", "익사", "물놀이 사고", "물에 빠졌어요", "욕조"],
+    en: ["near drowning", "pulled from water", "pool", "swimming accident", "bathtub"],
+  },
+  steps: [
+    step.call119,
+    {
+      ko: "물 밖에서 튜브처럼 뜨는 것을 던지거나 긴 막대를 내미세요.",
+      en: "From dry land, throw something that floats or hold out a pole.",
+    },
+    {
+      ko: "물에서 나오면 반응과 숨을 10초 안에 확인하세요.",
+      en: "Once they are out, check response and breathing for up to 10 seconds.",
+    },
+    {
+      ko: "반응이 없고 숨이 정상이 아니면 턱을 들고 숨을 2번 불어넣으세요. 할 줄 모르면 바로 가슴을 누르세요.",
+      en: "If they do not respond or breathe normally, lift the chin and give 2 breaths. If you do not know how, start chest pushes at once.",
+    },
+    {
+      ko: "깨어날 때까지 가슴 압박 30번, 숨 2번으로 심폐소생술을 이어 가세요.",
+      en: "Go on with CPR, 30 pushes and 2 breaths, until they wake.",
+    },
+    { ko: "숨을 정상적으로 쉬면 옆으로 눕히세요.", en: "If they are breathing normally, lay them on their side." },
+    { ko: "젖은 옷을 벗기고 마른 담요로 감싸세요.", en: "Swap wet clothes for a dry blanket." },
+  ],
+  warnings: [
+    { ko: "구하려고 물에 뛰어들지 마세요.", en: "Do not jump in after them." },
+    {
+      ko: "물을 빼려고 배를 누르거나 거꾸로 들지 마세요.",
+      en: "Do not press the belly or tip them upside down to drain water.",
+    },
+  ],
+  callWhen: [
+    { ko: "물에 빠진 사람을 보았을 때, 바로", en: "At once, when someone is in trouble in the water" },
+    {
+      ko: "구조된 뒤 기침을 계속하거나, 숨이 차거나, 처질 때",
+      en: "After rescue they keep coughing, are breathless or grow drowsy",
+    },
+  ],
+  images: [{ key: "head-tilt", step: 3 }],
+  nextIds: ["cpr-adult", "recovery-position", "cold-injury"],
+  source: "St John Ambulance, Child drowning",
+  sourceUrl: "https://www.sja.org.uk/get-advice/first-aid-advice/breathing-difficulties/child-drowning/",
+  reviewedOn: "2027-01-07",
+};

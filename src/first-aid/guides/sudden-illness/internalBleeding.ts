@@ -1,0 +1,50 @@
+import type { GuideEntry } from "../../guide";
+import * as callIf from "../common/callIf";
+import * as doNot from "../common/doNot";
+import * as step from "../common/step";
+
+export const internalBleeding: GuideEntry = {
+  id: "internal-bleeding",
+  title: { ko: "토혈·객혈·혈변", en: "Blood in vomit, cough or stool" },
+  keywords: {
+    ko: ["피를 토해요", "토혈", "객혈", "각혈", "혈변", "검은 변", "피 섞인 가래", "내출혈"],
+    en: ["vomiting blood", "coughing blood", "bloody stool", "black stool", "internal bleeding"],
+  },
+  steps: [
+    {
+      ko: "피가 많거나, 계속 나거나, 어지러우면 119에 전화하세요.",
+      en: "Call 119 if there is a lot of blood, it keeps coming, or they feel faint.",
+    },
+    {
+      ko: "입으로 피가 나오면 몸을 앞으로 숙여 뱉게 하세요.",
+      en: "If blood comes from the mouth, lean them forward to spit it out.",
+    },
+    { ko: "어지러워하면 옆으로 눕히세요.", en: "If they feel faint, lay them on their side." },
+    step.keepWarm,
+    { ko: "피의 색과 양을 사진으로 남기세요.", en: "Take a photo that shows the color and amount of blood." },
+    {
+      ko: "양이 적어도 오늘 진료를 받고, 피를 묽게 하는 약을 먹는다면 알리세요.",
+      en: "Even for a little blood, see a doctor today and mention any blood thinner.",
+    },
+  ],
+  warnings: [
+    { ko: "피가 나는 동안 먹거나 마시게 하지 마세요.", en: "Do not give food or drink while the bleeding goes on." },
+    {
+      ko: "아스피린, 소염진통제, 술을 먹지 마세요.",
+      en: "Do not take aspirin, anti-inflammatory painkillers or alcohol.",
+    },
+    doNot.drive,
+  ],
+  callWhen: [
+    callIf.gutBleeding,
+    callIf.shock,
+    {
+      ko: "기침에 실핏줄보다 많은 피가 나오거나 숨이 찰 때",
+      en: "A cough brings up more than streaks of blood, or they are breathless",
+    },
+  ],
+  nextIds: ["recovery-position", "cpr-adult"],
+  source: "Mayo Clinic (via RSPP), Shock: First aid",
+  sourceUrl: "https://www.rspp.co.id/dcontent.html?id=ART-20056620&n=Shock:%20First%20aid",
+  reviewedOn: "2027-01-07",
+};
