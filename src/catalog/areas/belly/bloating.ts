@@ -3,6 +3,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
+  bladderBlocked,
   blockedBowel,
   childBellySigns,
   hiddenHeartAttack,
@@ -75,12 +76,7 @@ export const bloating: SymptomEntry = {
           "Liver disease with a swollen belly and fever or pain",
           "belly-pain",
         ),
-        needsEr(
-          "bladder",
-          "아랫배가 터질 듯한데 소변이 안 나와요",
-          "The bladder is painfully full and no urine comes",
-          "urinary-trouble",
-        ),
+        bladderBlocked,
       ]),
       anyOf("pattern", "배부름이 이런 양상인가요?", "Does the bloating follow any of these patterns?", [
         needsDoctor(

@@ -95,6 +95,20 @@ export const foodSticks = needsDoctor(
   "swallowing-trouble",
 );
 
+export const bladderBlocked = needsEr(
+  "bladder-blocked",
+  "아랫배가 터질 듯한데 소변이 안 나와요",
+  "The bladder is painfully full and no urine comes",
+  "waiting-for-help",
+);
+
+export const fewerMovements = redFlag(
+  "movements",
+  "태동이 줄었어요",
+  "The unborn baby is moving less",
+  "pregnancy-warning",
+);
+
 export const childBellySigns = onlyFor(
   ["under3Months", "infant", "child"],
   anyOf("child-belly", "아이에게 이런 모습이 있나요?", "Does the child have any of these?", [
@@ -171,7 +185,7 @@ export const latePregnancyBellySigns = onlyFor(
         "Pain just under the ribs, a headache or blurred vision",
         "pregnancy-warning",
       ),
-      redFlag("movements", "태동이 줄었어요", "The unborn baby is moving less", "pregnancy-warning"),
+      fewerMovements,
     ],
   ),
 );

@@ -15,6 +15,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
+  bladderBlocked,
   bleedingAndFaint,
   blockedBowel,
   lastStool,
@@ -95,12 +96,7 @@ export const constipation: SymptomEntry = {
           "Constant belly pain with a fever of 38 °C (100.4 °F) or more",
           "belly-pain",
         ),
-        needsEr(
-          "no-urine",
-          "소변이 마려운데 전혀 안 나와요",
-          "The bladder is full but no urine comes",
-          "urinary-trouble",
-        ),
+        bladderBlocked,
       ]),
       onlyFor(
         ["under3Months", "infant"],

@@ -126,7 +126,11 @@ export const diarrhea: SymptomEntry = {
       ]),
       anyOf("pattern", "설사가 이런 양상인가요?", "Does the diarrhoea follow any of these patterns?", [
         needsDoctor("blood", "변에 피나 고름이 섞여요", "Blood or pus in the stool"),
-        needsDoctor("frequent", "하루 6번 이상 설사해요", "6 or more loose stools a day"),
+        needsDoctor(
+          "frequent",
+          "하루 6번 이상 설사하면서 미열이라도 있거나 이틀째 이어져요",
+          "6 or more loose stools a day, with even a low fever or for a second day",
+        ),
         needsDoctor("fever", "38.5 °C 이상 열이 나요", "A fever of 38.5 °C (101.3 °F) or more"),
         needsDoctor(
           "less-urine",

@@ -6,8 +6,10 @@ import {
   needsEr,
   no,
   notSure,
+  onlyFor,
   redFlag,
   weighs,
+  yes,
   type SymptomEntry,
 } from "../../authoring";
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
@@ -113,13 +115,26 @@ export const hemorrhoids: SymptomEntry = {
         ),
         losingWeight,
         needsDoctor("lasting", "일주일 치료해도 낫지 않아요", "No better after a week of treatment"),
-        weighs(
-          10,
-          "sore",
-          "항문이 가렵거나 따갑거나 휴지에 피가 조금 묻어요",
-          "Itching, soreness or a smear of blood on the paper",
-        ),
       ]),
+      onlyFor(
+        ["child", "adult", "older"],
+        ask(
+          "sore",
+          "항문이 가렵거나 따갑거나 휴지에 피가 조금 묻나요?",
+          "Any itching, soreness or a smear of blood on the paper?",
+          [
+            yes(
+              weighs(
+                10,
+                "sore",
+                "항문이 가렵거나 따갑거나 휴지에 피가 조금 묻어요",
+                "Itching, soreness or a smear of blood on the paper",
+              ),
+            ),
+            no,
+          ],
+        ),
+      ),
     ],
     erBranch: [worseningNow, fitToTravel, lump, bloodThinners, lastStool],
     doctorBranch: [lump, lastStool],

@@ -14,6 +14,7 @@ import {
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   bellyWhere,
   blockedBowel,
@@ -112,13 +113,8 @@ export const nauseaVomiting: SymptomEntry = {
           "pregnancy-warning",
         ),
         suddenTesticlePain,
+        feverOnChemotherapy,
         needsEr("head-injury", "머리를 부딪친 뒤에 토해요", "Vomiting after a blow to the head", "head-injury"),
-        needsEr(
-          "red-eye",
-          "한쪽 눈이 빨갛고 아프며 흐리게 보여요",
-          "One eye is red, painful and blurry",
-          "vision-change",
-        ),
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
         driedOut,
@@ -137,12 +133,26 @@ export const nauseaVomiting: SymptomEntry = {
           "waiting-for-help",
         ),
         needsEr(
-          "projectile",
-          "어린 아기가 먹을 때마다 분수처럼 토해요",
-          "A young baby vomits with force after every feed",
-          "child-vomiting-diarrhea",
+          "red-eye",
+          "한쪽 눈이 빨갛고 아프며 흐리게 보여요",
+          "One eye is red, painful and blurry",
+          "vision-change",
         ),
       ]),
+      onlyFor(
+        ["under3Months", "infant"],
+        ask("projectile", "아기가 먹을 때마다 분수처럼 토하나요?", "Does the baby vomit with force after every feed?", [
+          yes(
+            needsEr(
+              "projectile",
+              "아기가 먹을 때마다 분수처럼 토해요",
+              "The baby vomits with force after every feed",
+              "child-vomiting-diarrhea",
+            ),
+          ),
+          no,
+        ]),
+      ),
       anyOf("other", "그 밖에 해당하는 것이 있나요?", "Does anything else here apply?", [
         needsDoctor(
           "lasting",

@@ -55,6 +55,15 @@ export const worseAfterBetter = needsDoctor(
   "A cold was easing, then came back worse with fever or face pain",
 );
 
+export const batteryInEar = redFlag(
+  "battery",
+  "귀에 단추형 전지가 들어갔을 수 있어요",
+  "A button battery may be in the ear",
+  "object-in-ear-or-nose",
+);
+
+export const hearingOrBalance = needsDoctor("hearing", "잘 안 들리거나 어지러워요", "Reduced hearing, or dizziness");
+
 export const lastingFever = needsDoctor(
   "fever",
   "열이 39 °C 이상이거나 3일 넘게 나요",

@@ -1,13 +1,15 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
+  batteryInEar,
   cannotStandForDizziness,
   deepEarInfection,
   earHistory,
   earTrigger,
   fluidAfterHeadInjury,
+  hearingOrBalance,
   swellingBehindEar,
   weakFace,
   whichEar,
@@ -62,12 +64,7 @@ export const earDischarge: SymptomEntry = {
           sign.newConfusion,
           sign.hadSeizure,
           cannotStandForDizziness,
-          redFlag(
-            "battery",
-            "귀에 단추형 전지가 들어갔을 수 있어요",
-            "A button battery may be in the ear",
-            "object-in-ear-or-nose",
-          ),
+          batteryInEar,
         ],
       ),
       who,
@@ -93,7 +90,7 @@ export const earDischarge: SymptomEntry = {
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
         needsDoctor("pain", "귀가 아프거나 열이 나요", "Earache or fever"),
-        needsDoctor("hearing", "잘 안 들리거나 어지러워요", "Reduced hearing, or dizziness"),
+        hearingOrBalance,
       ]),
     ],
     erBranch: [worseningNow, fitToTravel, whichEar, earTrigger, earHistory],

@@ -1,13 +1,15 @@
-import { answer, anyOf, ask, needsDoctor, onlyFor, redFlag, weighs, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, onlyFor, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
+  batteryInEar,
   cannotStandForDizziness,
   deepEarInfection,
   earHistory,
   earTrigger,
   fluidAfterHeadInjury,
+  hearingOrBalance,
   swellingBehindEar,
   weakFace,
   whichEar,
@@ -66,12 +68,7 @@ export const earPain: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
-        redFlag(
-          "battery",
-          "귀에 단추형 전지가 들어갔을 수 있어요",
-          "A button battery may be in the ear",
-          "object-in-ear-or-nose",
-        ),
+        batteryInEar,
         cannotStandForDizziness,
         swellingBehindEar,
         weakFace,
@@ -80,7 +77,7 @@ export const earPain: SymptomEntry = {
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
         needsDoctor("fever", "귀가 아프면서 38 °C 이상 열이 나요", "Earache with a fever of 38 °C (100.4 °F) or more"),
         needsDoctor("discharge", "귀에서 고름이나 피가 나와요", "Pus or blood from the ear"),
-        needsDoctor("hearing", "잘 안 들리거나 어지러워요", "Reduced hearing, or dizziness"),
+        hearingOrBalance,
         needsDoctor(
           "outer-ear",
           "귀가 붓거나 물집이 있거나 귓바퀴를 당기면 아파요",

@@ -42,6 +42,13 @@ export const neckLump = needsDoctor(
   "A neck lump that has stayed for over 2 weeks",
 );
 
+export const chokingNow = redFlag(
+  "choking",
+  "목이 막혀 말도 기침도 못 해요",
+  "Choking, unable to speak or cough",
+  "choking-adult",
+);
+
 export const airwayNow = anyOf(
   "airway-now",
   "지금 숨쉬기와 삼키기는 어떤가요?",

@@ -1,8 +1,8 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, type SymptomEntry } from "../../authoring";
 import { fitToTravel, lastMeal } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { airwayNow, cannotDrink, canSwallow, noisyBreathIn } from "./blocks";
+import { airwayNow, cannotDrink, canSwallow, chokingNow, noisyBreathIn } from "./blocks";
 
 export const boneInThroat: SymptomEntry = {
   id: "bone-in-throat",
@@ -42,7 +42,7 @@ export const boneInThroat: SymptomEntry = {
     id: "bone-in-throat",
     questions: [
       anyOf("danger", "가시가 걸린 뒤 이런 증상이 있나요?", "Since the bone, is there any of these?", [
-        redFlag("choking", "목이 막혀 말도 기침도 못 해요", "Choking, unable to speak or cough", "choking-adult"),
+        chokingNow,
         sign.fightingForBreath,
         noisyBreathIn,
         sign.droolingMuffledVoice,

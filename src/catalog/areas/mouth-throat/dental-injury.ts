@@ -91,6 +91,7 @@ export const dentalInjury: SymptomEntry = {
           "baby-tooth",
           "부딪혀서 젖니가 빠졌어요 (다시 끼우지 마세요)",
           "A baby tooth was knocked out (do not put it back)",
+          "before-your-visit",
         ),
         needsDoctor(
           "tender",

@@ -1,6 +1,7 @@
 import { anyOf, ask, needsDoctor, no, onlyFor, redFlag, weighs, yes, type SymptomEntry } from "../../authoring";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { lastingFever } from "../ears-nose/blocks";
 import { neckLump, noisyBreathIn } from "./blocks";
 
 const smoking = ask("smoking", "담배를 피우거나 담배 연기를 자주 맡나요?", "A smoker, or often around tobacco smoke?", [
@@ -74,11 +75,7 @@ export const hoarseness: SymptomEntry = {
         neckLump,
         needsDoctor("lasting", "목소리가 3주 넘게 쉬어 있어요", "Hoarse for over 3 weeks"),
         needsDoctor("surgery", "목이나 가슴 수술 뒤에 목이 쉬었어요", "Hoarse since an operation on the neck or chest"),
-        needsDoctor(
-          "fever",
-          "열이 39 °C 이상이거나 3일 넘게 나요",
-          "A fever of 39 °C (102.2 °F), or any fever for over 3 days",
-        ),
+        lastingFever,
       ]),
       onlyFor(
         ["child", "adult", "older"],

@@ -46,7 +46,6 @@ export const jawPain: SymptomEntry = {
       "stiff jaw",
       "jaw ache when chewing",
       "teeth grinding",
-      "tetanus",
     ],
   },
   departments: ["dentistry", "ent"],

@@ -15,6 +15,7 @@ import {
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { airwayNow, cannotDrink, canSwallow } from "./blocks";
 
 const count = ask("count", "헌 곳이 몇 군데인가요?", "How many sores are there?", [
@@ -50,7 +51,6 @@ export const mouthUlcer: SymptomEntry = {
       "mouth sore",
       "aphthous ulcer",
       "sore tongue",
-      "cold sore",
       "ulcer inside the lip",
       "oral thrush",
       "recurrent mouth ulcers",
@@ -81,7 +81,7 @@ export const mouthUlcer: SymptomEntry = {
           "Mouth sores with wide areas of painful, peeling skin",
           "medicine-reaction",
         ),
-        redFlag("chemotherapy", "항암 치료 중인데 열이 나요", "Fever during chemotherapy", "waiting-for-help"),
+        feverOnChemotherapy,
         redFlag(
           "caustic",
           "화학물질이나 전지를 입에 넣은 뒤 헐었어요",

@@ -15,6 +15,8 @@ import {
 import { fitToTravel, medicineAllergy } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
+import { lastingFever } from "../ears-nose/blocks";
 import { airwayNow, cannotDrink, canSwallow, mouthWillNotOpen, noisyBreathIn } from "./blocks";
 
 const side = ask("side", "목 어느 쪽이 아픈가요?", "Which side of the throat hurts?", [
@@ -49,7 +51,6 @@ export const soreThroat: SymptomEntry = {
       "swollen tonsils",
       "white spots on the tonsils",
       "raw throat",
-      "glandular fever",
     ],
   },
   departments: ["ent", "internalMedicine", "paediatrics"],
@@ -78,7 +79,7 @@ export const soreThroat: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
-        redFlag("chemotherapy", "항암 치료 중인데 열이 나요", "Fever during chemotherapy", "waiting-for-help"),
+        feverOnChemotherapy,
         redFlag(
           "caustic",
           "세제 같은 화학물질이나 전지를 삼킨 뒤 목이 아파요",
@@ -108,11 +109,7 @@ export const soreThroat: SymptomEntry = {
         ),
         needsDoctor("pus", "편도에 하얀 고름이 끼었어요", "White patches or pus on the tonsils"),
         needsDoctor("glands", "열이 나면서 목의 멍울이 붓고 누르면 아파요", "Fever with swollen, tender neck glands"),
-        needsDoctor(
-          "high-fever",
-          "열이 39 °C 이상이거나 3일 넘게 나요",
-          "A fever of 39 °C (102.2 °F), or any fever for over 3 days",
-        ),
+        lastingFever,
         needsDoctor("rash", "몸에 오돌토돌한 붉은 발진이 났어요", "A rough red rash on the body"),
         needsDoctor("lasting", "목이 일주일 넘게 아프고 나아지지 않아요", "Sore for over a week and not improving"),
         needsDoctor(

@@ -3,7 +3,7 @@ import { fitToTravel, lastMeal } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { foodSticks, losingWeight } from "../belly/blocks";
-import { airwayNow, cannotDrink, canSwallow, mouthWillNotOpen, neckLump, noisyBreathIn } from "./blocks";
+import { airwayNow, cannotDrink, canSwallow, chokingNow, mouthWillNotOpen, neckLump, noisyBreathIn } from "./blocks";
 
 export const troubleSwallowing: SymptomEntry = {
   id: "trouble-swallowing",
@@ -42,7 +42,7 @@ export const troubleSwallowing: SymptomEntry = {
     id: "trouble-swallowing",
     questions: [
       anyOf("danger", "삼키기 어려우면서 이런 증상이 있나요?", "With the trouble swallowing, is there any of these?", [
-        redFlag("choking", "목이 막혀 말도 기침도 못 해요", "Choking, unable to speak or cough", "choking-adult"),
+        chokingNow,
         sign.fightingForBreath,
         noisyBreathIn,
         sign.swollenAirway,

@@ -1,7 +1,7 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
-import { bladderBlocked } from "../urinary/blocks";
+import { bladderBlocked } from "../belly/blocks";
 import { bleedingNow, whoCanBePregnant } from "./blocks";
 
 export const afterBirthProblem: SymptomEntry = {
@@ -27,8 +27,7 @@ export const afterBirthProblem: SymptomEntry = {
       "sore stitches after birth",
       "C-section wound pain",
       "afterpains",
-      "baby blues",
-      "postnatal depression",
+      "unwell since having a baby",
     ],
   },
   departments: ["obstetricsGynaecology"],

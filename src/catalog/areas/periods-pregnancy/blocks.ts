@@ -45,6 +45,13 @@ export const pelvicPainWithFever = needsEr(
   "waiting-for-help",
 );
 
+export const latePeriodWithSharpPain = redFlag(
+  "late-and-sharp",
+  "생리가 늦었고, 날카로운 복통이나 어깨 끝 통증, 어지럼이 있어요",
+  "A late period with sharp belly pain, shoulder-tip pain or faintness",
+  "pregnancy-warning",
+);
+
 export const lastPeriod = ask("last-period", "마지막 생리는 언제 시작했나요?", "When did the last period start?", [
   answer("recent", "4주 이내", "In the last 4 weeks"),
   answer("overdue", "4주보다 전", "More than 4 weeks ago"),

@@ -1,6 +1,7 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
+import { hivExposure } from "../urinary/blocks";
 import { bleedingNow, floodingBleed, lastPeriod, whoCanBePregnant } from "./blocks";
 
 export const emergencyContraception: SymptomEntry = {
@@ -60,7 +61,7 @@ export const emergencyContraception: SymptomEntry = {
           "The sex was unwanted, or cannot be remembered",
           "after-assault",
         ),
-        needsEr("hiv", "72시간 안에 HIV에 노출됐을 수 있어요", "Possible exposure to HIV in the last 72 hours"),
+        hivExposure,
       ]),
       ask(
         "when",

@@ -1,6 +1,6 @@
 import { answer, anyOf, ask, needsDoctor, redFlag, type SymptomEntry } from "../../authoring";
 import * as sign from "../../blocks/signs";
-import { floodingBleed, whoCanBePregnant } from "./blocks";
+import { floodingBleed, latePeriodWithSharpPain, whoCanBePregnant } from "./blocks";
 
 export const irregularPeriod: SymptomEntry = {
   id: "irregular-period",
@@ -49,12 +49,7 @@ export const irregularPeriod: SymptomEntry = {
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         floodingBleed,
-        redFlag(
-          "late-and-sharp",
-          "생리가 늦었고, 날카로운 복통이나 어깨 끝 통증, 어지럼이 있어요",
-          "A late period with sharp belly pain, shoulder-tip pain or faintness",
-          "pregnancy-warning",
-        ),
+        latePeriodWithSharpPain,
       ]),
       whoCanBePregnant,
       ask("test", "임신 검사를 해 봤나요?", "Has a pregnancy test been done?", [

@@ -1,5 +1,6 @@
 import { answer, anyOf, ask, needsDoctor, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import * as sign from "../../blocks/signs";
+import { fewerMovements } from "../belly/blocks";
 import { hardPainfulWomb, watersBroken, whoCanBePregnant } from "./blocks";
 
 export const laborSigns: SymptomEntry = {
@@ -77,7 +78,7 @@ export const laborSigns: SymptomEntry = {
       ]),
       whoCanBePregnant,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
-        redFlag("movements", "태동이 줄었어요", "The unborn baby is moving less"),
+        fewerMovements,
         redFlag(
           "preterm",
           "임신 37주 전인데 배가 규칙적으로 뭉치거나 이슬이 비쳐요",

@@ -6,6 +6,7 @@ import {
   bleedingNow,
   floodingBleed,
   gynaecologicalHistory,
+  latePeriodWithSharpPain,
   pelvicPainWithFever,
   suddenOneSidedPain,
   toxicShockSigns,
@@ -66,15 +67,17 @@ export const menstrualCramps: SymptomEntry = {
           ),
         ),
         no,
-        notSure(),
+        notSure(
+          needsDoctor(
+            "unsure",
+            "배가 아프고 피가 나서 임신인지 확인이 필요해요",
+            "With cramps and bleeding, pregnancy needs to be ruled out",
+            "before-your-visit",
+          ),
+        ),
       ]),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
-        redFlag(
-          "late-and-sharp",
-          "생리가 늦었고, 날카로운 복통이나 어깨 끝 통증, 어지럼이 있어요",
-          "A late period with sharp belly pain, shoulder-tip pain or faintness",
-          "pregnancy-warning",
-        ),
+        latePeriodWithSharpPain,
         suddenOneSidedPain,
         lowerRightPain,
         pelvicPainWithFever,

@@ -3,8 +3,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
-import { ectopicSigns, latePregnancyBellySigns, lowerRightPain } from "../belly/blocks";
-import { bladderBlocked } from "../urinary/blocks";
+import { bladderBlocked, ectopicSigns, latePregnancyBellySigns, lowerRightPain } from "../belly/blocks";
 import {
   bleedingNow,
   floodingBleed,

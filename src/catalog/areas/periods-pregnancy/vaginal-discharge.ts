@@ -14,6 +14,7 @@ import {
 import { fitToTravel, medicineAllergy, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
+import { sexualExposure } from "../urinary/blocks";
 import { bleedingNow, lastPeriod, pelvicPainWithFever, suddenOneSidedPain, toxicShockSigns } from "./blocks";
 
 export const vaginalDischarge: SymptomEntry = {
@@ -96,11 +97,7 @@ export const vaginalDischarge: SymptomEntry = {
           "탐폰 같은 것이 안에 남아 있을 수 있어요",
           "A tampon or other object may still be inside",
         ),
-        needsDoctor(
-          "exposure",
-          "상대에게 성병이 있거나 새 상대와 콘돔 없이 관계했어요",
-          "A partner has an infection, or there was sex with a new partner without a condom",
-        ),
+        sexualExposure,
         needsDoctor(
           "higher-risk",
           "임신 중이거나 조절되지 않는 당뇨, 면역 저하가 있어요",

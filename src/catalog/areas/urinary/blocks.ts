@@ -1,4 +1,4 @@
-import { answer, ask, needsEr, no, notSure, redFlag, yes } from "../../authoring";
+import { answer, ask, needsDoctor, needsEr, no, notSure, redFlag, yes } from "../../authoring";
 
 export const spinalNerveSigns = redFlag(
   "spinal-nerves",
@@ -11,13 +11,6 @@ export const spreadingGroinInfection = redFlag(
   "spreading",
   "생식기나 항문 주위 피부가 빠르게 붓고 검붉게 변해요",
   "Skin around the genitals or anus is swelling fast and turning dark",
-  "waiting-for-help",
-);
-
-export const bladderBlocked = needsEr(
-  "bladder-blocked",
-  "아랫배가 터질 듯한데 소변이 안 나와요",
-  "The bladder is painfully full and no urine comes",
   "waiting-for-help",
 );
 
@@ -42,13 +35,37 @@ export const feverAtHigherRisk = needsEr(
   "waiting-for-help",
 );
 
+export const sexualExposure = needsDoctor(
+  "exposure",
+  "상대에게 성병이 있거나 새 상대와 콘돔 없이 관계했어요",
+  "A partner has an infection, or there was sex with a new partner without a condom",
+);
+
+export const bloodyOrCloudyUrine = needsDoctor("urine", "소변에 피가 섞이거나 소변이 뿌예요", "Bloody or cloudy urine");
+
+export const kidneysFailing = needsEr(
+  "swelling",
+  "소변이 크게 줄고 얼굴이나 다리가 부어요",
+  "Much less urine, with a puffy face or swollen legs",
+  "waiting-for-help",
+);
+
+export const noUrineFor18Hours = redFlag(
+  "none-for-18-hours",
+  "18시간 넘게 소변이 전혀 안 나왔어요",
+  "No urine at all for over 18 hours",
+  "waiting-for-help",
+);
+
+export const hivExposure = needsEr(
+  "hiv",
+  "72시간 안에 HIV에 노출됐을 수 있어요",
+  "Possible exposure to HIV in the last 72 hours",
+  "before-your-visit",
+);
+
 export const lastUrine = ask("last-urine", "마지막으로 소변을 본 때가 언제인가요?", "When was urine last passed?", [
-  redFlag(
-    "none-for-18-hours",
-    "18시간 넘게 소변이 전혀 안 나왔어요",
-    "No urine at all for over 18 hours",
-    "waiting-for-help",
-  ),
+  noUrineFor18Hours,
   answer("hours", "6~18시간 전", "6 to 18 hours ago"),
   answer("recent", "6시간 이내", "In the last 6 hours"),
   notSure(),
@@ -66,11 +83,4 @@ export const pastUrinaryTrouble = ask(
   "요로결석이나 요로감염을 앓은 적이 있나요?",
   "Any past kidney stone or urine infection?",
   [yes(), no, notSure()],
-);
-
-export const newPartner = ask(
-  "new-partner",
-  "최근 3달 안에 새 상대와, 또는 콘돔 없이 성관계를 했나요?",
-  "Any sex with a new partner, or without a condom, in the last 3 months?",
-  [yes(), no, answer("private", "답하지 않을래요 / 해당 없음", "Prefer not to say, or does not apply")],
 );

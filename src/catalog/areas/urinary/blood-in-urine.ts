@@ -3,7 +3,14 @@ import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { tearingPain } from "../belly/blocks";
-import { feverAtHigherRisk, illWithKidneySigns, lastUrine, pastUrinaryTrouble, stoneLikePain } from "./blocks";
+import {
+  feverAtHigherRisk,
+  illWithKidneySigns,
+  kidneysFailing,
+  lastUrine,
+  pastUrinaryTrouble,
+  stoneLikePain,
+} from "./blocks";
 
 export const bloodInUrine: SymptomEntry = {
   id: "blood-in-urine",
@@ -77,12 +84,7 @@ export const bloodInUrine: SymptomEntry = {
           "Cola-coloured urine with very sore muscles after hard exercise or heat",
           "dehydration",
         ),
-        needsEr(
-          "swelling",
-          "소변이 크게 줄고 얼굴이나 다리가 부어요",
-          "Much less urine, with a puffy face or swollen legs",
-          "waiting-for-help",
-        ),
+        kidneysFailing,
       ]),
       ask("cause", "소변 색이 달라질 만한 다른 이유가 있나요?", "Could something else have coloured the urine?", [
         needsDoctor("with-symptoms", "붉은 소변과 함께 통증이나 열이 있어요", "Red urine with pain or fever"),

@@ -13,8 +13,8 @@ import {
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { driedOut } from "../belly/blocks";
-import { bladderBlocked, lastUrine, spinalNerveSigns } from "./blocks";
+import { bladderBlocked, driedOut } from "../belly/blocks";
+import { kidneysFailing, lastUrine, noUrineFor18Hours, spinalNerveSigns } from "./blocks";
 
 export const cannotUrinate: SymptomEntry = {
   id: "cannot-urinate",
@@ -69,12 +69,7 @@ export const cannotUrinate: SymptomEntry = {
             "Newly unable to pass urine, with back pain or a back injury",
             "waiting-for-help",
           ),
-          redFlag(
-            "none-for-18-hours",
-            "18시간 넘게 소변이 전혀 안 나왔어요",
-            "No urine at all for over 18 hours",
-            "waiting-for-help",
-          ),
+          noUrineFor18Hours,
           sign.sepsisSigns,
           sign.newConfusion,
           sign.fightingForBreath,
@@ -96,12 +91,7 @@ export const cannotUrinate: SymptomEntry = {
           "Trouble passing urine with fever or flank pain",
           "waiting-for-help",
         ),
-        needsEr(
-          "swelling",
-          "소변이 크게 줄고 얼굴이나 다리가 부어요",
-          "Much less urine, with a puffy face or swollen legs",
-          "waiting-for-help",
-        ),
+        kidneysFailing,
         driedOut,
       ]),
       ask("flow", "소변이 어떻게 나오나요?", "How is the urine coming?", [

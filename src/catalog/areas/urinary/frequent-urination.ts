@@ -13,9 +13,9 @@ import {
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { ketoacidosisSigns } from "../belly/blocks";
+import { bladderBlocked, ketoacidosisSigns } from "../belly/blocks";
 import {
-  bladderBlocked,
+  bloodyOrCloudyUrine,
   feverAtHigherRisk,
   illWithKidneySigns,
   lastUrine,
@@ -113,7 +113,7 @@ export const frequentUrination: SymptomEntry = {
           "소변 볼 때 아프거나, 열이 나거나, 아랫배가 아파요",
           "Pain on passing urine, fever or low belly pain",
         ),
-        needsDoctor("urine", "소변에 피가 섞이거나 소변이 뿌예요", "Bloody or cloudy urine"),
+        bloodyOrCloudyUrine,
         needsDoctor(
           "weak-stream",
           "소변 줄기가 약하거나 보고 나도 남은 느낌이에요",

@@ -2,8 +2,8 @@ import { answer, anyOf, ask, needsDoctor, needsEr, type SymptomEntry } from "../
 import { fitToTravel, medicineAllergy, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { suddenTesticlePain } from "../belly/blocks";
-import { bladderBlocked, lastUrine, spreadingGroinInfection } from "./blocks";
+import { bladderBlocked, suddenTesticlePain } from "../belly/blocks";
+import { hivExposure, lastUrine, sexualExposure, spreadingGroinInfection } from "./blocks";
 
 export const genitalSoreOrDischarge: SymptomEntry = {
   id: "genital-sore-or-discharge",
@@ -77,12 +77,7 @@ export const genitalSoreOrDischarge: SymptomEntry = {
           "There was, or may have been, unwanted sexual contact",
           "after-assault",
         ),
-        needsEr(
-          "hiv",
-          "72시간 안에 HIV에 노출됐을 수 있어요",
-          "Possible exposure to HIV in the last 72 hours",
-          "before-your-visit",
-        ),
+        hivExposure,
         needsEr(
           "fever",
           "열이 나면서 아랫배가 아프거나 관절이 부었어요",
@@ -102,11 +97,7 @@ export const genitalSoreOrDischarge: SymptomEntry = {
           "생식기가 빨갛게 붓거나 소변 볼 때 아파요",
           "Red, swollen genitals, or pain on passing urine",
         ),
-        needsDoctor(
-          "exposure",
-          "상대에게 성병이 있거나 새 상대와 콘돔 없이 관계했어요",
-          "A partner has an infection, or there was sex with a new partner without a condom",
-        ),
+        sexualExposure,
         needsDoctor("lasting", "가려움이나 발진이 일주일 넘게 가요", "An itch or rash for over a week"),
         answer(
           "chafing",

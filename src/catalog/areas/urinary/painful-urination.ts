@@ -2,9 +2,9 @@ import { answer, anyOf, ask, needsDoctor, type SymptomEntry } from "../../author
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { suddenTesticlePain } from "../belly/blocks";
+import { bladderBlocked, suddenTesticlePain } from "../belly/blocks";
 import {
-  bladderBlocked,
+  bloodyOrCloudyUrine,
   feverAtHigherRisk,
   illWithKidneySigns,
   lastUrine,
@@ -68,7 +68,7 @@ export const painfulUrination: SymptomEntry = {
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
         needsDoctor("fever-or-flank", "열이 나거나 옆구리가 뻐근해요", "Fever, or an ache in the flank"),
-        needsDoctor("urine", "소변에 피가 섞이거나 소변이 뿌예요", "Bloody or cloudy urine"),
+        bloodyOrCloudyUrine,
         needsDoctor("urgency", "소변이 자주, 급하게 마려워요", "Needing to pass urine often or urgently"),
         needsDoctor("genital", "생식기에 분비물이나 헌 곳이 있어요", "A genital discharge or sore", "genital-care"),
         needsDoctor(
