@@ -31,6 +31,9 @@ export function DevPage({ appUrl, functionsUrl, modelControlUrl, facilities }: S
       <aside>
         <header>
           <h1>Barogil</h1>
+          <a href={appAddress(appUrl, functionsUrl, controls)} target="_blank">
+            Open alone
+          </a>
           <button onClick={() => setLaunch({ count: launch.count + 1, controls })}>Restart app</button>
         </header>
         <p className={`source ${facilities}`}>{FACILITIES[facilities]}</p>

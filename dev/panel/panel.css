@@ -1,9 +1,13 @@
+@font-face {
+  font-family: Pretendard;
+  src: url("../../assets/fonts/Pretendard-Regular.otf");
+}
 body {
   margin: 0;
   background: #e2e8f0;
   color: #0f172a;
   font:
-    14px/1.45 system-ui,
+    14px/1.45 Pretendard,
     sans-serif;
 }
 main {
@@ -32,7 +36,7 @@ aside {
 header {
   display: flex;
   align-items: center;
-  justify-content: space-between;
+  gap: 16px;
 }
 h1,
 p {
@@ -91,4 +95,9 @@ input {
 .handoffs b {
   color: #1d4ed8;
   text-transform: capitalize;
+}
+
+header a {
+  margin-left: auto;
+  color: #1d4ed8;
 }
