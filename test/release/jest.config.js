@@ -1,0 +1,1 @@
+module.exports = { rootDir: "../..", roots: ["<rootDir>/test/release"], testTimeout: 900_000 };

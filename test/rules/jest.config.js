@@ -1,0 +1,1 @@
+module.exports = { rootDir: "../..", roots: ["<rootDir>/test/rules"], testTimeout: 60_000 };
