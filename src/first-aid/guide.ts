@@ -28,7 +28,7 @@ export const guideSchema = z.object({
   nextIds: z.array(z.enum(GUIDE_IDS)).default([]),
   /** "Publisher, Title". */
   source: z.string().min(1),
-  sourceUrl: z.string().startsWith("https://"),
+  sourceUrl: z.string().regex(/^https?:\/\/\S+$/),
   /** The day the guide was checked against its source. It is not a clinician's review. */
   reviewedOn: z.iso.date(),
 });

@@ -89,6 +89,8 @@ export const selfHarm = {
   en: "Someone has hurt themselves, or may be about to",
 };
 
+export const suddenSightLoss = { ko: "갑자기 눈이 보이지 않을 때", en: "Sight is suddenly lost" };
+
 export const airwayBlocked = {
   ko: "소리를 못 내거나, 기침을 못 하거나, 숨을 못 쉴 때",
   en: "They cannot make a sound, cough or breathe",
@@ -97,3 +99,38 @@ export const airwayBlocked = {
 export const blueOrLimp = { ko: "얼굴이 파래지거나 몸이 늘어질 때", en: "They turn blue or go limp" };
 
 export const cannotMoveLimbs = { ko: "팔다리에 힘이 없거나 감각이 둔할 때", en: "The arms or legs are weak or numb" };
+
+export const soakingPads = {
+  ko: "1시간 안에 생리대가 흠뻑 젖는 출혈이 이어질 때",
+  en: "Bleeding keeps soaking a pad within an hour",
+};
+
+export const painInPregnancy = {
+  ko: "임신 가능성이 있는데 아랫배나 어깨 끝이 날카롭게 아플 때",
+  en: "Pregnancy is possible, with sharp pain low in the belly or at the shoulder tip",
+};
+
+export const legClotSigns = {
+  ko: "한쪽 다리가 붓고 아프면서 숨이 차거나 가슴이 아플 때",
+  en: "One leg is swollen and sore, with breathlessness or chest pain",
+};
+
+export const saddleNumbness = {
+  ko: "항문 주위 감각이 둔하거나, 두 다리 힘이 빠지거나, 대소변 조절이 안 될 때",
+  en: "The groin or buttocks go numb, both legs weaken, or bladder or bowel control changes",
+};
+
+export const peelingRash = {
+  ko: "열이 나면서 피부가 넓게 벗겨지거나 입과 눈이 헐 때",
+  en: "There is fever with widely peeling skin, or sores in the mouth and eyes",
+};
+
+export const greenVomit = {
+  ko: "초록색이나 피를 토하거나, 딸기잼 같은 변을 볼 때",
+  en: "Vomit is green or bloody, or stool looks like red jelly",
+};
+
+export const piercedEye = {
+  ko: "눈에 무언가 박혔거나 눈알이 찢어졌을 때",
+  en: "Something is stuck in the eye, or the eyeball is cut",
+};

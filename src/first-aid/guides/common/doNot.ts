@@ -45,6 +45,11 @@ export const leftoverAntibiotics = {
   en: "Do not use leftover antibiotics or someone else's medicine.",
 };
 
+export const aspirinForChildren = {
+  ko: "어린이와 청소년에게 아스피린을 주지 마세요.",
+  en: "Do not give aspirin to a child or teenager.",
+};
+
 export const stopPrescribed = {
   ko: "처방받은 약을 의사나 약사와 상의 없이 끊거나 늘리지 마세요.",
   en: "Do not stop or increase a prescribed medicine without asking a doctor or pharmacist.",
@@ -73,4 +78,33 @@ export const moveInjured = {
 export const removeHelmet = {
   ko: "숨을 쉬고 있다면 헬멧을 벗기지 마세요.",
   en: "Do not take off a helmet while they are breathing.",
+};
+
+export const doubleUp = {
+  ko: "종합감기약과 해열진통제를 겹쳐 먹지 마세요. 같은 성분이 들어 있을 수 있어요.",
+  en: "Do not take a cold remedy and a painkiller together. They may hold the same drug.",
+};
+
+export const sweatItOut = {
+  ko: "두꺼운 이불이나 사우나로 땀을 빼지 마세요.",
+  en: "Do not try to sweat it out with heavy blankets or a sauna.",
+};
+
+export const honeyForBabies = { ko: "돌 전 아기에게 꿀을 먹이지 마세요.", en: "Do not give honey to a baby under 1." };
+
+export const rubEye = { ko: "눈을 비비거나 누르지 마세요.", en: "Do not rub or press on the eye." };
+
+export const probeEar = {
+  ko: "귀에 면봉, 귀이개, 기름을 넣지 마세요.",
+  en: "Do not put cotton swabs, ear picks or oil in the ear.",
+};
+
+export const prickForStomach = {
+  ko: "체했다고 손을 따지 마세요. 감염될 수 있고 진료가 늦어져요.",
+  en: "Do not prick the fingers for an upset stomach. It risks infection and delays care.",
+};
+
+export const heatOnSkin = {
+  ko: "찜질팩을 맨살에 대거나 댄 채로 잠들지 마세요.",
+  en: "Do not put a heat pack on bare skin or fall asleep on it.",
 };

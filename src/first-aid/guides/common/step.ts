@@ -29,6 +29,11 @@ export const coldPack = {
   en: "Hold a cold pack wrapped in a towel on it, for up to 20 minutes at a time.",
 };
 
+export const askAboutPainRelief = {
+  ko: "통증이 힘들면 나이, 임신 여부, 먹는 약을 약사에게 알리고 진통제를 상담하세요.",
+  en: "For pain relief, ask a pharmacist. Mention age, pregnancy and other medicines.",
+};
+
 export const gatherMedicines = {
   ko: "먹고 있는 약이나 약 봉투를 챙기세요.",
   en: "Gather current medicines, or their packets, to show the staff.",
@@ -72,4 +77,21 @@ export const loosenClothes = {
 export const washWithSoap = {
   ko: "그 부위를 비누와 물로 부드럽게 씻으세요.",
   en: "Wash the area gently with soap and water.",
+};
+
+export const restAndDrink = { ko: "푹 쉬면서 물을 자주 마시세요.", en: "Rest, and drink water often." };
+
+export const saltWaterRinse = {
+  ko: "따뜻한 소금물로 헹구고 뱉으세요. 어린아이에게는 시키지 마세요.",
+  en: "Rinse or gargle with warm salt water and spit it out. Skip this for young children.",
+};
+
+export const blandMeals = {
+  ko: "먹을 수 있으면 죽처럼 순한 음식을 조금씩 드세요.",
+  en: "When you can eat, have small amounts of plain food, like rice porridge.",
+};
+
+export const testIfMaybePregnant = {
+  ko: "임신 가능성이 있으면 임신 검사를 하고 바로 진료를 받으세요.",
+  en: "If pregnancy is possible, take a test and get care right away.",
 };

@@ -5,6 +5,7 @@ import { burn } from "./burn";
 import { cutOrScrape } from "./cutOrScrape";
 import { punctureOrSplinter } from "./punctureOrSplinter";
 import { sprain } from "./sprain";
+import { sunburn } from "./sunburn";
 import { woundWatch } from "./woundWatch";
 
 export const everydayInjury: GuideGroupEntry = {
@@ -12,5 +13,5 @@ export const everydayInjury: GuideGroupEntry = {
   name: { ko: "상처·화상·삠", en: "Cuts, burns and sprains" },
   icon: "bandage",
   urgent: false,
-  guides: [burn, cutOrScrape, punctureOrSplinter, bruise, sprain, afterAFall, woundWatch],
+  guides: [burn, cutOrScrape, punctureOrSplinter, bruise, sprain, afterAFall, woundWatch, sunburn],
 };

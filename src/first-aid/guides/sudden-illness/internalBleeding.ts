@@ -39,7 +39,7 @@ export const internalBleeding: GuideEntry = {
     callIf.gutBleeding,
     callIf.shock,
     {
-      ko: "기침에 실핏줄보다 많은 피가 나오거나 숨이 찰 때",
+      ko: "기침에 피가 살짝 비치는 정도보다 많이 나오거나 숨이 찰 때",
       en: "A cough brings up more than streaks of blood, or they are breathless",
     },
   ],

@@ -1,0 +1,54 @@
+import type { GuideEntry } from "../../guide";
+import * as callIf from "../common/callIf";
+import * as doNot from "../common/doNot";
+
+export const childFever: GuideEntry = {
+  id: "child-fever",
+  title: { ko: "아이가 열이 날 때", en: "Fever in a child" },
+  keywords: {
+    ko: ["아이 열", "아기 열", "소아 발열", "접종열", "고열"],
+    en: ["baby fever", "kid fever", "toddler temperature"],
+  },
+  steps: [
+    { ko: "체온을 재고 시각과 함께 적어 두세요.", en: "Take the temperature, and write it down with the time." },
+    {
+      ko: "생후 3개월 미만이 38 °C 이상이면 해열제를 먹이지 말고 바로 119에 전화하세요.",
+      en: "Under 3 months with 38 °C (100.4 °F) or more, give no medicine and call 119 now.",
+    },
+    {
+      ko: "얇은 옷을 입히고 모유, 분유나 물을 자주 주세요. 6개월 전에는 맹물을 주지 않아요.",
+      en: "Dress them lightly and offer drinks often: only breast milk or formula before 6 months.",
+    },
+    {
+      ko: "힘들어하면 나이와 몸무게에 맞는 해열제를 약사에게 확인하세요.",
+      en: "If they are miserable, ask a pharmacist which fever medicine fits their age and weight.",
+    },
+    {
+      ko: "밤에도 반응, 숨, 발진, 소변을 살피세요.",
+      en: "Check their alertness, breathing, skin and urine, at night too.",
+    },
+    {
+      ko: "3~6개월에 39 °C 이상이거나, 열이 5일째이거나, 못 먹고 소변이 줄면 오늘 진료를 받으세요.",
+      en: "See a doctor today for 39 °C (102.2 °F) at 3 to 6 months, a fifth day of fever, or poor drinking and less urine.",
+    },
+  ],
+  warnings: [
+    {
+      ko: "찬물이나 알코올로 몸을 닦거나 손을 따지 마세요.",
+      en: "Do not sponge with cold water or alcohol, or prick the fingers.",
+    },
+    doNot.sweatItOut,
+    doNot.aspirinForChildren,
+  ],
+  callWhen: [
+    callIf.youngBabyFever,
+    callIf.floppyChild,
+    callIf.childStrugglingToBreathe,
+    callIf.meningitisSigns,
+    { ko: "경련할 때", en: "The child has a seizure" },
+  ],
+  nextIds: ["seizure", "very-ill-baby"],
+  source: "NHS, High temperature (fever) in children",
+  sourceUrl: "https://www.nhs.uk/conditions/fever-in-children/",
+  reviewedOn: "2027-01-07",
+};
