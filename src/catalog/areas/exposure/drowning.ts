@@ -93,6 +93,12 @@ export const drowning: SymptomEntry = {
         "물에서 나온 뒤 이런 경우에 해당하나요?",
         "Since leaving the water, does any of these describe it?",
         [
+          redFlag(
+            "self-harm",
+            "스스로를 해치려고 일부러 물에 들어갔어요",
+            "Went into the water on purpose, to self-harm",
+            "suicidal-thoughts",
+          ),
           needsEr(
             "coughing",
             "물에서 나온 뒤 기침이 멎지 않거나 가슴이 아파요",

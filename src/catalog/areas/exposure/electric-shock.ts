@@ -1,7 +1,6 @@
 import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, tetanusShot, worseningNow } from "../../blocks/followUps";
 import { who } from "../../blocks/who";
-import { colaUrine } from "../back-limbs/blocks";
 import { whenItHappened } from "../injuries/blocks";
 import { heartOrLungDisease, slowBreathing, unevenHeart } from "./blocks";
 
@@ -74,6 +73,12 @@ export const electricShock: SymptomEntry = {
       ),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        redFlag(
+          "self-harm",
+          "스스로를 해치려고 일부러 전기에 닿았어요",
+          "The shock was on purpose, to self-harm",
+          "suicidal-thoughts",
+        ),
         needsEr("burn", "감전된 뒤 피부나 입에 덴 자국이 있어요", "The shock left a burn on the skin or mouth"),
         needsEr(
           "through-body",
@@ -95,7 +100,6 @@ export const electricShock: SymptomEntry = {
           "심장병이나 심박동기가 있는데 감전됐어요",
           "A shock in someone with heart disease or a pacemaker",
         ),
-        colaUrine,
         needsDoctor(
           "later-signs",
           "감전 뒤 며칠째 두통이 있거나 눈, 귀가 불편해요",

@@ -63,10 +63,10 @@ export const medicineOverdose: SymptomEntry = {
       ask("amount", "얼마나 먹었나요?", "How much was taken?", [
         redFlag("large", "한 번 먹을 양의 두 배보다 많이 먹었어요", "More than twice the usual dose was taken at once"),
         redFlag("child-found", "아이가 혼자 약을 꺼내 먹었어요", "A child got hold of medicine and swallowed it"),
-        answer(
+        needsDoctor(
           "repeated",
-          "하루 넘게 정해진 양보다 조금씩 더 먹었어요",
-          "A little too much, again and again for a day or more",
+          "하루 넘게 약을 정해진 양보다 조금씩 더 먹었어요",
+          "A little too much medicine, again and again for a day or more",
         ),
         answer(
           "one-slip",
@@ -110,8 +110,8 @@ export const medicineOverdose: SymptomEntry = {
         ),
         needsDoctor(
           "not-own",
-          "남의 약이나 모르는 약을 먹었거나, 여러 번 더 먹었어요",
-          "It was someone else's or an unknown medicine, or happened more than once",
+          "남의 약이나 무슨 약인지 모르는 약을 먹었어요",
+          "It was someone else's medicine, or an unknown one",
         ),
       ]),
     ],
