@@ -1,7 +1,7 @@
 import { daysInWeek, minutesInDay } from "date-fns/constants";
 import { range } from "es-toolkit/math";
-import type { Span } from "./facility";
-import { minutesOf, openingsOn } from "./hours";
+import type { Facility, Span } from "./facility";
+import { minutesOf, openingsOn, openStateAt } from "./hours";
 import { calendarOf, clockTime, koreaDay, koreaMinute } from "./koreaTime";
 
 const CLOSING_SOON_MINUTES = 30;
@@ -45,4 +45,9 @@ export function hoursStatusAt(hours: Span[], now: Date): HoursStatus {
   const day = koreaDay(next.start);
   const time = clockTime(next.start);
   return day === today ? { kind: "opensToday", time } : { kind: "opensOn", weekday: calendarOf(day).weekday, time };
+}
+
+/** The provider's note, when it speaks of a break that the hours of an open place leave out. */
+export function lunchNoteAt({ hours, hoursNote = "" }: Facility, now: Date): string | undefined {
+  return /점심|중식|휴게/.test(hoursNote) && openStateAt(hours, now) === "open" ? hoursNote : undefined;
 }

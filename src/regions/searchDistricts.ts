@@ -1,10 +1,17 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy, uniqBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
+import type { Localized } from "../catalog/localized";
 import { DISTRICTS, type District } from "./districts";
-import { keystrokes, loosely, spellingsOf, type Spellings } from "./spellings";
+import { everydayName, keystrokes, loosely, spellingsOf, type Spellings } from "./spellings";
 
 /** Province, city and gu: whatever follows them in a pasted address is the street. */
 const MAX_WORDS = 6;
+
+/** Searching for one of these lists its districts, which lets someone choose without typing. */
+export const PROVINCE_NAMES: Localized[] = uniqBy(DISTRICTS, ({ sidoKo }) => sidoKo).map(({ sidoKo, sidoEn }) => ({
+  ko: everydayName(sidoKo),
+  en: sidoEn,
+}));
 
 type Entry = { district: District; name: Spellings[]; province: Spellings; formerAddresses: Spellings[][] };
 
@@ -58,7 +65,6 @@ function matching(text: string, entries: Entry[]): District[] {
  * province, best first. Words at the end that match nothing ("강남구 역삼동", "Suwon city") are let go.
  */
 export function searchDistricts(query: string): District[] {
-  if (query.trim() === "") return DISTRICTS;
   const words = query.split(/\s+/).map(keystrokes).filter(Boolean).slice(0, MAX_WORDS);
   for (let count = words.length; count > 0; count--) {
     const text = words.slice(0, count).join("");

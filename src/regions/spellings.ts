@@ -19,10 +19,15 @@ export function keystrokes(text: string): string {
   );
 }
 
+/** The name people say: 서울 for 서울특별시, 충북 for 충청북도. */
+export function everydayName(word: string): string {
+  return word.replace(/^(.).([남북]도)$/, "$1$2").replace(UNIT, "");
+}
+
 /** 서울특별시 is also 서울 and 서울시; 충청북도 is also 충북 and 충청도. */
 function shortForms(word: string): string[] {
   const stem = word.replace(UNIT, "");
-  return [word, stem, stem + word.slice(-1), word.replace(/^(.).([남북])도$/, "$1$2"), word.replace(/[남북]도$/, "도")];
+  return [word, stem, stem + word.slice(-1), everydayName(word), word.replace(/[남북]도$/, "도")];
 }
 
 /** Remembered, since each province is spelled for every one of its districts. */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "@jest/globals";
 import fc from "fast-check";
-import { holidayCautionAt } from "../../src/facilities/holidays";
+import { holidayCautionFor } from "../../src/facilities/holidays";
 import { openStateAt } from "../../src/facilities/hours";
 import { hoursStatusAt } from "../../src/facilities/hoursStatus";
 import { daily, korea } from "../support/facilities";
@@ -48,7 +48,8 @@ test.each([
   ["2027-03-01 12:00", null],
   ["2099-06-01 12:00", "unchecked"],
 ])("the holiday caution at %s is %s", (time, caution) => {
-  expect(holidayCautionAt(korea(time))).toBe(caution);
+  expect(holidayCautionFor(["pharmacy"], korea(time))).toBe(caution);
+  expect(holidayCautionFor(["er", "aed"], korea(time))).toBeNull();
 });
 
 describe("against a minute-by-minute reference", () => {

@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 import { getChoseong } from "es-hangul";
 import { DISTRICTS } from "../../src/regions/districts";
 import { isInKorea } from "../../src/regions/isInKorea";
-import { searchDistricts } from "../../src/regions/searchDistricts";
+import { PROVINCE_NAMES, searchDistricts } from "../../src/regions/searchDistricts";
 
 const found = (query) => searchDistricts(query).map(({ sidoEn, nameKo }) => `${sidoEn} ${nameKo}`);
 
@@ -44,8 +44,13 @@ test("a former name finds each district that took its place", () => {
   expect(found("인천 중구")).toEqual(["Incheon 제물포구", "Incheon 영종구"]);
 });
 
-test("an empty box lists every district, and nonsense none", () => {
-  expect([" ", "xyz", "123", "ㅋ".repeat(5000)].map((query) => found(query).length)).toEqual([256, 0, 0, 0]);
+test("an empty box and nonsense find nothing", () => {
+  expect([" ", "xyz", "123", "ㅋ".repeat(5000)].map((query) => found(query).length)).toEqual([0, 0, 0, 0]);
+});
+
+test.each(["ko", "en"])("the provinces' names in %s lead to every district, each once", (language) => {
+  const listed = PROVINCE_NAMES.flatMap((name) => searchDistricts(name[language]));
+  expect([listed.length, new Set(listed).size]).toEqual([256, 256]);
 });
 
 test("Korea holds every district and its far islands, and not its neighbours", () => {

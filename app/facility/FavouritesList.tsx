@@ -1,0 +1,68 @@
+import { useIsFocused } from "@react-navigation/native";
+import { PlaceList } from "../../components/facility/PlaceList";
+import { PlaceRow } from "../../components/facility/PlaceRow";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Margins } from "../../components/ui/layout";
+import { Skeleton } from "../../components/ui/Skeleton";
+import type { Facility } from "../../src/facilities/facility";
+import { useFacility } from "../../src/hooks/useFacility";
+import { useNow } from "../../src/hooks/useNow";
+import { useOrigin } from "../../src/hooks/useOrigin";
+import { useSettings } from "../../src/hooks/useSettings";
+import { useAppSelector } from "../../src/hooks/useStore";
+import { distanceFromText } from "../../src/i18n/facilityText";
+import { useT } from "../../src/i18n/useT";
+import { selectFavourites } from "../../src/store/favourites";
+import { useAppNavigation } from "../navigation/routes";
+import { FavouriteStar } from "./FavouriteStar";
+
+export function FavouritesList() {
+  const t = useT();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const [{ unit }] = useSettings();
+  const favourites = useAppSelector(selectFavourites);
+  const isReading = useAppSelector((state) => state.storageStatus.read === "reading");
+  const origin = useOrigin(useIsFocused() && favourites.length > 0, { mayPrompt: false });
+
+  if (favourites.length === 0) {
+    const openMap = { label: t("facility.findOnMap"), onPress: () => navigation.navigate("Tabs", { screen: "Map" }) };
+    return (
+      <Margins>
+        {isReading ? (
+          <Skeleton label={t("favourites.loading")} />
+        ) : (
+          <EmptyState
+            icon="star-outline"
+            title={t("favourites.empty")}
+            detail={t("favourites.emptyDetail")}
+            action={openMap}
+          />
+        )}
+      </Margins>
+    );
+  }
+  return (
+    <PlaceList
+      items={favourites}
+      renderRow={({ facility }) => (
+        <FavouriteRow kept={facility} distance={distanceFromText(t, origin, facility, unit)} now={now} />
+      )}
+    />
+  );
+}
+
+function FavouriteRow({ kept, distance, now }: { kept: Facility; distance?: string; now: Date }) {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const facility = useFacility(kept.id) ?? kept;
+  return (
+    <PlaceRow
+      facility={facility}
+      distance={distance}
+      now={now}
+      onOpen={() => navigation.navigate("FacilityDetail", { facilityId: facility.id })}
+      action={<FavouriteStar facility={facility} label={t("facility.favouritePlace", { name: facility.name })} />}
+    />
+  );
+}

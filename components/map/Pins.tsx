@@ -1,0 +1,77 @@
+import { StyleSheet, View } from "react-native";
+import type { FacilityType } from "../../src/facilities/facility";
+import { color, radius, size, space, tones } from "../../src/ui/tokens";
+import { FACILITY_LOOK } from "../facility/facilityLook";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+
+/** `type` is null for a mix of types. `open` means that at least one place under the pin is open. */
+export type PinLook = { type: FacilityType | null; count: number; open: boolean; hidesEr: boolean };
+
+/** Filled when open and hollow when not, so the state does not rest on colour. */
+export function PlacePin({ type, count, open, hidesEr }: PinLook) {
+  const look = type && FACILITY_LOOK[type];
+  const { solid } = tones[look?.tone ?? "neutral"];
+  const [fill, ink] = open ? [solid, color.onSolid] : [color.surface, solid];
+  return (
+    <View style={styles.target}>
+      <View style={[styles.pin, count > 1 && styles.wide, { backgroundColor: fill, borderColor: ink }]}>
+        {look && <Icon name={look.icon} color={ink} size="sm" />}
+        {count > 1 && (
+          <Text variant="label" color={ink} maxScale={1}>
+            {count}
+          </Text>
+        )}
+      </View>
+      {hidesEr && (
+        <View style={styles.badge}>
+          <Icon name={FACILITY_LOOK.er.icon} color={color.onSolid} size="sm" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The familiar blue dot is kept for the person's own position. */
+export function OriginPin({ isOwn }: { isOwn: boolean }) {
+  if (!isOwn) return <Icon name="flag" color={color.text} size="lg" />;
+  return (
+    <View style={styles.halo}>
+      <View style={styles.dot} />
+    </View>
+  );
+}
+
+const PIN = size.touch - space.md;
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.touch, height: size.touch, alignItems: "center", justifyContent: "center" },
+  pin: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xxs,
+    minWidth: PIN,
+    height: PIN,
+    borderRadius: radius.round,
+    borderWidth: size.stroke,
+  },
+  wide: { paddingHorizontal: space.sm },
+  badge: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    padding: size.hairline,
+    borderRadius: radius.round,
+    backgroundColor: tones.danger.solid,
+  },
+  halo: { padding: space.xs, borderRadius: radius.round, backgroundColor: tones.primary.border },
+  dot: {
+    width: size.icon.sm,
+    height: size.icon.sm,
+    borderRadius: radius.round,
+    borderWidth: size.stroke,
+    borderColor: color.surface,
+    backgroundColor: tones.primary.solid,
+  },
+});
