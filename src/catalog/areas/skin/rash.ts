@@ -20,6 +20,7 @@ import {
   allergicCollapse,
   bandOfBlisters,
   blistersNearEye,
+  newbornSkin,
   newMedicine,
   peelingSkin,
   rashAfterMedicine,
@@ -45,8 +46,8 @@ const feverishRash = anyOf(
     ),
     needsEr(
       "very-unwell",
-      "39 °C 이상 열과 발진에 심한 두통, 구토, 관절통이 함께 있어요",
-      "A rash and 39 °C (102.2 °F) or more, with a bad headache, vomiting or joint pain",
+      "39 °C 이상 열과 발진에 심한 두통, 관절통, 잦은 구토가 함께 있어요",
+      "A rash and 39 °C (102.2 °F) or more, with a bad headache, joint pain or repeated vomiting",
       "fever",
     ),
     needsEr(
@@ -134,11 +135,14 @@ export const rash: SymptomEntry = {
           sign.abnormalCryOrFontanelle,
         ]),
       ),
-      ask(
-        "fever",
-        "열이 있나요? (38 °C 이상이거나 몸이 뜨거움)",
-        "Is there a fever (38 °C / 100.4 °F or more, or feeling hot)?",
-        [opens(yes(rashWithFever), feverishRash), no, opens(notSure(), feverishRash)],
+      onlyFor(
+        ["infant", "child", "adult", "older"],
+        ask(
+          "fever",
+          "열이 있나요? (38 °C 이상이거나 몸이 뜨거움)",
+          "Is there a fever (38 °C / 100.4 °F or more, or feeling hot)?",
+          [opens(yes(rashWithFever), feverishRash), no, opens(notSure(), feverishRash)],
+        ),
       ),
       anyOf("urgent", "발진이 이런 모습인가요?", "Does the rash look like any of these?", [
         blistersNearEye,
@@ -154,6 +158,7 @@ export const rash: SymptomEntry = {
         yellowCrusts,
         warmRedPatch,
       ]),
+      newbornSkin,
       onlyFor(
         ["infant", "child", "adult", "older"],
         anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
