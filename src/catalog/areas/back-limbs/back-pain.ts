@@ -1,4 +1,4 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, opens, redFlag, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
 import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
@@ -12,6 +12,24 @@ import {
   saddleNumbness,
   tearingPain,
 } from "./blocks";
+
+const feverOrUrine = needsDoctor(
+  "fever-or-urine",
+  "열이 나거나, 소변 볼 때 아프거나 피가 섞여요",
+  "Fever, or burning or blood when passing urine",
+  "before-your-visit",
+);
+
+const infectionSigns = anyOf("infection-signs", "이런 증상도 있나요?", "Is there any of these as well?", [
+  sign.sepsisSigns,
+  sign.feverWithStiffNeck,
+  needsEr(
+    "fever-and-nerve",
+    "열이 나면서 다리가 저리거나 힘이 빠져요",
+    "Fever with a numb or weak leg",
+    "before-your-visit",
+  ),
+]);
 
 const where = ask("where", "어디가 가장 아픈가요?", "Where does the back hurt most?", [
   answer("upper", "등 위쪽", "The upper back"),
@@ -154,16 +172,11 @@ export const backPain: SymptomEntry = {
         ),
       ]),
       anyOf("pattern", "통증이 이런 양상인가요?", "Does the back pain follow any of these patterns?", [
+        opens(feverOrUrine, infectionSigns),
         needsDoctor(
           "nerve",
           "한쪽 무릎 아래까지 저리고 아프거나 발에 힘이 조금 빠져요",
           "Pain or numbness runs below one knee, or that foot is a little weak",
-        ),
-        needsDoctor(
-          "fever-or-urine",
-          "열이 나거나, 소변 볼 때 아프거나 피가 섞여요",
-          "Fever, or burning or blood when passing urine",
-          "urinary-trouble",
         ),
         needsDoctor(
           "fragile-bones",

@@ -92,7 +92,7 @@ export const legSwelling: SymptomEntry = {
           "심장, 콩팥, 간 질환이 있거나 며칠 새 2 kg 넘게 늘었어요",
           "Heart, kidney or liver disease, or a gain of over 2 kg (4 lb) in days",
         ),
-        needsDoctor("one-side", "한쪽 발이나 발목만 부었어요", "Only one foot or ankle is swollen"),
+        needsDoctor("one-side", "한쪽 다리나 발만 부었어요", "Only one leg, ankle or foot is swollen"),
         needsDoctor("medicine", "새 약을 먹은 뒤 붓기 시작했어요", "It began after starting a new medicine"),
         needsDoctor("sore", "부은 곳이 헐거나 진물이 나요", "The swollen skin is broken or weeping"),
         needsDoctor(
