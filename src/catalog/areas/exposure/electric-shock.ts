@@ -1,4 +1,4 @@
-import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, tetanusShot, worseningNow } from "../../blocks/followUps";
 import { who } from "../../blocks/who";
 import { whenItHappened } from "../injuries/blocks";
@@ -105,6 +105,15 @@ export const electricShock: SymptomEntry = {
           "감전 뒤 며칠째 두통이 있거나 눈, 귀가 불편해요",
           "Headache, or eye or ear trouble, for days since the shock",
         ),
+      ]),
+      ask("supply", "어떤 전기에 감전됐나요?", "What gave the shock?", [
+        needsDoctor(
+          "mains",
+          "콘센트나 가전제품의 전기(220 V)에 감전됐어요",
+          "A shock from a socket or mains appliance (220 V)",
+        ),
+        answer("harmless", "정전기나 작은 건전지였어요", "Static, or a small battery"),
+        notSure(needsDoctor("unknown", "어떤 전기에 감전됐는지 몰라요", "The source of the shock is unknown")),
       ]),
     ],
     erBranch: [worseningNow, fitToTravel, whenItHappened, heartOrLungDisease, tetanusShot],
