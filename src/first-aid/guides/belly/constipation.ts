@@ -6,7 +6,10 @@ export const constipation: GuideEntry = {
   title: { ko: "변비", en: "Constipation" },
   keywords: { ko: ["변비", "변이 안 나와요", "딱딱한 변"], en: ["constipated", "can't poop", "hard stool"] },
   steps: [
-    { ko: "물을 넉넉히 마시세요.", en: "Drink plenty of water." },
+    {
+      ko: "물을 넉넉히 마시세요. 아기는 평소대로 모유나 분유를 먹이세요.",
+      en: "Drink plenty of water. For a baby, keep to the usual breast milk or formula.",
+    },
     { ko: "채소, 과일, 잡곡을 조금씩 늘리세요.", en: "Slowly add vegetables, fruit and whole grains." },
     {
       ko: "매일 걷고, 변이 마려우면 바로 화장실에 가세요.",

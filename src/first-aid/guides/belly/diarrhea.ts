@@ -1,5 +1,6 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
+import * as doNot from "../common/doNot";
 import * as step from "../common/step";
 
 export const diarrhea: GuideEntry = {
@@ -29,10 +30,7 @@ export const diarrhea: GuideEntry = {
       ko: "열이나 혈변이 있을 때 지사제를 먹지 마세요.",
       en: "Do not take medicine to stop it if there is fever or blood.",
     },
-    {
-      ko: "술, 커피, 기름지거나 매운 음식을 먹지 마세요.",
-      en: "Do not have alcohol, coffee, or greasy or spicy food.",
-    },
+    doNot.eatHarshFood,
   ],
   callWhen: [callIf.gutBleeding, callIf.severeBellyPain, callIf.shock],
   nextIds: ["dehydration"],

@@ -8,7 +8,7 @@ export const vomiting: GuideEntry = {
   title: { ko: "메스꺼움·구토", en: "Nausea or vomiting" },
   keywords: {
     ko: ["토해요", "구역질", "울렁거려요", "멀미", "식중독"],
-    en: ["throwing up", "nauseous", "vomit", "food poisoning"],
+    en: ["vomiting", "nausea", "throwing up", "nauseous", "vomit", "food poisoning"],
   },
   steps: [
     { ko: "상체를 세워 앉거나 옆으로 누우세요.", en: "Sit up, or lie on your side." },
@@ -22,13 +22,7 @@ export const vomiting: GuideEntry = {
       en: "Get care now if water will not stay down, there is no urine for 8 hours, or it lasts over 2 days.",
     },
   ],
-  warnings: [
-    {
-      ko: "술, 커피, 기름지거나 매운 음식을 먹지 마세요.",
-      en: "Do not have alcohol, coffee, or greasy or spicy food.",
-    },
-    doNot.prickForStomach,
-  ],
+  warnings: [doNot.eatHarshFood, doNot.prickForStomach],
   callWhen: [callIf.gutBleeding, callIf.severeBellyPain, callIf.worstHeadache, callIf.heartSigns],
   nextIds: ["dehydration"],
   source: "MedlinePlus, When you have nausea and vomiting",

@@ -7,7 +7,7 @@ export const animalBite: GuideEntry = {
   title: { ko: "동물·사람에게 물렸을 때", en: "Animal or human bite" },
   keywords: {
     ko: ["개에 물렸어요", "강아지", "고양이에게 물렸어요", "할퀴었어요", "광견병", "교상"],
-    en: ["dog bite", "cat bite", "cat scratch", "rabies", "bat"],
+    en: ["dog bite", "bitten by a dog", "cat bite", "cat scratch", "rabies", "bat"],
   },
   steps: [
     { ko: "동물에게서 떨어져 안전한 곳으로 가세요.", en: "Get safely away from the animal." },
@@ -18,8 +18,8 @@ export const animalBite: GuideEntry = {
     { ko: "비누와 흐르는 물로 15분 동안 씻으세요.", en: "Wash it with soap and running water for 15 minutes." },
     { ko: "깨끗한 거즈로 느슨하게 덮으세요.", en: "Cover it loosely with clean gauze." },
     {
-      ko: "주인의 연락처와 광견병 접종 여부를 확인하세요.",
-      en: "Get the owner's number, and ask about the animal's rabies shots.",
+      ko: "주인이 있는 동물이면 연락처와 광견병 접종 여부를 확인하세요.",
+      en: "If it is a pet, get the owner's number and ask about its rabies shots.",
     },
     {
       ko: "피부가 뚫렸으면 오늘, 야생동물이나 박쥐였다면 지금 바로 진료를 받으세요.",

@@ -6,7 +6,10 @@ import * as step from "../common/step";
 export const beeSting: GuideEntry = {
   id: "bee-sting",
   title: { ko: "벌에 쏘였을 때", en: "Bee or wasp sting" },
-  keywords: { ko: ["벌 쏘임", "말벌", "벌침", "땅벌", "벌초"], en: ["bee", "wasp", "hornet", "stung", "stinger"] },
+  keywords: {
+    ko: ["벌", "벌 쏘임", "벌에 쏘였어요", "말벌", "벌침", "땅벌", "벌초"],
+    en: ["bee", "wasp", "hornet", "stung", "stinger"],
+  },
   steps: [
     { ko: "머리를 감싸고 벌이 없는 곳으로 멀리 피하세요.", en: "Cover your head and get well away from the bees." },
     {

@@ -4,7 +4,7 @@ import * as step from "../common/step";
 export const snakeBite: GuideEntry = {
   id: "snake-bite",
   title: { ko: "뱀에 물렸을 때", en: "Snake bite" },
-  keywords: { ko: ["뱀", "독사", "살모사", "뱀 물림"], en: ["snake", "viper", "venom", "snakebite"] },
+  keywords: { ko: ["뱀", "뱀에 물렸어요", "독사", "살모사", "뱀 물림"], en: ["snake", "viper", "venom", "snakebite"] },
   steps: [
     { ko: "뱀이 닿지 않는 곳으로 천천히 물러나세요.", en: "Back slowly out of the snake's reach." },
     step.call119,

@@ -1,6 +1,7 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
 import * as doNot from "../common/doNot";
+import * as step from "../common/step";
 
 export const childFever: GuideEntry = {
   id: "child-fever",
@@ -10,7 +11,7 @@ export const childFever: GuideEntry = {
     en: ["baby fever", "kid fever", "toddler temperature"],
   },
   steps: [
-    { ko: "체온을 재고 시각과 함께 적어 두세요.", en: "Take the temperature, and write it down with the time." },
+    step.recordTemperature,
     {
       ko: "생후 3개월 미만이 38 °C 이상이면 해열제를 먹이지 말고 바로 119에 전화하세요.",
       en: "Under 3 months with 38 °C (100.4 °F) or more, give no medicine and call 119 now.",

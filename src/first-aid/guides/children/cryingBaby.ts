@@ -39,6 +39,7 @@ export const cryingBaby: GuideEntry = {
     callIf.floppyChild,
     callIf.youngBabyFever,
     callIf.greenVomit,
+    { ko: "아기를 흔들었거나, 해칠까 봐 두려울 때", en: "The baby was shaken, or you are afraid you may hurt them" },
     { ko: "울음이 약하거나 날카롭거나, 숫구멍이 불룩할 때", en: "The cry is weak or shrill, or the soft spot bulges" },
   ],
   nextIds: ["very-ill-baby"],

@@ -4,6 +4,7 @@ import { childCough } from "./childCough";
 import { childFever } from "./childFever";
 import { childVomitingDiarrhea } from "./childVomitingDiarrhea";
 import { cryingBaby } from "./cryingBaby";
+import { limpingChild } from "./limpingChild";
 import { newbornJaundice } from "./newbornJaundice";
 
 export const children: GuideGroupEntry = {
@@ -11,5 +12,5 @@ export const children: GuideGroupEntry = {
   name: { ko: "아기·어린이", en: "Babies and children" },
   icon: "happy",
   urgent: false,
-  guides: [childFever, childCough, childVomitingDiarrhea, cryingBaby, babyFeeding, newbornJaundice],
+  guides: [childFever, childCough, childVomitingDiarrhea, cryingBaby, babyFeeding, newbornJaundice, limpingChild],
 };

@@ -134,3 +134,8 @@ export const piercedEye = {
   ko: "눈에 무언가 박혔거나 눈알이 찢어졌을 때",
   en: "Something is stuck in the eye, or the eyeball is cut",
 };
+
+export const coughingBlood = {
+  ko: "기침에 피가 살짝 비치는 정도보다 많이 나오거나 숨이 찰 때",
+  en: "A cough brings up more than streaks of blood, or they are breathless",
+};

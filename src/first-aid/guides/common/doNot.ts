@@ -108,3 +108,8 @@ export const heatOnSkin = {
   ko: "찜질팩을 맨살에 대거나 댄 채로 잠들지 마세요.",
   en: "Do not put a heat pack on bare skin or fall asleep on it.",
 };
+
+export const eatHarshFood = {
+  ko: "술, 커피, 기름지거나 매운 음식을 먹지 마세요.",
+  en: "Do not have alcohol, coffee, or greasy or spicy food.",
+};

@@ -79,7 +79,7 @@ export const washWithSoap = {
   en: "Wash the area gently with soap and water.",
 };
 
-export const restAndDrink = { ko: "푹 쉬면서 물을 자주 마시세요.", en: "Rest, and drink water often." };
+export const restAndDrink = { ko: "푹 쉬면서 수분을 자주 보충하세요.", en: "Rest, and keep up fluids." };
 
 export const saltWaterRinse = {
   ko: "따뜻한 소금물로 헹구고 뱉으세요. 어린아이에게는 시키지 마세요.",
@@ -95,3 +95,12 @@ export const testIfMaybePregnant = {
   ko: "임신 가능성이 있으면 임신 검사를 하고 바로 진료를 받으세요.",
   en: "If pregnancy is possible, take a test and get care right away.",
 };
+
+export const recordTemperature = {
+  ko: "체온을 재고 시각과 함께 적어 두세요.",
+  en: "Take the temperature, and write it down with the time.",
+};
+
+export const coolSoftFood = { ko: "시원하고 부드러운 음식을 드세요.", en: "Eat cool, soft food." };
+
+export const coolTheItch = { ko: "가려운 곳에 찬 물수건을 대세요.", en: "Lay a cool, wet cloth where it itches." };

@@ -14,6 +14,10 @@ export const bruise: GuideEntry = {
     step.coldPack,
     { ko: "부으면 탄력 붕대를 조이지 않게 감으세요.", en: "If it swells, wrap it lightly in an elastic bandage." },
     {
+      ko: "손가락이면 반지를 빼세요. 굽혀지지 않거나 손톱 밑에 피가 많이 고이면 오늘 진료를 받으세요.",
+      en: "For a finger, take off rings. See a doctor today if it will not bend or much blood pools under the nail.",
+    },
+    {
       ko: "3일 뒤에도 아프거나, 이유 없이 멍이 들거나, 피를 묽게 하는 약을 먹으면 진료를 받으세요.",
       en: "See a doctor if it still hurts after 3 days, came with no cause, or you take a blood thinner.",
     },

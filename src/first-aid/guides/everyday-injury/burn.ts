@@ -6,7 +6,7 @@ export const burn: GuideEntry = {
   id: "burn",
   title: { ko: "화상", en: "Burn or scald" },
   keywords: {
-    ko: ["화상", "데었어요", "뜨거운 물", "기름이 튀었어요", "화학 화상", "저온 화상"],
+    ko: ["화상", "데었어요", "데였어요", "뜨거운 물", "기름이 튀었어요", "화학 화상", "저온 화상"],
     en: ["burn", "scald", "boiling water", "hot oil", "chemical burn", "burnt"],
   },
   steps: [

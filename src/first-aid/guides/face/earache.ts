@@ -8,7 +8,7 @@ export const earache: GuideEntry = {
   title: { ko: "귀가 아프거나 진물이 날 때", en: "Earache or ear discharge" },
   keywords: {
     ko: ["귀 통증", "귀가 아파요", "중이염", "외이도염", "귀 고름"],
-    en: ["ear pain", "ear infection", "runny ear", "swimmer's ear"],
+    en: ["earache", "ear pain", "ear infection", "runny ear", "swimmer's ear"],
   },
   steps: [
     { ko: "따뜻한 수건을 귀에 대세요.", en: "Hold a warm cloth against the ear." },

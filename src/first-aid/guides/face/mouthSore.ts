@@ -11,7 +11,7 @@ export const mouthSore: GuideEntry = {
   },
   steps: [
     step.saltWaterRinse,
-    { ko: "시원하고 부드러운 음식을 드세요.", en: "Eat cool, soft food." },
+    step.coolSoftFood,
     { ko: "부드러운 칫솔로 살살 닦으세요.", en: "Brush gently with a soft toothbrush." },
     step.askAboutPainRelief,
     {
@@ -23,7 +23,7 @@ export const mouthSore: GuideEntry = {
     { ko: "소금으로 문지르거나 맵고 신 음식을 먹지 마세요.", en: "Do not rub salt on it, or eat spicy or sour food." },
   ],
   callWhen: [callIf.throatClosing, callIf.peelingRash],
-  source: "MedlinePlus, Oral mucositis: self-care",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000047.htm",
+  source: "NHS 111 Wales, Mouth ulcer",
+  sourceUrl: "https://111.wales.nhs.uk/mouthulcer",
   reviewedOn: "2027-01-07",
 };

@@ -4,7 +4,10 @@ import * as callIf from "../common/callIf";
 export const nosebleed: GuideEntry = {
   id: "nosebleed",
   title: { ko: "코피", en: "Nosebleed" },
-  keywords: { ko: ["코피", "코에서 피", "비출혈"], en: ["nose bleed", "bloody nose", "epistaxis"] },
+  keywords: {
+    ko: ["코피", "코피가 안 멈춰요", "코에서 피", "비출혈"],
+    en: ["nose bleed", "nose won't stop bleeding", "bloody nose", "epistaxis"],
+  },
   steps: [
     { ko: "앉아서 고개를 앞으로 숙이세요.", en: "Sit down and lean forward." },
     {

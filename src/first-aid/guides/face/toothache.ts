@@ -7,7 +7,7 @@ export const toothache: GuideEntry = {
   title: { ko: "치통·잇몸 통증", en: "Toothache or sore gums" },
   keywords: {
     ko: ["이가 아파요", "충치", "잇몸이 부었어요", "잇몸 출혈", "사랑니", "이빨"],
-    en: ["tooth pain", "cavity", "bleeding gums", "wisdom tooth", "dental abscess"],
+    en: ["toothache", "tooth pain", "cavity", "bleeding gums", "wisdom tooth", "dental abscess"],
   },
   steps: [
     step.saltWaterRinse,

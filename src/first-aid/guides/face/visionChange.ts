@@ -26,7 +26,7 @@ export const visionChange: GuideEntry = {
     { ko: "서서히 흐려진 것도 안과에서 확인하세요.", en: "Have gradual blurring checked by an eye doctor too." },
   ],
   warnings: [
-    { ko: "자고 나면 낫겠지 하고 기다리지 마세요.", en: "Do not let them sleep it off." },
+    { ko: "아프지 않다고 진료를 미루지 마세요.", en: "Do not put off care because it does not hurt." },
     doNot.rubEye,
     doNot.drive,
   ],

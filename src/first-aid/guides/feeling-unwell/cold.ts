@@ -8,7 +8,7 @@ export const cold: GuideEntry = {
   title: { ko: "감기·코막힘", en: "A cold or blocked nose" },
   keywords: {
     ko: ["감기", "콧물", "코막힘", "비염", "축농증", "재채기"],
-    en: ["common cold", "runny nose", "stuffy nose", "sinus", "sneezing", "hay fever"],
+    en: ["cold", "common cold", "runny nose", "stuffy nose", "sinus", "sneezing", "hay fever"],
   },
   steps: [
     step.restAndDrink,

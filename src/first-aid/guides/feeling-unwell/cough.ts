@@ -9,7 +9,10 @@ export const cough: GuideEntry = {
   keywords: { ko: ["기침", "가래", "마른기침", "기관지염"], en: ["coughing", "phlegm", "mucus", "bronchitis"] },
   steps: [
     step.restAndDrink,
-    { ko: "따뜻한 꿀물로 목을 달래세요.", en: "Soothe your throat with honey in warm water." },
+    {
+      ko: "돌이 지났다면 따뜻한 꿀물로 목을 달래세요.",
+      en: "For anyone over 1, soothe the throat with honey in warm water.",
+    },
     { ko: "잘 때는 상체를 조금 높이세요.", en: "Prop yourself up a little to sleep." },
     { ko: "사람들 곁에서는 마스크를 쓰세요.", en: "Wear a mask around other people." },
     {
@@ -22,14 +25,7 @@ export const cough: GuideEntry = {
     doNot.honeyForBabies,
     doNot.leftoverAntibiotics,
   ],
-  callWhen: [
-    callIf.hardToBreathe,
-    callIf.sepsisSigns,
-    {
-      ko: "기침에 피가 살짝 비치는 정도보다 많이 나오거나 숨이 찰 때",
-      en: "A cough brings up more than streaks of blood, or they are breathless",
-    },
-  ],
+  callWhen: [callIf.hardToBreathe, callIf.sepsisSigns, callIf.coughingBlood],
   source: "NHS, Bronchitis",
   sourceUrl: "https://www.nhs.uk/conditions/bronchitis/",
   reviewedOn: "2027-01-07",

@@ -11,8 +11,8 @@ export const dehydration: GuideEntry = {
   steps: [
     { ko: "시원한 곳에서 쉬세요.", en: "Rest somewhere cool." },
     {
-      ko: "물을 조금씩 자주 마시세요. 아기는 모유나 분유를 더 자주 먹이세요.",
-      en: "Take frequent small drinks. Give a baby breast milk or formula more often.",
+      ko: "물을 조금씩 자주 마시세요. 아기에게는 물 대신 모유나 분유를 더 자주 먹이세요.",
+      en: "Take frequent small drinks. Give a baby extra breast milk or formula, not water.",
     },
     {
       ko: "토하거나 설사했으면 약국에서 경구 수액을 구하세요.",

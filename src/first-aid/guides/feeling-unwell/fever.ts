@@ -11,7 +11,7 @@ export const fever: GuideEntry = {
     en: ["fever", "high temperature", "chills", "flu", "shivering"],
   },
   steps: [
-    { ko: "체온을 재고 시각과 함께 적어 두세요.", en: "Take the temperature, and write it down with the time." },
+    step.recordTemperature,
     step.restAndDrink,
     {
       ko: "옷은 가볍게 입고, 떨릴 때만 얇은 이불을 덮으세요.",

@@ -8,10 +8,14 @@ export const highBloodSugar: GuideEntry = {
   keywords: { ko: ["고혈당", "당뇨", "당 수치", "케톤"], en: ["hyperglycemia", "diabetes", "high glucose", "ketones"] },
   steps: [
     {
+      ko: "정신이 흐리거나, 계속 토하거나, 숨이 가쁘면 119에 전화하세요.",
+      en: "Call 119 for drowsiness, repeated vomiting or fast breathing.",
+    },
+    {
       ko: "혈당을 재고, 2~4시간마다 다시 재어 적으세요.",
       en: "Test your blood sugar, and record it again every 2 to 4 hours.",
     },
-    { ko: "당이 없는 물을 자주 마시세요.", en: "Drink plain water often." },
+    { ko: "정신이 또렷하면 맹물을 자주 마시세요.", en: "If you are fully alert, drink plain water often." },
     {
       ko: "당뇨약과 인슐린은 의사와 정한 대로 쓰세요. 못 먹거나 토하면 바로 의사에게 물어보세요.",
       en: "Use diabetes medicine as agreed with your doctor. Ask them at once if you cannot eat or are vomiting.",

@@ -8,12 +8,12 @@ export const soreThroat: GuideEntry = {
   title: { ko: "목이 아프거나 쉬었을 때", en: "Sore throat or hoarse voice" },
   keywords: {
     ko: ["인후통", "목감기", "편도염", "목이 따가워요", "쉰 목소리"],
-    en: ["tonsillitis", "throat pain", "lost voice", "laryngitis"],
+    en: ["sore throat", "tonsillitis", "throat pain", "lost voice", "laryngitis"],
   },
   steps: [
     step.restAndDrink,
     step.saltWaterRinse,
-    { ko: "시원하고 부드러운 음식을 드세요.", en: "Eat cool, soft food." },
+    step.coolSoftFood,
     {
       ko: "목이 쉬었으면 말을 줄이세요. 속삭이는 것도 목에 무리가 돼요.",
       en: "If you are hoarse, rest your voice. Whispering strains it too.",

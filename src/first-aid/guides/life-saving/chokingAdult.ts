@@ -8,7 +8,7 @@ export const chokingAdult: GuideEntry = {
   title: { ko: "성인 기도 막힘", en: "Choking adult" },
   keywords: {
     ko: ["기도 막힘", "하임리히", "기도 폐쇄", "질식", "목에 걸렸어요", "떡이 목에 걸림"],
-    en: ["choking", "Heimlich", "food stuck in throat", "blocked airway", "abdominal thrusts"],
+    en: ["choking", "choke", "Heimlich", "food stuck in throat", "blocked airway", "abdominal thrusts"],
   },
   steps: [
     step.encourageCoughing,
@@ -22,7 +22,7 @@ export const chokingAdult: GuideEntry = {
     },
     {
       ko: "안 나오면 뒤에서 배꼽 바로 위에 주먹을 대고 안쪽 위로 5번 당기세요. 배가 부른 임신부는 가슴 가운데를 당기세요.",
-      en: "If it is still stuck, pull your fist in and up just above the navel, 5 times from behind. In late pregnancy, pull on the center of the chest.",
+      en: "If still stuck, pull your fist in and up just above the navel, 5 times from behind. In late pregnancy, use the center of the chest.",
     },
     {
       ko: "나올 때까지 등 치기 5번, 밀어내기 5번을 번갈아 하세요.",

@@ -7,8 +7,8 @@ export const chokingChild: GuideEntry = {
   id: "choking-child",
   title: { ko: "어린이 기도 막힘 (만 1세 이상)", en: "Choking child (1 year or older)" },
   keywords: {
-    ko: ["소아 하임리히", "아이 기도 폐쇄", "아이 질식", "사탕이 목에 걸렸어요"],
-    en: ["child choking", "toddler choking", "kid Heimlich", "candy stuck in throat"],
+    ko: ["소아 하임리히", "아이 기도 폐쇄", "아이 질식", "아이 목에 걸렸어요", "사탕이 목에 걸렸어요"],
+    en: ["child choking", "child choked", "kid choking", "toddler choking", "kid Heimlich", "candy stuck in throat"],
   },
   steps: [
     step.encourageCoughing,

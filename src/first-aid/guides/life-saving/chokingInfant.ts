@@ -8,7 +8,7 @@ export const chokingInfant: GuideEntry = {
   title: { ko: "아기 기도 막힘 (만 1세 미만)", en: "Choking baby (under 1 year)" },
   keywords: {
     ko: ["영아 하임리히", "영아 기도 폐쇄", "아기 질식", "아기 목에 걸렸어요"],
-    en: ["baby choking", "infant choking", "infant Heimlich", "chest thrusts"],
+    en: ["baby choking", "baby choked", "infant choking", "infant Heimlich", "chest thrusts"],
   },
   steps: [
     step.encourageCoughing,

@@ -7,7 +7,7 @@ export const cprAdult: GuideEntry = {
   id: "cpr-adult",
   title: { ko: "성인 심폐소생술", en: "CPR for an adult" },
   keywords: {
-    ko: ["심폐소생술", "심정지", "가슴 압박", "인공호흡", "숨을 안 쉬어요", "심장이 멈췄어요", "심장마비"],
+    ko: ["심폐소생술", "심정지", "가슴 압박", "인공호흡", "숨을 안 쉬어요", "심장이 멈췄어요"],
     en: ["CPR", "cardiac arrest", "chest compressions", "not breathing", "no pulse", "resuscitation", "mouth to mouth"],
   },
   steps: [

@@ -8,7 +8,7 @@ export const cprChild: GuideEntry = {
   title: { ko: "어린이 심폐소생술 (만 1세 이상)", en: "CPR for a child (1 year or older)" },
   keywords: {
     ko: ["소아 심폐소생술", "아이 심정지", "아이가 숨을 안 쉬어요", "아이 인공호흡"],
-    en: ["child CPR", "kid not breathing", "toddler", "pediatric resuscitation"],
+    en: ["child CPR", "child not breathing", "kid not breathing", "toddler", "pediatric resuscitation"],
   },
   steps: [
     { ko: "어깨를 두드리며 큰 소리로 이름을 불러 보세요.", en: "Tap the child's shoulders and shout their name." },

@@ -46,7 +46,7 @@ export const afterAssault: GuideEntry = {
     callIf.hardToBreathe,
   ],
   nextIds: ["emergency-contraception"],
-  source: "세명고등학교, 성폭력피해 직후 대처방법",
-  sourceUrl: "http://semyung.hs.kr/semyung-h/M010506/view/1899902?s_idx=6",
+  source: "NHS, What should I do immediately after a sexual assault or rape?",
+  sourceUrl: "https://www.nhs.uk/chq/pages/2482.aspx",
   reviewedOn: "2027-01-07",
 };

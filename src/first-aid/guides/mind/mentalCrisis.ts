@@ -2,9 +2,9 @@ import type { GuideEntry } from "../../guide";
 
 export const mentalCrisis: GuideEntry = {
   id: "mental-crisis",
-  title: { ko: "헛것이 보이거나 들릴 때", en: "Seeing or hearing things" },
+  title: { ko: "환각이 있거나 몹시 흥분했을 때", en: "Seeing or hearing things, or very agitated" },
   keywords: {
-    ko: ["환청", "환각", "환시", "망상", "조현병", "정신과 응급"],
+    ko: ["헛것이 보여요", "환청", "환각", "환시", "망상", "조현병", "정신과 응급"],
     en: ["hallucinations", "hearing voices", "psychosis", "paranoia", "delusions", "mental health crisis"],
   },
   steps: [

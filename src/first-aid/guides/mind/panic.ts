@@ -6,7 +6,7 @@ export const panic: GuideEntry = {
   title: { ko: "불안·공황", en: "Anxiety or panic" },
   keywords: {
     ko: ["공황", "공황 발작", "불안해요", "과호흡", "긴장", "초조"],
-    en: ["panic attack", "anxiety", "hyperventilating", "nervous", "stress"],
+    en: ["panic", "panic attack", "anxiety", "hyperventilating", "nervous", "stress"],
   },
   steps: [
     { ko: "안전한 곳에 앉아 두 발을 바닥에 붙이세요.", en: "Sit somewhere safe, with both feet on the floor." },

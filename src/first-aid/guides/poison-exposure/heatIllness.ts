@@ -39,7 +39,7 @@ export const heatIllness: GuideEntry = {
     callIf.hardToWake,
     {
       ko: "체온이 39.5 °C 이상이거나, 토하거나, 30분 식혀도 낫지 않을 때",
-      en: "They are 39.5 °C (103.1 °F) or more, vomit, or are no better after 30 minutes of cooling",
+      en: "They are 39.5 °C (103 °F) or more, vomit, or are no better after 30 minutes of cooling",
     },
   ],
   nextIds: ["recovery-position", "cpr-adult"],

@@ -35,7 +35,7 @@ export const swallowedObject: GuideEntry = {
     doNot.causeVomiting,
     doNot.sweepMouth,
     {
-      ko: "의료진의 안내 없이 음식이나 변비약을 먹이지 마세요.",
+      ko: "119나 의사의 안내 없이 음식이나 변비약을 먹이지 마세요.",
       en: "Do not give food or a laxative unless 119 or a doctor says so.",
     },
   ],

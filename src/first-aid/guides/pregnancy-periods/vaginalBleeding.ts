@@ -27,7 +27,7 @@ export const vaginalBleeding: GuideEntry = {
     doNot.stopPrescribed,
   ],
   callWhen: [callIf.soakingPads, callIf.shock, callIf.painInPregnancy],
-  source: "MedlinePlus, Living with uterine fibroids",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000715.htm",
+  source: "A.D.A.M., Vaginal bleeding between periods",
+  sourceUrl: "http://symptomnav.adam.com/content.aspx?productid=101&pid=1&gid=003156",
   reviewedOn: "2027-01-07",
 };

@@ -43,7 +43,7 @@ export const chemicalInEye: GuideEntry = {
     { ko: "씻은 뒤에도 많이 아프거나 흐리게 보일 때", en: "Bad pain or blurred sight remains after rinsing" },
   ],
   images: [{ key: "eye-rinse", step: 1 }],
-  source: "Abhishek Nethradhama, First aid for eye emergencies",
-  sourceUrl: "https://www.abhisheknethradhama.com/first-aid-for-eye-emergencies.php",
+  source: "Mayo Clinic, Chemical splash in the eye: First aid",
+  sourceUrl: "https://www.mayoclinic.org/first-aid/first-aid-eye-emergency/basics/ART-20056647",
   reviewedOn: "2027-01-07",
 };

@@ -1,12 +1,13 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
+import * as step from "../common/step";
 
 export const hives: GuideEntry = {
   id: "hives",
   title: { ko: "두드러기·가벼운 알레르기", en: "Hives or a mild allergy" },
   keywords: {
     ko: ["두드러기", "알레르기", "알러지", "피부가 부풀어요"],
-    en: ["urticaria", "welts", "allergic reaction", "allergy"],
+    en: ["hives", "urticaria", "welts", "allergic reaction", "allergy"],
   },
   steps: [
     {
@@ -14,7 +15,7 @@ export const hives: GuideEntry = {
       en: "First check breathing, voice and lips. If any is affected, use an auto-injector if there is one and call 119.",
     },
     { ko: "의심되는 음식이나 물질을 멀리하세요.", en: "Stay away from the food or substance you suspect." },
-    { ko: "가려운 곳에 찬 물수건을 대세요.", en: "Lay a cool, wet cloth where it itches." },
+    step.coolTheItch,
     {
       ko: "나이에 맞는 알레르기약을 약사에게 물어보세요.",
       en: "Ask a pharmacist for an antihistamine that suits the person's age.",

@@ -1,12 +1,13 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
+import * as step from "../common/step";
 
 export const rashOrItch: GuideEntry = {
   id: "rash-or-itch",
   title: { ko: "발진·가려움", en: "Rash or itching" },
   keywords: {
     ko: ["발진", "가려워요", "습진", "아토피", "땀띠", "피부염"],
-    en: ["itchy", "eczema", "dermatitis", "heat rash", "spots"],
+    en: ["rash", "itchy", "eczema", "dermatitis", "heat rash", "spots"],
   },
   steps: [
     {
@@ -17,7 +18,7 @@ export const rashOrItch: GuideEntry = {
       ko: "새로 쓴 화장품이나 세제를 멈추고 미지근한 물로 씻으세요.",
       en: "Stop any new cosmetic or detergent, and rinse with lukewarm water.",
     },
-    { ko: "가려운 곳에 찬 물수건을 대세요.", en: "Lay a cool, wet cloth where it itches." },
+    step.coolTheItch,
     { ko: "향이 없는 보습제를 자주 바르세요.", en: "Use an unscented moisturizer often." },
     {
       ko: "열이 나거나, 빨리 번지거나, 아프거나, 새 약을 먹은 뒤라면 오늘 진료를 받으세요.",

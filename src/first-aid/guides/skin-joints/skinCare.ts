@@ -6,7 +6,7 @@ export const skinCare: GuideEntry = {
   title: { ko: "여드름·점·탈모", en: "Acne, moles and hair loss" },
   keywords: {
     ko: ["여드름", "점이 커졌어요", "탈모", "머리가 빠져요", "피부 트러블"],
-    en: ["pimples", "changing mole", "alopecia", "bald patch"],
+    en: ["acne", "pimples", "changing mole", "alopecia", "bald patch"],
   },
   steps: [
     { ko: "피부와 두피를 순한 제품으로 부드럽게 씻으세요.", en: "Wash skin and scalp gently, with a mild product." },

@@ -8,7 +8,7 @@ export const skinInfection: GuideEntry = {
   title: { ko: "종기·붉게 부은 피부", en: "A boil, or red and swollen skin" },
   keywords: {
     ko: ["종기", "고름", "봉와직염", "연조직염", "곪았어요", "뾰루지"],
-    en: ["abscess", "cellulitis", "pus", "skin infection", "cyst"],
+    en: ["boil", "abscess", "cellulitis", "pus", "skin infection", "cyst"],
   },
   steps: [
     step.washWithSoap,
@@ -43,7 +43,7 @@ export const skinInfection: GuideEntry = {
       en: "It hurts far more than it looks, or spreads fast and turns dark",
     },
   ],
-  source: "MedlinePlus, Staph infections: self-care at home",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000686.htm",
+  source: "NHS, Boils",
+  sourceUrl: "https://www.nhs.uk/conditions/boils/",
   reviewedOn: "2027-01-07",
 };

@@ -11,11 +11,14 @@ export const anaphylaxis: GuideEntry = {
   },
   steps: [
     {
+      ko: "스피커폰으로 119에 전화하세요. 자가주사기가 바로 옆에 있으면 주사가 먼저예요.",
+      en: "Call 119 on speaker. If an auto-injector is within reach, use it first.",
+    },
+    {
       ko: "자가주사기가 있으면 안전 캡을 빼고 허벅지 바깥쪽에 꾹 누르세요. 옷 위로도 돼요.",
       en: "If they have an auto-injector, pull off the safety cap and press it into the outer thigh. It works through clothes.",
     },
     { ko: "주사기에 적힌 시간만큼 그대로 누르고 계세요.", en: "Hold it there for as long as its label says." },
-    step.call119,
     {
       ko: "눕히고 다리를 올리세요. 숨이 차면 앉히고, 임신부는 왼쪽으로 눕히세요.",
       en: "Lay them flat with legs raised. Let them sit if breathless, or lie on the left side if pregnant.",
@@ -35,7 +38,7 @@ export const anaphylaxis: GuideEntry = {
     callIf.severeAllergy,
     { ko: "자가주사기를 썼을 때, 좋아졌더라도", en: "An auto-injector was used, even if it helped" },
   ],
-  images: [{ key: "auto-injector", step: 0 }],
+  images: [{ key: "auto-injector", step: 1 }],
   nextIds: ["cpr-adult", "recovery-position"],
   source: "NHS, Anaphylaxis: treatment",
   sourceUrl: "https://www.nhs.uk/conditions/anaphylaxis/treatment/",

@@ -16,8 +16,8 @@ export const asthmaAttack: GuideEntry = {
     },
     { ko: "천천히 고르게 숨 쉬도록 곁에서 도와주세요.", en: "Help them take slow, steady breaths." },
     {
-      ko: "흡입기가 없거나 몇 분 안에 나아지지 않으면 119에 전화하세요.",
-      en: "Call 119 if there is no inhaler, or it has not helped in a few minutes.",
+      ko: "숨이 찬데 흡입기가 없거나, 써도 몇 분 안에 나아지지 않으면 119에 전화하세요.",
+      en: "Call 119 if they are breathless with no inhaler, or it has not helped in a few minutes.",
     },
     {
       ko: "기다리는 동안 119의 안내대로 흡입기를 반복하세요.",

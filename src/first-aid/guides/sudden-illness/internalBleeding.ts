@@ -35,14 +35,7 @@ export const internalBleeding: GuideEntry = {
     },
     doNot.drive,
   ],
-  callWhen: [
-    callIf.gutBleeding,
-    callIf.shock,
-    {
-      ko: "기침에 피가 살짝 비치는 정도보다 많이 나오거나 숨이 찰 때",
-      en: "A cough brings up more than streaks of blood, or they are breathless",
-    },
-  ],
+  callWhen: [callIf.gutBleeding, callIf.shock, callIf.coughingBlood],
   nextIds: ["recovery-position", "cpr-adult"],
   source: "Mayo Clinic (via RSPP), Shock: First aid",
   sourceUrl: "https://www.rspp.co.id/dcontent.html?id=ART-20056620&n=Shock:%20First%20aid",

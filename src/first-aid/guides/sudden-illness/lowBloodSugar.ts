@@ -12,6 +12,10 @@ export const lowBloodSugar: GuideEntry = {
   },
   steps: [
     {
+      ko: "의식이 흐리거나 삼키지 못하면, 아무것도 먹이지 말고 119에 전화하세요.",
+      en: "If they are drowsy or cannot swallow, give nothing by mouth and call 119.",
+    },
+    {
       ko: "앉히고, 측정기가 있으면 혈당을 재세요. 70 미만이면 낮은 거예요.",
       en: "Sit them down and test if there is a meter. Under 70 mg/dL (3.9 mmol/L) is low.",
     },

@@ -10,7 +10,10 @@ export const seizure: GuideEntry = {
     en: ["convulsion", "fit", "epilepsy", "febrile seizure", "jerking"],
   },
   steps: [
-    { ko: "시계를 보고 경련 시간을 재세요.", en: "Look at the clock and time it." },
+    {
+      ko: "경련 시간을 재세요. 처음이거나, 모르는 사람이거나, 5분이 되면 119에 전화하세요.",
+      en: "Time it. Call 119 if it is their first, you do not know them, or it reaches 5 minutes.",
+    },
     { ko: "주변의 딱딱하거나 뜨거운 물건을 치우세요.", en: "Move hard or hot things out of the way." },
     {
       ko: "머리 밑에 접은 옷처럼 부드러운 것을 받치세요.",
