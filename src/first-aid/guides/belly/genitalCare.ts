@@ -7,7 +7,7 @@ export const genitalCare: GuideEntry = {
   title: { ko: "생식기 가려움·분비물", en: "Genital itch, sores or discharge" },
   keywords: {
     ko: ["질염", "냉", "분비물", "성병", "음부 가려움", "헤르페스"],
-    en: ["vaginal discharge", "STI", "STD", "thrush", "yeast infection", "herpes"],
+    en: ["vaginal discharge", "STI", "STD", "thrush", "yeast infection", "herpes", "genital sore"],
   },
   steps: [
     {

@@ -6,7 +6,7 @@ export const indigestion: GuideEntry = {
   id: "indigestion",
   title: { ko: "소화불량·속쓰림", en: "Indigestion or heartburn" },
   keywords: {
-    ko: ["체했어요", "급체", "속이 쓰려요", "더부룩해요", "역류", "가스가 차요"],
+    ko: ["체했어요", "급체", "속이 쓰려요", "더부룩해요", "역류", "가스가 차요", "복부 팽만", "배에 가스"],
     en: ["indigestion", "heartburn", "acid reflux", "bloating", "upset stomach", "gas"],
   },
   steps: [

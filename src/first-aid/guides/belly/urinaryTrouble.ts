@@ -6,8 +6,18 @@ export const urinaryTrouble: GuideEntry = {
   id: "urinary-trouble",
   title: { ko: "소변 문제·옆구리 통증", en: "Urine trouble or flank pain" },
   keywords: {
-    ko: ["방광염", "소변 볼 때 아파요", "혈뇨", "소변이 안 나와요", "빈뇨", "요로 결석"],
-    en: ["UTI", "cystitis", "burning pee", "blood in urine", "can't pee", "kidney stone"],
+    ko: ["방광염", "소변 볼 때 아파요", "혈뇨", "소변이 안 나와요", "빈뇨", "요로 결석", "소변", "오줌"],
+    en: [
+      "UTI",
+      "cystitis",
+      "burning pee",
+      "blood in urine",
+      "can't pee",
+      "kidney stone",
+      "urine",
+      "urination",
+      "flank pain",
+    ],
   },
   steps: [
     {

@@ -6,8 +6,8 @@ export const babyFeeding: GuideEntry = {
   id: "baby-feeding",
   title: { ko: "아기가 잘 안 먹을 때", en: "A baby who is feeding poorly" },
   keywords: {
-    ko: ["수유 거부", "분유 거부", "젖을 안 먹어요", "수유량이 줄었어요"],
-    en: ["poor feeding", "won't feed", "refusing bottle", "breastfeeding"],
+    ko: ["수유 거부", "분유 거부", "젖을 안 먹어요", "수유량이 줄었어요", "아이가 안 먹어요"],
+    en: ["poor feeding", "won't feed", "refusing bottle", "breastfeeding", "not feeding"],
   },
   steps: [
     {

@@ -5,7 +5,10 @@ import * as doNot from "../common/doNot";
 export const cryingBaby: GuideEntry = {
   id: "crying-baby",
   title: { ko: "아기가 계속 울 때", en: "A baby who keeps crying" },
-  keywords: { ko: ["영아 산통", "배앓이", "아기가 보채요", "울음"], en: ["colic", "fussy baby", "won't stop crying"] },
+  keywords: {
+    ko: ["영아 산통", "배앓이", "아기가 보채요", "울음", "아기가 울어요"],
+    en: ["colic", "fussy baby", "won't stop crying", "baby crying"],
+  },
   steps: [
     {
       ko: "배고픈지, 기저귀가 젖었는지, 트림이 필요한지 살피세요.",

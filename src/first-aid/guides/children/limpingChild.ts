@@ -5,7 +5,7 @@ export const limpingChild: GuideEntry = {
   id: "limping-child",
   title: { ko: "아이가 절거나 팔을 안 쓸 때", en: "A child who limps or will not use an arm" },
   keywords: {
-    ko: ["아이가 다리를 절어요", "팔 빠짐", "팔이 빠졌어요", "안 걸으려고 해요"],
+    ko: ["아이가 다리를 절어요", "팔 빠짐", "팔이 빠졌어요", "안 걸으려고 해요", "절뚝"],
     en: ["limp", "pulled elbow", "nursemaid's elbow", "won't walk"],
   },
   steps: [

@@ -6,7 +6,7 @@ export const newbornJaundice: GuideEntry = {
   title: { ko: "신생아가 노래 보일 때", en: "A newborn who looks yellow" },
   keywords: {
     ko: ["신생아 황달", "아기 황달", "아기 눈이 노래요", "모유 황달"],
-    en: ["newborn jaundice", "yellow baby", "bilirubin"],
+    en: ["newborn jaundice", "yellow baby", "bilirubin", "yellow newborn"],
   },
   steps: [
     {

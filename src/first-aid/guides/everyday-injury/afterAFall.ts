@@ -5,7 +5,7 @@ export const afterAFall: GuideEntry = {
   id: "after-a-fall",
   title: { ko: "넘어지거나 가벼운 사고가 났을 때", en: "After a fall or a minor accident" },
   keywords: {
-    ko: ["낙상", "넘어졌어요", "미끄러졌어요", "못 일어나요", "엉덩방아", "접촉 사고"],
+    ko: ["낙상", "넘어졌어요", "미끄러졌어요", "못 일어나요", "엉덩방아", "접촉 사고", "넘어짐"],
     en: ["fender bender", "fell", "fall", "slipped", "can't get up", "elderly fall"],
   },
   steps: [

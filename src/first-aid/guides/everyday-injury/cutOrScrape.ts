@@ -6,7 +6,7 @@ export const cutOrScrape: GuideEntry = {
   id: "cut-or-scrape",
   title: { ko: "베이거나 까졌을 때", en: "Cut or scrape" },
   keywords: {
-    ko: ["상처", "베었어요", "찰과상", "열상", "까졌어요", "찢어졌어요", "긁혔어요"],
+    ko: ["상처", "베었어요", "찰과상", "열상", "까졌어요", "찢어졌어요", "긁혔어요", "베임", "베였어요"],
     en: ["cut", "scrape", "graze", "wound", "laceration", "scratch"],
   },
   steps: [

@@ -5,7 +5,7 @@ export const sprain: GuideEntry = {
   id: "sprain",
   title: { ko: "삐었을 때", en: "Sprain" },
   keywords: {
-    ko: ["염좌", "발목을 삐었어요", "접질렸어요", "인대", "손목을 삐끗했어요"],
+    ko: ["염좌", "발목을 삐었어요", "접질렸어요", "인대", "손목을 삐끗했어요", "발목 삠"],
     en: ["twisted ankle", "rolled ankle", "sprained wrist", "ligament", "strain"],
   },
   steps: [

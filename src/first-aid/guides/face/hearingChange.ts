@@ -7,7 +7,7 @@ export const hearingChange: GuideEntry = {
   title: { ko: "잘 안 들리거나 귀가 울릴 때", en: "Hearing loss or ringing" },
   keywords: {
     ko: ["난청", "돌발성 난청", "이명", "귀가 먹먹해요", "삐 소리"],
-    en: ["tinnitus", "sudden deafness", "can't hear", "blocked ear"],
+    en: ["tinnitus", "sudden deafness", "can't hear", "blocked ear", "ringing ears"],
   },
   steps: [
     { ko: "시끄러운 곳을 벗어나고 이어폰을 빼세요.", en: "Get away from loud noise, and take out earphones." },

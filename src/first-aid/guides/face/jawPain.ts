@@ -5,7 +5,7 @@ export const jawPain: GuideEntry = {
   id: "jaw-pain",
   title: { ko: "턱이 아플 때", en: "Jaw pain" },
   keywords: {
-    ko: ["턱관절", "턱이 빠졌어요", "입이 안 벌어져요", "이갈이"],
+    ko: ["턱관절", "턱이 빠졌어요", "입이 안 벌어져요", "이갈이", "턱 통증"],
     en: ["TMJ", "TMD", "locked jaw", "clicking jaw"],
   },
   steps: [

@@ -5,7 +5,7 @@ export const knockedOutTooth: GuideEntry = {
   id: "knocked-out-tooth",
   title: { ko: "이가 빠지거나 깨졌을 때", en: "Knocked-out or broken tooth" },
   keywords: {
-    ko: ["이가 빠졌어요", "치아 외상", "이빨이 부러졌어요", "치아 탈구"],
+    ko: ["이가 빠졌어요", "치아 외상", "이빨이 부러졌어요", "치아 탈구", "치아 다침"],
     en: ["chipped tooth", "tooth fell out", "dental injury", "loose tooth"],
   },
   steps: [

@@ -5,7 +5,7 @@ export const objectInEarOrNose: GuideEntry = {
   title: { ko: "귀·코에 물건이 들어갔을 때", en: "Something in the ear or nose" },
   keywords: {
     ko: ["코에 구슬", "귀에 벌레", "코 이물질", "귀 이물질"],
-    en: ["bead up nose", "insect in ear", "stuck in nose", "stuck in ear"],
+    en: ["bead up nose", "insect in ear", "stuck in nose", "stuck in ear", "object in ear", "object in nose"],
   },
   steps: [
     { ko: "전지나 자석이면 지금 바로 응급실로 가세요.", en: "If it is a battery or a magnet, go to an ER right now." },

@@ -5,7 +5,7 @@ export const swallowingTrouble: GuideEntry = {
   id: "swallowing-trouble",
   title: { ko: "삼키기 힘들 때", en: "Trouble swallowing" },
   keywords: {
-    ko: ["연하 곤란", "삼킴 장애", "사레", "음식이 안 넘어가요"],
+    ko: ["연하 곤란", "삼킴 장애", "사레", "음식이 안 넘어가요", "삼키기 어려움"],
     en: ["dysphagia", "can't swallow", "food sticking"],
   },
   steps: [

@@ -6,8 +6,8 @@ export const visionChange: GuideEntry = {
   id: "vision-change",
   title: { ko: "잘 안 보일 때", en: "A change in sight" },
   keywords: {
-    ko: ["시력 저하", "눈이 안 보여요", "흐리게 보여요", "비문증", "번쩍임", "복시"],
-    en: ["blurred vision", "vision loss", "floaters", "flashes", "double vision"],
+    ko: ["시력 저하", "눈이 안 보여요", "흐리게 보여요", "비문증", "번쩍임", "복시", "겹쳐 보임"],
+    en: ["blurred vision", "vision loss", "floaters", "flashes", "double vision", "loss of sight"],
   },
   steps: [
     { ko: "하던 일을 멈추고 안전한 곳에 앉으세요.", en: "Stop what you are doing and sit somewhere safe." },

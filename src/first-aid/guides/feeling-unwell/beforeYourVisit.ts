@@ -7,8 +7,8 @@ export const beforeYourVisit: GuideEntry = {
   id: "before-your-visit",
   title: { ko: "진료 전까지 할 일", en: "Until you see a doctor" },
   keywords: {
-    ko: ["진료 준비", "체중 감소", "멍울", "림프절", "건망증", "증상 기록"],
-    en: ["doctor visit", "appointment", "weight loss", "lump", "swollen glands", "memory"],
+    ko: ["진료 준비", "체중 감소", "멍울", "림프절", "건망증", "증상 기록", "기억력 저하"],
+    en: ["doctor visit", "appointment", "weight loss", "lump", "swollen glands", "memory", "losing weight"],
   },
   steps: [
     { ko: "진료 전까지 무리한 활동과 술을 피하세요.", en: "Avoid hard exertion and alcohol until you are seen." },

@@ -7,7 +7,7 @@ export const cold: GuideEntry = {
   id: "cold",
   title: { ko: "감기·코막힘", en: "A cold or blocked nose" },
   keywords: {
-    ko: ["감기", "콧물", "코막힘", "비염", "축농증", "재채기"],
+    ko: ["감기", "콧물", "코막힘", "비염", "축농증", "재채기", "얼굴 통증"],
     en: ["cold", "common cold", "runny nose", "stuffy nose", "sinus", "sneezing", "hay fever"],
   },
   steps: [

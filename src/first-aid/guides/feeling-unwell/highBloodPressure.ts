@@ -5,7 +5,7 @@ import * as doNot from "../common/doNot";
 export const highBloodPressure: GuideEntry = {
   id: "high-blood-pressure",
   title: { ko: "혈압이 높을 때", en: "High blood pressure" },
-  keywords: { ko: ["고혈압", "혈압이 올랐어요", "혈압약"], en: ["hypertension", "BP", "high reading"] },
+  keywords: { ko: ["고혈압", "혈압이 올랐어요", "혈압약", "혈압이 높음"], en: ["hypertension", "BP", "high reading"] },
   steps: [
     { ko: "등을 기대고 앉아 5분간 조용히 쉬세요.", en: "Sit quietly for 5 minutes with your back supported." },
     { ko: "팔을 심장 높이에 두고 다시 재세요.", en: "Measure again, with your arm at heart level." },

@@ -5,7 +5,10 @@ import * as doNot from "../common/doNot";
 export const highBloodSugar: GuideEntry = {
   id: "high-blood-sugar",
   title: { ko: "혈당이 높을 때", en: "High blood sugar" },
-  keywords: { ko: ["고혈당", "당뇨", "당 수치", "케톤"], en: ["hyperglycemia", "diabetes", "high glucose", "ketones"] },
+  keywords: {
+    ko: ["고혈당", "당뇨", "당 수치", "케톤", "혈당이 높음"],
+    en: ["hyperglycemia", "diabetes", "high glucose", "ketones"],
+  },
   steps: [
     {
       ko: "정신이 흐리거나, 계속 토하거나, 숨이 가쁘면 119에 전화하세요.",

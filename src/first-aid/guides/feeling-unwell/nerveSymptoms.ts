@@ -7,7 +7,7 @@ export const nerveSymptoms: GuideEntry = {
   title: { ko: "저림·떨림", en: "Tingling or tremor" },
   keywords: {
     ko: ["손발 저림", "손 떨림", "수전증", "감각이 둔해요", "찌릿찌릿"],
-    en: ["numbness", "pins and needles", "shaky hands", "trembling"],
+    en: ["numbness", "pins and needles", "shaky hands", "trembling", "tremor", "tingling"],
   },
   steps: [
     { ko: "자세를 바꾸고 조이는 신발이나 시계를 푸세요.", en: "Change position, and loosen tight shoes or straps." },

@@ -6,7 +6,7 @@ export const palpitations: GuideEntry = {
   title: { ko: "가슴이 두근거릴 때", en: "Racing or pounding heart" },
   keywords: {
     ko: ["두근거림", "심장이 빨리 뛰어요", "부정맥", "심계항진"],
-    en: ["palpitations", "fast heartbeat", "irregular pulse", "fluttering"],
+    en: ["palpitations", "fast heartbeat", "irregular pulse", "fluttering", "uneven heartbeat"],
   },
   steps: [
     { ko: "하던 일을 멈추고 앉거나 누우세요.", en: "Stop, and sit or lie down." },

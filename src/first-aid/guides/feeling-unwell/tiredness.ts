@@ -7,7 +7,7 @@ export const tiredness: GuideEntry = {
   title: { ko: "피로·몸살·입맛 없음", en: "Tired, achy or off your food" },
   keywords: {
     ko: ["피곤해요", "몸살", "기운이 없어요", "식욕 부진", "근육통"],
-    en: ["fatigue", "exhausted", "body aches", "no appetite"],
+    en: ["fatigue", "exhausted", "body aches", "no appetite", "tiredness", "loss of appetite"],
   },
   steps: [
     { ko: "무리한 일을 미루고 충분히 주무세요.", en: "Put off anything strenuous, and get enough sleep." },

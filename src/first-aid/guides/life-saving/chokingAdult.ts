@@ -8,7 +8,7 @@ export const chokingAdult: GuideEntry = {
   title: { ko: "성인 기도 막힘", en: "Choking adult" },
   keywords: {
     ko: ["기도 막힘", "하임리히", "기도 폐쇄", "질식", "목에 걸렸어요", "떡이 목에 걸림"],
-    en: ["choking", "choke", "Heimlich", "food stuck in throat", "blocked airway", "abdominal thrusts"],
+    en: ["choking", "choke", "Heimlich", "food stuck in throat", "blocked airway", "abdominal thrusts", "chocking"],
   },
   steps: [
     step.encourageCoughing,

@@ -5,8 +5,8 @@ export const drowning: GuideEntry = {
   id: "drowning",
   title: { ko: "물에 빠졌을 때", en: "Drowning" },
   keywords: {
-    ko: ["익수", "익사", "물놀이 사고", "물에 빠졌어요", "욕조"],
-    en: ["near drowning", "pulled from water", "pool", "swimming accident", "bathtub"],
+    ko: ["익수", "익사", "물놀이 사고", "물에 빠졌어요", "욕조", "물에 빠짐"],
+    en: ["near drowning", "pulled from water", "pool", "swimming accident", "bathtub", "drown"],
   },
   steps: [
     step.call119,

@@ -5,7 +5,15 @@ export const mentalCrisis: GuideEntry = {
   title: { ko: "환각이 있거나 몹시 흥분했을 때", en: "Seeing or hearing things, or very agitated" },
   keywords: {
     ko: ["헛것이 보여요", "환청", "환각", "환시", "망상", "조현병", "정신과 응급"],
-    en: ["hallucinations", "hearing voices", "psychosis", "paranoia", "delusions", "mental health crisis"],
+    en: [
+      "hallucinations",
+      "hearing voices",
+      "psychosis",
+      "paranoia",
+      "delusions",
+      "mental health crisis",
+      "seeing things",
+    ],
   },
   steps: [
     { ko: "소리와 사람이 적은 조용하고 안전한 곳으로 가세요.", en: "Move somewhere quiet and safe, with few people." },

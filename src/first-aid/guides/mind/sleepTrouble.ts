@@ -5,7 +5,7 @@ export const sleepTrouble: GuideEntry = {
   id: "sleep-trouble",
   title: { ko: "잠을 설칠 때", en: "Trouble sleeping" },
   keywords: {
-    ko: ["불면증", "잠이 안 와요", "자주 깨요", "수면 장애", "잘 때 식은땀"],
+    ko: ["불면증", "잠이 안 와요", "자주 깨요", "수면 장애", "잘 때 식은땀", "잘 때 땀", "잠이 안 옴"],
     en: ["night sweats", "insomnia", "can't sleep", "waking at night", "sleepless"],
   },
   steps: [

@@ -6,7 +6,7 @@ export const heatIllness: GuideEntry = {
   title: { ko: "더위 먹었을 때", en: "Overheating and heatstroke" },
   keywords: {
     ko: ["열사병", "일사병", "열탈진", "온열 질환", "폭염", "더위"],
-    en: ["heat stroke", "heat exhaustion", "sunstroke", "heat wave", "sauna"],
+    en: ["heat stroke", "heat exhaustion", "sunstroke", "heat wave", "sauna", "heat"],
   },
   steps: [
     { ko: "그늘이나 냉방이 되는 곳으로 옮기세요.", en: "Move them to shade or air conditioning." },

@@ -6,8 +6,18 @@ export const poisoning: GuideEntry = {
   id: "poisoning",
   title: { ko: "독극물·약물 과다 복용", en: "Poisoning or overdose" },
   keywords: {
-    ko: ["중독", "약을 많이 먹었어요", "농약", "락스를 마셨어요", "세제를 먹었어요", "독버섯", "음독"],
-    en: ["poison", "overdose", "too many pills", "swallowed bleach", "pesticide", "mushroom"],
+    ko: [
+      "중독",
+      "약을 많이 먹었어요",
+      "농약",
+      "락스를 마셨어요",
+      "세제를 먹었어요",
+      "독버섯",
+      "음독",
+      "독성 물질",
+      "과다 복용",
+    ],
+    en: ["poison", "overdose", "too many pills", "swallowed bleach", "pesticide", "mushroom", "too much medicine"],
   },
   steps: [
     { ko: "증상이 없어도 바로 119에 전화하세요.", en: "Call 119 now, even if there are no symptoms." },

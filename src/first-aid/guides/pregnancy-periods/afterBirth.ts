@@ -7,7 +7,7 @@ export const afterBirth: GuideEntry = {
   title: { ko: "출산 뒤 몸이 안 좋을 때", en: "Feeling unwell after giving birth" },
   keywords: {
     ko: ["산후 출혈", "오로", "산후 열", "산후 우울", "회음부", "제왕절개 후"],
-    en: ["postpartum", "postnatal", "lochia", "after C-section"],
+    en: ["postpartum", "postnatal", "lochia", "after C-section", "after giving birth"],
   },
   steps: [
     {

@@ -6,7 +6,7 @@ export const pregnancyNausea: GuideEntry = {
   title: { ko: "입덧", en: "Nausea in pregnancy" },
   keywords: {
     ko: ["입덧", "임신 구토", "토덧", "임신 오조"],
-    en: ["morning sickness", "pregnant vomiting", "hyperemesis"],
+    en: ["morning sickness", "pregnant vomiting", "hyperemesis", "pregnancy sickness"],
   },
   steps: [
     {

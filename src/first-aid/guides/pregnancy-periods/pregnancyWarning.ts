@@ -14,6 +14,8 @@ export const pregnancyWarning: GuideEntry = {
       "labor",
       "preeclampsia",
       "miscarriage",
+      "labour",
+      "baby moving less",
     ],
   },
   steps: [

@@ -6,7 +6,15 @@ export const headInjury: GuideEntry = {
   id: "head-injury",
   title: { ko: "머리를 다쳤을 때", en: "Head injury" },
   keywords: {
-    ko: ["머리를 부딪쳤어요", "뇌진탕", "머리 혹", "두부 외상", "침대에서 떨어졌어요"],
+    ko: [
+      "머리를 부딪쳤어요",
+      "뇌진탕",
+      "머리 혹",
+      "두부 외상",
+      "침대에서 떨어졌어요",
+      "머리 부딪침",
+      "머리를 부딪혔어요",
+    ],
     en: ["hit head", "concussion", "bump on head", "knocked out"],
   },
   steps: [

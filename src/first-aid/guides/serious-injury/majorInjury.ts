@@ -7,8 +7,17 @@ export const majorInjury: GuideEntry = {
   id: "major-injury",
   title: { ko: "교통사고·추락·흉기에 찔림", en: "Crash, high fall or stab wound" },
   keywords: {
-    ko: ["교통사고", "추락", "차에 치였어요", "칼에 찔렸어요", "오토바이 사고", "중증 외상", "깔림"],
-    en: ["car accident", "traffic crash", "hit by a car", "fall from height", "stabbed", "trauma", "crushed"],
+    ko: ["교통사고", "추락", "차에 치였어요", "칼에 찔렸어요", "오토바이 사고", "중증 외상", "깔림", "떨어짐"],
+    en: [
+      "car accident",
+      "traffic crash",
+      "hit by a car",
+      "fall from height",
+      "stabbed",
+      "trauma",
+      "crushed",
+      "road accident",
+    ],
   },
   steps: [
     {

@@ -6,7 +6,7 @@ export const footCare: GuideEntry = {
   title: { ko: "무좀·내성 발톱", en: "Athlete's foot or an ingrown nail" },
   keywords: {
     ko: ["무좀", "내성 발톱", "발톱이 파고들어요", "발가락이 가려워요"],
-    en: ["ingrown toenail", "foot fungus", "itchy feet"],
+    en: ["ingrown toenail", "foot fungus", "itchy feet", "ingrown nail"],
   },
   steps: [
     { ko: "매일 발을 씻고 발가락 사이까지 말리세요.", en: "Wash your feet daily, and dry between the toes." },

@@ -8,7 +8,7 @@ export const skinInfection: GuideEntry = {
   title: { ko: "종기·붉게 부은 피부", en: "A boil, or red and swollen skin" },
   keywords: {
     ko: ["종기", "고름", "봉와직염", "연조직염", "곪았어요", "뾰루지"],
-    en: ["boil", "abscess", "cellulitis", "pus", "skin infection", "cyst"],
+    en: ["boil", "abscess", "cellulitis", "pus", "skin infection", "cyst", "red swollen skin"],
   },
   steps: [
     step.washWithSoap,

@@ -5,7 +5,7 @@ export const swelling: GuideEntry = {
   id: "swelling",
   title: { ko: "몸·다리가 부을 때", en: "Swollen legs or body" },
   keywords: {
-    ko: ["부종", "다리가 부었어요", "붓기", "발이 부어요", "얼굴이 부었어요"],
+    ko: ["부종", "다리가 부었어요", "붓기", "발이 부어요", "얼굴이 부었어요", "부기"],
     en: ["swelling", "edema", "oedema", "swollen ankles", "puffy"],
   },
   steps: [

@@ -6,7 +6,7 @@ export const confusion: GuideEntry = {
   id: "confusion",
   title: { ko: "갑자기 정신이 흐릴 때", en: "Sudden confusion" },
   keywords: {
-    ko: ["섬망", "의식 혼란", "헛소리", "횡설수설", "사람을 못 알아봐요"],
+    ko: ["섬망", "의식 혼란", "헛소리", "횡설수설", "사람을 못 알아봐요", "정신 혼란"],
     en: ["confused", "delirium", "disoriented", "not making sense"],
   },
   steps: [

@@ -7,8 +7,19 @@ export const stroke: GuideEntry = {
   id: "stroke",
   title: { ko: "뇌졸중 징후", en: "Signs of a stroke" },
   keywords: {
-    ko: ["뇌졸중", "뇌졸증", "중풍", "뇌경색", "뇌출혈", "한쪽 마비", "말이 어눌해요", "입이 돌아갔어요"],
-    en: ["stroke", "FAST", "face drooping", "slurred speech", "one side weak", "paralysis"],
+    ko: [
+      "뇌졸중",
+      "뇌졸증",
+      "중풍",
+      "뇌경색",
+      "뇌출혈",
+      "한쪽 마비",
+      "말이 어눌해요",
+      "입이 돌아갔어요",
+      "얼굴 처짐",
+      "말이 어눌함",
+    ],
+    en: ["stroke", "FAST", "face drooping", "slurred speech", "one side weak", "paralysis", "trouble speaking"],
   },
   steps: [
     {
