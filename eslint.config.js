@@ -11,6 +11,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": [
         "error",
         {
@@ -64,11 +65,20 @@ module.exports = defineConfig([
     rules: banned(
       { regex: FRAMEWORKS, message: "Domain folders import no React, Expo, Redux or Firebase." },
       {
-        regex: "\\.\\./(store|hooks|i18n|ui|services)/(?!icons$|services$)",
-        message: "Domain folders import only each other.",
+        regex: "/(store|hooks|services|ui)/",
+        allowTypeImports: true,
+        message: "Domain folders take only types from here.",
       },
-      { regex: "\\.\\./(ui/icons|services/services)$", allowTypeImports: true, message: "Use `import type`." },
     ),
+  },
+  {
+    // These run in Node, where Metro's limits on `process.env` do not hold. Playwright's fixtures need `{}`.
+    files: ["{dev,test,functions}/**/*.ts"],
+    rules: {
+      "expo/no-dynamic-env-var": "off",
+      "expo/no-env-var-destructuring": "off",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -6,7 +6,8 @@ export const speech: Services["speech"] = {
   say(text, language) {
     // Speech is queued, so the last step would otherwise be read to its end first.
     speech.stop();
-    speak(text, { language });
+    // In the app's own audio session, an iPhone's silent switch would mute the voice.
+    speak(text, { language, useApplicationAudioSession: false });
   },
   stop: () => bestEffort(stop()),
 };
