@@ -1,14 +1,17 @@
-import { FILLERS, PARTICLES_AND_ENDINGS } from "../vocabulary/grammar";
+import { takeWhile } from "es-toolkit/array";
+import { FILLERS, NEGATIVES, PARTICLES_AND_ENDINGS } from "../vocabulary/grammar";
 import type { Word } from "./dictionary";
-import { bySound } from "./korean";
+import { bySound, isHangul } from "./korean";
 import { entriesOf } from "./patterns";
 import type { Span, Unit } from "./units";
 
 /** A match of this many syllables is no accident of spelling, wherever it starts. */
 const UNMISTAKABLE_LENGTH = 4;
 const MOST_UNITS_SKIPPED = 12;
+const LONGEST_GAP = { syllables: 8, words: 4 };
 
 export const fillers = new Set(entriesOf(FILLERS));
+const negatives = new Set(entriesOf(NEGATIVES));
 const suffixes = new Set(entriesOf(PARTICLES_AND_ENDINGS).map(bySound));
 
 const isSuffix = (units: Unit[], at: number) => suffixes.has(units[at]?.text ?? "");
@@ -24,6 +27,14 @@ export function placesAfter(units: Unit[], wordsAt: Word[][], from: number): num
     for (const word of wordsAt[at] ?? []) if (fillers.has(word.listed)) places.add(word.end);
   });
   return [...places];
+}
+
+/** The places where a phrase may go on after a "...", which passes over anything but a negative or a clause's end. */
+export function placesAfterGap(units: Unit[], from: number): number[] {
+  if (!isEdge(units, from) && !isSuffix(units, from)) return [from];
+  const longest = isHangul(units[from]?.text ?? "") ? LONGEST_GAP.syllables : LONGEST_GAP.words;
+  const gap = takeWhile(units.slice(from, from + longest), (unit) => !unit.endsClause && !negatives.has(unit.text));
+  return [from, ...gap.map((_, index) => from + index + 1)];
 }
 
 /** Whether a match begins and ends where a Korean word could, with or without spaces. */

@@ -11,6 +11,9 @@ const INFLECTED = /^(.{3,}?)(s|es|ies|ed|ied|ing|in)$/;
 /** "car-ing" can only come from "care", since "car" would double its last letter. */
 const DROPPED_AN_E = /^[^aeiou]+[aeiou][^aeiouwxy]$/;
 
+/** "helppp", "bloood". */
+const HELD_KEY = /(.)\1{2,}/g;
+
 const irregularBase = standardOf(IRREGULAR_FORMS);
 
 /** The word itself and each word it could be a form of: "choking" → "choking", "choke". */
@@ -49,7 +52,11 @@ export function englishReader(knownWords: string[]): (typed: string) => string[]
   return (typed) => {
     const bases = uniq(basesOf(typed));
     const exact = bases.filter((base) => known.has(base));
-    if (exact.length > 0 || typed.length < SHORTEST_WORD_WITH_TYPOS - 1) return exact;
+    if (exact.length > 0) return exact;
+    const unstretched = [typed.replace(HELD_KEY, "$1"), typed.replace(HELD_KEY, "$1$1")].find((word) =>
+      known.has(word),
+    );
+    if (unstretched) return basesOf(unstretched);
     const meant = longByInitial[typed.charAt(0)]?.filter((word) => bases.some((base) => isTypoOf(base, word)));
     return uniq(meant?.flatMap(basesOf) ?? []);
   };

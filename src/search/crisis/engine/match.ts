@@ -43,6 +43,8 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
     if (pattern.kind === "words") return mentions.get(pattern) ?? [];
     if (pattern.kind === "anyOf") return pattern.parts.flatMap((part) => mentioned(part));
 
+    if (pattern.kind === "twoOf") return supported(pattern.parts.map((part) => stated(part)));
+
     const [first, second] = pattern.parts;
     if (mentioned(first).length === 0) return [];
     switch (pattern.kind) {
@@ -77,4 +79,10 @@ function linked(spans: Span[], others: Span[], link: Link): Span[] {
 
 function unlinked(spans: Span[], others: Span[], link: Link): Span[] {
   return spans.filter((span) => !others.some((other) => link(span, other)));
+}
+
+/** The clues that have a clue of another kind nearby, in other words than their own. */
+function supported(cluesByKind: Span[][]): Span[] {
+  const supports: Link = (a, b) => !overlaps(a, b) && gapBetween(a, b) <= PASSAGE_REACH;
+  return cluesByKind.flatMap((clues, kind) => linked(clues, cluesByKind.slice(kind + 1).flat(), supports));
 }

@@ -2,6 +2,7 @@
  * One idea, in the words people use for it. Each language is a list of entries separated by commas.
  *
  * - A slash offers a choice of words: "cannot catch/get breath".
+ * - Three dots leave room for a few other words of the same clause: "피 ... 토하다".
  * - A dictionary form stands for all its forms ("쓰러지다", "choke"); any other form stands for itself ("쓰러졌", "choking").
  * - Particles, endings and the filler words in grammar.ts may come between the words of an entry, so leave them out.
  * - "안 쉬다" also finds "쉬지 않다", and "못 쉬다" also finds "쉬지 못하다" and "쉴 수 없다".
@@ -11,7 +12,11 @@ export type Wording = { ko?: string; en?: string };
 
 export type Concept = { kind: "words" } & Wording;
 export type Relation = "phrase" | "near" | "together" | "except" | "unlessNear" | "unless";
-export type Pattern = Concept | { kind: "anyOf"; parts: Pattern[] } | { kind: Relation; parts: [Pattern, Pattern] };
+export type Pattern =
+  | Concept
+  | { kind: "anyOf"; parts: Pattern[] }
+  | { kind: "twoOf"; parts: Pattern[] }
+  | { kind: Relation; parts: [Pattern, Pattern] };
 
 type Part = Pattern | Wording;
 
@@ -25,6 +30,9 @@ const relation =
     others.map(toPattern).reduce((soFar, next) => ({ kind, parts: [soFar, next] }), toPattern(first));
 
 export const anyOf = (...parts: Part[]): Pattern => ({ kind: "anyOf", parts: parts.map(toPattern) });
+
+/** At least two different parts within a few sentences: clues that mean little alone. */
+export const twoOf = (...parts: Part[]): Pattern => ({ kind: "twoOf", parts: parts.map(toPattern) });
 
 /** Each part straight after the one before. */
 export const phrase = relation("phrase");

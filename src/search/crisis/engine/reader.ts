@@ -1,5 +1,6 @@
+import { uniq } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
-import { fillers, placesAfter, standsAlone } from "./boundaries";
+import { fillers, placesAfter, placesAfterGap, standsAlone } from "./boundaries";
 import { createDictionary, type Word } from "./dictionary";
 import { withLongNegations } from "./korean";
 import { entriesOf, type Concept } from "./patterns";
@@ -15,6 +16,8 @@ export type Message = {
 /** One entry of a concept: for each of its words in turn, the choices. */
 type Entry = { concept: Concept; slots: string[][] };
 
+const GAP = "...";
+
 function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
   const list = lists.get(key);
   if (list) list.push(value);
@@ -28,16 +31,12 @@ function parse(concept: Concept): Entry[] {
 }
 
 /** Where an entry can end, given where its first word does. */
-function endsOf({ slots }: Entry, first: Word, wordsAfter: (end: number) => Word[]): number[] {
+function endsOf({ slots }: Entry, first: Word, step: (from: number, choices: string[]) => number[]): number[] {
   let ends = [first.end];
-  for (let slot = 1; slot < slots.length && ends.length > 0; slot++) {
-    const reached: number[] = [];
-    for (const end of ends) {
-      for (const next of wordsAfter(end)) {
-        if (slots[slot]?.includes(next.listed) && !reached.includes(next.end)) reached.push(next.end);
-      }
-    }
-    ends = reached;
+  for (const choices of slots.slice(1)) {
+    ends = ends.flatMap((end) => step(end, choices));
+    if (ends.length === 0) break;
+    ends = uniq(ends);
   }
   return ends;
 }
@@ -57,11 +56,17 @@ export function createReader(concepts: Concept[]): (text: string) => Message {
     const wordsAt = findWords(units);
     const nextPlaces = memoize((end: number) => placesAfter(units, wordsAt, end));
     const wordsAfter = memoize((end: number) => nextPlaces(end).flatMap((place) => wordsAt[place] ?? []));
+    const step = (from: number, choices: string[]) =>
+      choices[0] === GAP
+        ? placesAfterGap(units, from)
+        : wordsAfter(from)
+            .filter((word) => choices.includes(word.listed))
+            .map((word) => word.end);
 
     const mentions = new Map<Concept, Span[]>();
     for (const first of wordsAt.flat()) {
       for (const entry of byFirstWord.get(first.listed) ?? []) {
-        for (const end of endsOf(entry, first, wordsAfter)) {
+        for (const end of endsOf(entry, first, step)) {
           const span = { start: first.start, end };
           if (standsAlone(units, wordsAt, span)) append(mentions, entry.concept, span);
         }

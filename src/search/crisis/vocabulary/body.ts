@@ -3,15 +3,17 @@ import { anyOf, except, near, phrase, unless, words } from "../engine/patterns";
 // Signs and actions that several groups build on.
 
 export const SOMEONE = words({
-  ko: `사람, 엄마, 아빠, 어머니, 아버지, 어머님, 아버님, 할머니, 할아버지, 할매, 할배, 영감, 어르신, 남편, 신랑, 아내, 와이프, 집사람, 친구, 동생,
-    형, 누나, 언니, 오빠, 아들, 딸, 아이, 애, 아기, 환자, 손님, 아저씨, 아주머니, 동료, 남친, 여친, 누가`,
+  ko: `사람, 엄마, 아빠, 어머니, 아버지, 어머님, 아버님, 할머니, 할아버지, 할매, 할배, 영감, 어르신, 남편, 신랑, 아내,
+    와이프, 집사람, 친구, 동생, 형, 누나, 언니, 오빠, 아들, 딸, 아이, 애, 아기, 환자, 손님, 아저씨, 아주머니, 동료,
+    남친, 여친, 누가`,
   en: `he, she, someone, somebody, person, man, woman, guy, lady, mom, mum, mother, dad, father, grandma, grandpa,
-    grandmother, grandfather, husband, wife, partner, friend, brother, sister, son, daughter, child, kid, toddler, baby,
-    boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt`,
+    grandmother, grandfather, husband, wife, partner, friend, brother, sister, son, daughter, child, kid, toddler,
+    baby, boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt`,
 });
 
 export const BLUE = words({
-  ko: `파랗다, 퍼렇다, 새파랗다, 시퍼렇다, 파래지다, 푸르스름, 파르스름, 푸르다, 보라, 보랏빛, 검푸르다, 잿빛, 회색, 청색, 흙빛`,
+  ko: `파랗다, 퍼렇다, 새파랗다, 시퍼렇다, 파래지다, 푸르스름, 파르스름, 푸르다, 보라, 보랏빛, 검푸르다, 잿빛, 회색,
+    청색, 흙빛`,
   en: `blue, bluish, blueish, purple, purplish, grey, gray, greyish, grayish, ashen, dusky`,
 });
 
@@ -26,32 +28,52 @@ export const TURNING_BLUE = unless(
   ),
   {
     ko: `멍, 추워서, 추우면, 추울, 사탕, 립스틱, 물감, 블루베리, 포도, 반점, 아이스크림`,
-    en: `bruise, candy, popsicle, lollipop, lipstick, blueberry, slushie, paint, marker, when/from cold, spot, vein, hair`,
+    en: `bruise, candy, popsicle, lollipop, lipstick, blueberry, slushie, paint, marker, when/from cold, spot, vein,
+      hair`,
   },
 );
 
-export const CANNOT_BREATHE = words({
-  ko: `숨/호흡 못 쉬다/하다, 숨 안 쉬어지다/쉬여지다/셔지다/쉬지다, 숨 쉬어지지/셔지지 않다, 호흡/숨쉬기 안 되다, 숨 안 들어가다/들어오다/나오다,
-    공기/산소 안 들어가다/들어오다, 숨 쉬다 불가능`,
-  en: `cannot breathe/breath, cannot to/hardly/barely breathe/breath, barely/hardly/scarcely breathe/breath, barely able to breathe,
-    cannot/not get air/oxygen, cannot/not get enough air/oxygen, cannot catch/get/take/draw breath, no air going/getting/coming`,
-});
+export const CANNOT_BREATHE = except(
+  {
+    ko: `숨/호흡 못 쉬다/하다, 숨 안 쉬어지다/쉬여지다/셔지다/쉬지다, 숨 쉬어지지/셔지지 않다, 호흡/숨쉬기 안 되다,
+      숨 안 들어가다/들어오다/나오다, 공기/산소 안 들어가다/들어오다, 숨 쉬다 불가능, 숨 ... 안 쉬어지다,
+      숨 ... 못 쉬다, 공기/숨 안 통하다/트이다, 숨/공기 못 들이마시다/들이쉬다/뱉다/내쉬다/마시다`,
+    en: `cannot breathe/breath, cannot to/hardly/barely breathe/breath, barely/hardly/scarcely breathe/breath,
+      barely able to breathe, cannot/not get air/oxygen, cannot/not get enough air/oxygen,
+      cannot catch/get/take/draw breath, not getting ... air, cannot ... or breathe, cannot ... or get air,
+      cannot get ... air in/into, cannot inhale, no can breathe, cannot get/catch/draw/find ... breath/air,
+      cannot seem to breathe, cannot seem to get/catch breath/air, lung/airway ... closing, no air,
+      air not go/come/get in`,
+  },
+  { en: `air conditioning/conditioner/con/purifier` },
+);
 
 export const HARD_TO_BREATHE = words({
-  ko: `숨 쉬다 힘들다/어렵다/곤란/버겁다/힘겹다/괴롭다/벅차다, 호흡 곤란/힘들다/어렵다/이상/불규칙/약하다/가쁘다/불안정, 숨 막히다/맥히다, 숨 이상하다/약하다/얕다`,
-  en: `hard/difficult/tough/harder/struggle to breathe/breath, trouble/difficulty/problem breathing/breath, hard time breathing,
-    difficulty/trouble in/with/to breathe, breathing difficulty/trouble, labored/laboured/shallow breathing,
-    breathing labored/laboured/shallow/difficult/weird/strange/strangely/funny/slow/slowly/irregular, not breathe well/right/properly/normally/good`,
+  ko: `숨 쉬다 힘들다/어렵다/곤란/버겁다/힘겹다/괴롭다/벅차다,
+    호흡 곤란/힘들다/어렵다/이상/불규칙/약하다/가쁘다/불안정, 숨 막히다/맥히다, 숨 이상하다/약하다/얕다,
+    공기/산소/숨 모자라다/부족, 숨 쉬다 ... 힘들어하다/괴로워하다, 숨/호흡 ... 힘들게/힘겹게, 숨 쉬다 ... 힘들다`,
+  en: `hard/difficult/tough/harder/struggle to breathe/breath, trouble/difficulty/problem breathing/breath,
+    hard time breathing, difficulty/trouble in/with/to breathe, breathing difficulty/trouble,
+    labored/laboured/shallow breathing,
+    breathing labored/laboured/shallow/difficult/weird/strange/strangely/funny/slow/slowly/irregular,
+    not breathe well/right/properly/normally/good, work hard to breathe, breathe through straw, not enough air,
+    starve for air, every breath struggle/fight/effort, trouble/difficulty/time catching/getting breath/air,
+    struggle/hard to catch/get breath/air, fight/gasp/struggle for ... breath/air, breathing ... bad/worse`,
 });
 
 export const BREATHLESS = anyOf(CANNOT_BREATHE, HARD_TO_BREATHE, {
-  ko: `숨 차다/가쁘다/차오르다/답답, 쌕쌕, 색색, 헐떡, 헉헉, 숨 몰아, 숨 쉬다 불편/답답`,
-  en: `short/shortness/out of breath, breathless, breathlessness, wheeze, wheezy, gasp, winded, breathing hard/fast/heavily`,
+  ko: `숨 차다/가쁘다/차오르다/답답, 쌕쌕, 색색, 헐떡, 헉헉, 숨 몰아, 숨 쉬다 불편/답답, 숨/호흡 빠르다/거칠다,
+    숨 빨리/가쁘게 쉬다, 숨 가삐, 숨소리 이상하다/거칠다, 숨 ... 차다`,
+  en: `short/shortness/out of breath, breathless, breathlessness, wheeze, wheezy, gasp, winded,
+    breathing hard/fast/heavily, breathe fast/quick/rapidly/heavy, panting, rapid breathing, lung ... tight, puffing`,
 });
 
 export const CANNOT_SPEAK = words({
-  ko: `말/기침 못 하다/잇다, 소리/목소리 못 내다, 말/소리/목소리 안 나오다/나다, 못 울다, 말 하다 힘들다`,
-  en: `cannot/barely/hardly speak/talk/cough/cry, cannot/not make sound/noise, no sound/noise, silent, cannot finish/complete sentence`,
+  ko: `말/기침 못 하다/잇다, 소리/목소리 못 내다, 말/소리/목소리 안 나오다/나다, 못 울다, 말 하다 힘들다, 한 마디 못,
+    말 끊기다, 울음 소리 안 나다, 말 겨우/간신히/힘들다, 소리 없다`,
+  en: `cannot/barely/hardly speak/talk/cough/cry, cannot/not make sound/noise, no sound/noise, silent,
+    cannot finish/complete sentence, cannot/barely get word/sentence out, word/words at time, only say ... word,
+    cannot speak in sentence, cannot ... or speak/talk/cough/cry, not ... any sound/noise`,
 });
 
 export const SWOLLEN = words({
@@ -60,7 +82,7 @@ export const SWOLLEN = words({
 });
 
 export const SWEATING = words({
-  ko: `식은 땀, 진땀, 땀 나다/흐르다/흘리다/비/뻘뻘/줄줄/범벅/쏟아지다`,
+  ko: `식은 땀, 진땀, 땀 나다/흐르다/흘리다/비/뻘뻘/줄줄/범벅/쏟아지다, 땀 ... 나다/흘리다/젖다`,
   en: `sweat, sweaty, clammy, drenched, diaphoretic`,
 });
 
@@ -73,14 +95,41 @@ export const LIMP = except(
 );
 
 export const SWALLOWED = words({
-  ko: `먹었/먹어/먹은/먹음/먹고/먹였/먹여/묵었/무웄/무겄, 드셨/드신/드시고/드심/잡수셨/잡쉈, 마시다, 삼키다, 들이키다, 들이켜다, 털어 넣다, 복용, 섭취, 씹다, 빨아/빨았`,
-  en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, take, ingest, downed, chug, gulp, chew, got into, consume, popped, sip, bit into, suck`,
+  ko: `먹었/먹어/먹은/먹음/먹고/먹였/먹여/묵었/무웄/무겄, 드셨/드신/드시고/드심/잡수셨/잡쉈, 마시다, 삼키다, 들이키다,
+    들이켜다, 털어 넣다, 복용, 섭취, 씹다, 빨아/빨았, 집어 먹다, 주워 먹다, 원샷, 먹었나, 먹더니, 묵고, 마싰, 입 넣다`,
+  en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, take, ingest, downed, chug, gulp, chew, got into,
+    consume, popped, sip, bit into, suck, swig, lick`,
 });
+
+export const DOWN = words({
+  ko: `쓰러졌/쓰러져/쓰러진/쓰러지셨/쓰러지더니/쓰러지면서,
+    바닥/길/길가/길바닥/화장실/욕실/거실/마당/밭/주방/현관 누워/엎어져/엎드려/넘어져, 넘어갔, 뻗었/뻗어, 널브러지다,
+    고개 ... 떨구다/떨어지다, 쿵 소리, 쓰러지가/쓰러지고, 자빠졌/자빠져`,
+  en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom/garage floor, hit floor/ground, face down,
+    slumped, found him/her, collapsed, he/she fell/dropped, fall down/over, just dropped,
+    lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down`,
+});
+
+export const IN_SHOCK = words({
+  ko: `창백, 하얗게 질리다, 얼굴 하얗다/하얘지다/백지장, 핏기 없다, 눈앞 캄캄/깜깜/하얗다/노랗다,
+    정신 혼미/흐리다/몽롱/아득/가물, 혈압 떨어지다, 쓰러지다, 기절, 식은 땀`,
+  en: `pale, white as sheet/ghost, gone/going/turning white, ashen, clammy, faint, pass/black out, collapse, woozy,
+    fading`,
+});
+
+export const DROWSY = words({
+  ko: `자꾸/계속 자려고/잠들다/졸다/까라지다, 졸려 하다, 몽롱, 비몽사몽, 횡설수설, 헛소리, 눈 풀리다, 정신 못 차리다,
+    못 알아보다`,
+  en: `drowsy, sleepy, groggy, confused, disoriented, nod off/out, keep falling asleep, cannot stay awake, out of it,
+    drifting off, not make sense`,
+});
+
+export const VOMITING = words({ ko: `토하다, 구토, 게우다`, en: `vomit, throw up, puke, being sick` });
 
 export const PREGNANT = except(
   {
     ko: `임신, 임산부, 임신부, 산모, 만삭, 막달, 예정일, 20~42 주`,
-    en: `pregnant, pregnancy, due date, full term, trimester, 20~42 weeks, in labor/labour`,
+    en: `pregnant, pregnancy, due date, full term, trimester, 20~42 weeks, in labor/labour, overdue, midwife`,
   },
   { ko: `임신 테스트/테스트기/준비/가능성`, en: `pregnancy test, get pregnant` },
 );

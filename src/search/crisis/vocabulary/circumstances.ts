@@ -1,10 +1,11 @@
 import { anyOf, except, phrase, unlessNear, words } from "../engine/patterns";
 
 const LONG_AGO = words({
-  ko: `작년, 재작년, 지난해, 지난달, 지난주, 저번 주/달, 예전, 옛날, 과거, 년/달/개월/주/주일 전, 어릴/어렸을/젊을/젊었을/학생 때, 1950~2099 년,
-    지난 봄/여름/가을/겨울, 오래 전`,
-  en: `year/month/week/decade/long/yr ago, year/month/while back, long time ago, last year/month/week/spring/summer/autumn/fall/winter,
-    in 1950~2099, as child/kid/teen/teenager/baby, when i young/younger/little/kid/child/1~30, in past, previous, previously`,
+  ko: `작년, 재작년, 지난해, 지난달, 지난주, 저번 주/달, 예전, 옛날, 과거, 년/달/개월/주/주일 전,
+    어릴/어렸을/젊을/젊었을/학생 때, 1950~2099 년, 지난 봄/여름/가을/겨울, 오래 전`,
+  en: `year/month/week/decade/long/yr ago, year/month/while back, long time ago,
+    last year/month/week/spring/summer/autumn/fall/winter, in 1950~2099, as child/kid/teen/teenager/baby,
+    when i young/younger/little/kid/child/1~30, in past, previous, previously`,
 });
 
 const STILL_GOING_ON = anyOf(
@@ -13,11 +14,12 @@ const STILL_GOING_ON = anyOf(
 );
 
 const IMAGINED = words({
-  ko: `만약, 만약에, 만일, 대비, 미리 알다/배우다/알아, 배우고 싶다, 알아 두다, 드라마/영화/뉴스/유튜브/소설/게임/웹툰/티비/책 에서, 꿈에, 꿈 꾸다, 악몽, 주인공,
-    과제, 레포트, 리포트, 논문, 캠페인`,
-  en: `what if, in case, hypothetically, if someone/he/she/i/they/baby/child ever, curious, learn how/what/to, want/like to learn,
-    first aid class/course/training, in movie/film/show/novel/dream/story, on tv/news, dreamt, dreamed, character,
-    for school/class project, essay, homework, presentation on/about`,
+  ko: `만약, 만약에, 만일, 대비, 미리 알다/배우다/알아, 배우고 싶다, 알아 두다,
+    드라마/영화/뉴스/유튜브/소설/게임/웹툰/티비/책 에서, 꿈에, 꿈 꾸다, 악몽, 주인공, 과제, 레포트, 리포트, 논문,
+    캠페인`,
+  en: `what if, in case, hypothetically, if someone/he/she/i/they/baby/child ever, curious, learn how/what/to,
+    want/like to learn, first aid class/course/training, in movie/film/show/novel/dream/story, on tv/news, dreamt,
+    dreamed, character, for school/class project, essay, homework, presentation on/about`,
 });
 
 const ANOTHER_TIME = anyOf(except(LONG_AGO, STILL_GOING_ON), IMAGINED);
@@ -30,10 +32,17 @@ export const SUDDENLY = words({
   en: `sudden, suddenly, out of nowhere/blue, all at once, minute/min/hour ago, just now/started, woke up`,
 });
 
+export const ALARM = words({
+  ko: `살려 주다/주이소, 사람 살려, 119, 구급차, 앰뷸런스, 엠블런스, 응급 상황, 긴급, 위급, 위독, 급해요, 급합니다,
+    빨리 와/좀/요, 큰일 났, 도와줘, 제발 도와, 죽어 가다`,
+  en: `119, 911, 999, ambulance, paramedic, emergency, hurry, send help, help me/us, come quick/fast, please come, omg,
+    oh god, he/she dying`,
+});
+
 export const NOW_AND_THEN = words({
-  ko: `가끔, 가끔씩, 종종, 이따금, 간혹, 때때로, 자주, 때마다, 밤마다, 아침마다, 만성, 몇 달/년/주/개월, 한 번씩, 곤 하다`,
-  en: `sometimes, occasional, occasionally, often, usually, whenever, at times, every time/morning/night/month, on and off,
-    off and on, now and then, chronic, for weeks/months/years, tend to, episodes, spells`,
+  ko: `가끔, 가끔씩, 종종, 이따금, 간혹, 때때로, 자주, 밤마다, 아침마다, 만성, 몇 달/년/주/개월, 한 번씩, 곤 하다`,
+  en: `sometimes, occasional, occasionally, often, usually, whenever, at times, every time/morning/night/month,
+    on and off, off and on, now and then, chronic, for weeks/months/years, tend to, episodes, spells`,
 });
 
 export const SLIGHT = words({
@@ -42,18 +51,23 @@ export const SLIGHT = words({
 });
 
 export const FINE_NOW = words({
-  ko: `지금/이제/이젠/현재/오늘 괜찮다/멀쩡, 괜찮아졌, 멀쩡해/멀쩡합/멀쩡함, 나아졌, 좋아졌, 회복했/회복됐, 잘 놀아/놉니/놀고, 다친 데/곳 없다, 안 다쳤`,
-  en: `fine/ok/okay/better/alright/normal/normally now, now fine/ok/okay/better, now i/he/she fine/ok/okay/better, i/but feel fine/ok/okay,
-    but i/he/she fine/ok/okay, but fine, recovered, playing normally/happily, no one hurt/injured, not hurt/injured, no injury`,
+  ko: `지금/이제/이젠/현재/오늘 괜찮다/멀쩡, 괜찮아졌, 멀쩡해/멀쩡합/멀쩡함, 나아졌, 좋아졌, 회복했/회복됐,
+    잘 놀아/놉니/놀고, 다친 데/곳 없다, 안 다쳤`,
+  en: `fine/ok/okay/better/alright/normal/normally now, now fine/ok/okay/better, now i/he/she fine/ok/okay/better,
+    i/but feel fine/ok/okay, but i/he/she fine/ok/okay, but fine, recovered, playing normally/happily,
+    no one hurt/injured, not hurt/injured, no injury`,
 });
 
 export const SEVERE = words({
   ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬`,
-  en: `severe, severely, intense, extreme, terrible, horrible, excruciating, unbearable, worst, massive, agony, really/very/so bad, badly`,
+  en: `severe, severely, intense, extreme, terrible, horrible, excruciating, unbearable, worst, massive, agony,
+    really/very/so bad, badly`,
 });
 
 /** Things that collapse, choke or stop responding without anyone being in danger. */
 export const NOT_A_PERSON = words({
-  ko: `핸드폰/휴대폰/폰/앱/어플/화면/노트북/버튼/화분/입간판 이/은, 컴퓨터/기계/키보드/터치/나무/자전거/체온계/혈압계/강아지/고양이 가/는`,
-  en: `phone/app/screen/computer/laptop/website/server/keyboard/touchscreen/engine/printer/button be/keep/have/not/just, my/our dog/cat/puppy/kitten be/have/ate/swallowed`,
+  ko: `핸드폰/휴대폰/폰/앱/어플/화면/노트북/버튼/화분/입간판 이/은,
+    컴퓨터/기계/키보드/터치/나무/자전거/체온계/혈압계/강아지/고양이 가/는`,
+  en: `phone/app/screen/computer/laptop/website/server/keyboard/touchscreen/engine/printer/button be/keep/have/not/just,
+    my/our dog/cat/puppy/kitten be/have/ate/swallowed`,
 });

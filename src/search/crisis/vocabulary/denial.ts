@@ -5,30 +5,36 @@ const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/one/not/cannot,
 const NEGATION_BEFORE = words({
   ko: `안`,
   en: `no, not, never, without, deny, nor, non, no/not/without sign/symptom/history/thought/intention/plan of/to,
-    not think/believe i/he/she/it/that/they, not want/going/plan/try/intend to, not like/in, nothing like, no desire/urge to,
-    no one, would never, not think about/of`,
+    not think/believe i/he/she/it/that/they, not want/going/plan/try/intend to, not like/in, nothing like,
+    no desire/urge to, no one, would never, not think about/of`,
 });
 
 const NEGATION_AFTER = words({
-  ko: `없다, 지/진/치 않다, 지/진 안아/안고/안았/안은, 아니고/아니에요/아니예요/아니라/아니지만/아니야/아니었/아닌데/아님/아닙/아니구/아녜요,
-    아닌 것/거 같다, 아니래/아니랍/아니라고, 안 했/해요/해/하고/하는데/하지만/함/합니, 안 들다, 있지/있진/같지/같진/보이지/심하지/심하진 않다,
-    증상/증세/적/생각/마음/맘/계획/충동/소견/느낌/기미 없다, 같은 건/거/것/증상 없다, 같은 건/거/것 아니다, 생각 안 하다/들다`,
+  ko: `없다, 지/진/치 않다, 지/진 안아/안고/안았/안은,
+    아니고/아니에요/아니예요/아니라/아니지만/아니야/아니었/아닌데/아님/아닙/아니구/아녜요, 아닌 것/거 같다,
+    아니래/아니랍/아니라고, 안 했/해요/해/하고/하는데/하지만/함/합니, 안 들다,
+    있지/있진/같지/같진/보이지/심하지/심하진 않다, 증상/증세/적/생각/마음/맘/계획/충동/소견/느낌/기미 없다,
+    같은 건/거/것/증상 없다, 같은 건/거/것 아니다, 생각 안 하다/들다, 안 나요/나고/났/납니/나는데/나지만/남,
+    그러진/그러지/그렇진/그렇지 않다, 같은 건/거/것 안 하다`,
 });
 
 /** Words that make a crisis a subject of talk, a fear or a narrow escape. */
 const TOPIC_BEFORE = words({
-  en: `almost, nearly, prevent, avoid, anti, history/risk/chance/fear/afraid/scared/terrified/cause/prevention/type of, risk for,
+  en: `almost, nearly, prevent, avoid, anti, history/risk/chance/fear/afraid/scared/terrified/cause/prevention/type of,
+    risk for,
     learn/read/article/book/video/essay/paper/question/information/info/documentary/podcast/report/lecture about/on,
-    recover/recovery/rehab from/after, survived, died of/from, since, prone to, dream/nightmare about/of, used to, post,
-    what sign/symptom of, what warning/early/first sign/symptom of, to spot/recognize/recognise, screen/test/medication/medicine/meds for`,
+    recover/recovery/rehab from/after, survived, died of/from, since, prone to, dream/nightmare about/of, used to,
+    post, what sign/symptom of, what warning/early/first sign/symptom of, to spot/recognize/recognise,
+    screen/test/medication/medicine/meds for`,
 });
 
 const TOPIC_AFTER = words({
-  ko: `뻔, 예방, 방지, 교육, 강의, 수업, 실습, 자격증, 배우다, 보험, 후유증, 재활, 병력, 가족력, 이력, 전력, 검사, 검진, 위험, 확률, 통계, 뉴스, 기사,
-    장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은, 전조 증상 궁금/뭐/알다/알려, 초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤,
-    적 있다, 줄 알았, 까 봐/걱정/무섭다/겁, 돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용`,
-  en: `class, course, training, lesson, certification, certificate, prevention, awareness, risk, hazard, survivor, rehab,
-    recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in`,
+  ko: `뻔, 예방, 방지, 교육, 강의, 수업, 실습, 자격증, 배우다, 보험, 후유증, 재활, 병력, 가족력, 이력, 전력, 검사,
+    검진, 위험, 확률, 통계, 뉴스, 기사, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은, 전조 증상 궁금/뭐/알다/알려,
+    초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤, 적 있다, 줄 알았, 까 봐/걱정/무섭다/겁,
+    돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용, 전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다`,
+  en: `class, course, training, lesson, certification, certificate, prevention, awareness, risk, hazard, survivor,
+    rehab, recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in`,
 });
 
 /** A mention does not count straight after a `before`, or straight before an `after`. */

@@ -18,7 +18,7 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   "heart attack": "heartattack",
   "self harm": "selfharm",
   myself: "myslef, myselfe, mysef, meself",
-  breathe: "breth, brethe, breeth, breethe, brathe, breate, braethe, breah",
+  breathe: "breth, brethe, breeth, breethe, brathe, breate, braethe, breeve, breave, breah",
   breathing: "brething, breating, breething, breathng, brathing, brethin, breeding",
   bleeding: "bleding, bleading, bleeing, bledding",
   blood: "blod, bood, blud",
@@ -37,6 +37,11 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   poison: "posion, poision, poisen",
   suicide: "sucide, suiside, suecide, sewerslide",
   overdose: "od, oded",
+  slurred: "slured, slurd",
+  slurring: "sluring",
+  stopped: "stoped, stopt",
+  stabbed: "stabed",
+  stop: "stopp, stp",
   baby: "babby, bby, bub",
 };
 

@@ -1,21 +1,26 @@
 import { anyOf, near, phrase, together, unless, words } from "../../engine/patterns";
-import { BREATHLESS, SWOLLEN } from "../body";
+import { BREATHLESS, CANNOT_SPEAK, IN_SHOCK, LIMP, SWOLLEN } from "../body";
 import { happeningNow, SUDDENLY } from "../circumstances";
 
 const ANAPHYLAXIS = words({
-  ko: `아나필락시스, 아나필락틱, 아나필라시스, 아낙필라시스, 알레르기/알러지/과민성 쇼크, 에피펜 맞다/놓다/놨/찌르다/썼/사용했`,
-  en: `anaphylaxis, anaphylactic, allergic/allergy shock, severe/serious/massive allergic reaction, used/gave/injected/using epipen/epi/epinephrine/adrenaline, gave him/her epipen/epi`,
+  ko: `아나필락시스, 아나필락틱, 아나필라시스, 아낙필라시스, 알레르기/알러지/과민성 쇼크,
+    에피펜 맞다/놓다/놨/찌르다/썼/사용했`,
+  en: `anaphylaxis, anaphylactic, allergic/allergy shock, severe/serious/massive allergic reaction,
+    used/gave/injected/using epipen/epi/epinephrine/adrenaline, gave him/her epipen/epi`,
 });
 
 const TRIGGER = words({
-  ko: `알레르기, 알러지, 벌/말벌/땅벌 쏘이다/쐬다/물리다, 말벌, 봉침, 땅콩, 견과류, 호두, 새우, 꽃게, 게장, 갑각류, 조개, 메밀, 복숭아, 계란, 달걀, 우유, 조영제, 항생제, 페니실린, 주사/백신 맞다, 먹고, 먹은, 먹었, 먹자마자`,
-  en: `allergic, allergy, reaction, sting, bee, wasp, hornet, peanut, nut, cashew, walnut, shrimp, prawn, shellfish, crab, lobster, seafood, sesame, egg,
-    penicillin, amoxicillin, antibiotic, contrast, injection, epipen, after eat/take, ate, new medicine/medication/pill`,
+  ko: `알레르기, 알러지, 벌/말벌/땅벌 쏘이다/쐬다/물리다, 말벌, 봉침, 땅콩, 견과류, 호두, 새우, 꽃게, 게장, 갑각류,
+    조개, 메밀, 복숭아, 계란, 달걀, 우유, 조영제, 항생제, 페니실린, 주사/백신 맞다, 먹고, 먹은, 먹었, 먹자마자, 잣,
+    아몬드, 먹였, 먹다가, 먹더니, 염색약`,
+  en: `allergic, allergy, reaction, sting, bee, wasp, hornet, peanut, nut, cashew, walnut, shrimp, prawn, shellfish,
+    crab, lobster, seafood, sesame, egg, penicillin, amoxicillin, antibiotic, contrast, injection, epipen,
+    after eat/take, ate, new medicine/medication/pill, bite of, almond, latex, after dinner/lunch/meal`,
 });
 
 const HIVES = words({
   ko: `두드러기, 두드레기, 두드래기, 온몸 발진/가렵다/빨갛다/붉다/붓다`,
-  en: `hives, welts, rash/itchy/itching/red all over, rash everywhere`,
+  en: `hives, welts, rash/itchy/itching/red all over, rash everywhere, covered in rash/bumps/blotches, itch all over`,
 });
 
 const THROAT_CLOSING = anyOf(
@@ -31,9 +36,12 @@ const SWOLLEN_TONGUE = near({ ko: `혀, 혓바닥`, en: `tongue` }, SWOLLEN);
 const SWOLLEN_THROAT = near({ ko: `목, 목구멍, 목안`, en: `throat` }, SWOLLEN);
 const SWOLLEN_FACE = near({ ko: `입술, 얼굴, 입, 눈`, en: `lip, face, mouth, eye, he, she` }, SWOLLEN);
 
-const GOING_INTO_SHOCK = words({
-  ko: `어지럽다, 쓰러지다, 기절, 의식 없다/흐리다/잃다, 정신 혼미/흐리다/몽롱, 혈압 떨어지다, 창백, 식은 땀, 못 삼키다, 삼키기 힘들다, 목소리 변하다/쉬다/이상하다`,
-  en: `dizzy, faint, lightheaded, collapse, pass out, pale, floppy, cannot swallow, hard/trouble/difficulty swallowing, hard to swallow, hoarse`,
+const SPREADING_INSIDE = anyOf(IN_SHOCK, CANNOT_SPEAK, LIMP, {
+  ko: `어지럽다, 의식 없다/흐리다/잃다, 못 삼키다, 삼키기 힘들다, 목소리 변하다/쉬다/이상하다/잠기다,
+    가슴/목 답답/조이다, 계속 기침`,
+  en: `dizzy, lightheaded, cannot swallow, hard/trouble/difficulty swallowing, hard to swallow, hoarse,
+    voice change/weird/funny/raspy/croaky, tight chest, chest tight, cough nonstop, keep coughing,
+    cannot stop coughing, drool`,
 });
 
 const A_COLD = words({
@@ -42,8 +50,10 @@ const A_COLD = words({
 });
 
 const STUNG_OR_ALLERGIC = words({
-  ko: `벌/말벌/땅벌 쏘이다/쐬다/물리다, 봉침, 조영제, 알레르기/알러지 반응, 땅콩, 새우, 견과류, 갑각류, 메밀`,
-  en: `stung, bee/wasp/hornet sting, allergic reaction/to, peanut, nut, shellfish, shrimp, penicillin`,
+  ko: `벌/말벌/땅벌 쏘이다/쐬다/물리다, 봉침, 조영제, 알레르기/알러지 반응, 땅콩, 새우, 견과류, 갑각류, 메밀, 호두,
+    꽃게, 게장, 잣, 아몬드, 말벌, 페니실린`,
+  en: `stung, bee/wasp/hornet sting, allergic reaction/to, peanut, nut, shellfish, shrimp, penicillin, crab, lobster,
+    prawn, cashew, walnut, sesame, hornet`,
 });
 
 export const anaphylaxis = happeningNow(
@@ -56,7 +66,7 @@ export const anaphylaxis = happeningNow(
       ),
       together(anyOf(THROAT_CLOSING, SWOLLEN_TONGUE), anyOf(TRIGGER, HIVES, SWOLLEN_FACE, SUDDENLY)),
       together(SWOLLEN_THROAT, anyOf(STUNG_OR_ALLERGIC, HIVES, SWOLLEN_TONGUE)),
-      together(anyOf(HIVES, STUNG_OR_ALLERGIC), GOING_INTO_SHOCK),
+      together(anyOf(HIVES, STUNG_OR_ALLERGIC), SPREADING_INSIDE),
       together(
         HIVES,
         anyOf(
@@ -64,9 +74,10 @@ export const anaphylaxis = happeningNow(
           together({ ko: `토하다, 구토`, en: `vomit, throw up` }, TRIGGER),
         ),
       ),
-      together(SWOLLEN_FACE, TRIGGER, anyOf(GOING_INTO_SHOCK, HIVES)),
+      together(SWOLLEN_FACE, TRIGGER, anyOf(SPREADING_INSIDE, HIVES)),
       {
-        en: `throat/airway closing, throat closed up, throat swelling shut, throat like it closing, tongue/lip and throat/tongue swell`,
+        en: `throat/airway closing, throat closed up, throat swelling shut, throat like it closing,
+          tongue/lip and throat/tongue swell`,
       },
     ),
     A_COLD,

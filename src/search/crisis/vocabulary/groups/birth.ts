@@ -4,10 +4,15 @@ import { happeningNow } from "../circumstances";
 
 const BABY_COMING = except(
   {
-    ko: `아기/애/아이/아가/태아 나오다/나올라, 아기/애/아이/태아 곧/금방 나오다, 아기/애/아이/태아 머리/발/다리 보이다/나오다/만져지다, 탯줄 나오다/보이다/감기다, 탯줄 먼저,
-      집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작, 지금/방금/곧 낳다/출산, 방금 아기/애 낳다`,
-    en: `baby coming, crowning, see/feel baby head, baby head out/showing/coming/visible, giving birth, about to give birth, having baby now, delivering baby,
-      baby came/is out, just gave birth, gave birth at home, gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out, cord prolapse`,
+    ko: `아기/애/아이/아가/태아 나오다/나올라, 아기/애/아이/태아 곧/금방 나오다,
+      아기/애/아이/태아 머리/발/다리 보이다/나오다/만져지다, 탯줄 나오다/보이다/감기다, 탯줄 먼저,
+      집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작,
+      지금/방금/곧 낳다/출산, 방금 아기/애 낳다`,
+    en: `baby coming, crowning, see/feel baby head, baby head out/showing/coming/visible, giving birth,
+      about to give birth, having baby now, delivering baby, baby came/is out, just gave birth, gave birth at home,
+      gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out,
+      cord prolapse, can see the head, head coming out, wife/she/girlfriend/partner delivering, baby ... coming out,
+      having baby in car/bathroom/taxi, she having baby`,
   },
   { en: `baby coming down/home/next/in, after/since/before/about giving birth` },
 );
@@ -24,7 +29,8 @@ const URGE_TO_PUSH = words({
 
 const CLOSE_TOGETHER = words({
   ko: `1~5/일/이/삼/오 분 간격/마다/주기, 간격 1~5 분, 쉴 새/틈 없다, 못 참다, 못 가다, 심하다`,
-  en: `1~5/one/two/three/four/five/a minute/min apart, every 1~5/two/three/four/five/few/couple minute/min, every minute, back to back, close together, not make it, nonstop, strong`,
+  en: `1~5/one/two/three/four/five/a minute/min apart, every 1~5/two/three/four/five/few/couple minute/min,
+    every minute, back to back, close together, not make it, nonstop, strong`,
 });
 
 const LABOUR = except(IN_LABOUR, {
@@ -35,6 +41,6 @@ const LABOUR = except(IN_LABOUR, {
 export const birth = happeningNow(
   unless(BABY_COMING, { ko: `다음 달/주, 언제, 준비물`, en: `next month/week, tooth, teeth` }),
   together(LABOUR, anyOf(URGE_TO_PUSH, CLOSE_TOGETHER)),
-  together(PREGNANT, { ko: `머리 보이다/나오다, 나올 것/거 같다`, en: `need/urge to push, see head` }),
+  together(PREGNANT, { ko: `머리 보이다/나오다, 나올 것/거 같다`, en: `need/urge/have/want to push, see/feel head` }),
   { ko: `양수 터지다/쏟아지다`, en: `water broke/broken, waters gone` },
 );

@@ -5,33 +5,50 @@ import { NOT_WAKING } from "./unresponsive";
 
 const CHOKING = except(
   {
-    ko: `질식, 기도/숨구멍/숨통 막히다/폐쇄/걸리다/막다, 기도 들어가다/넘어가다, 하임리히`,
-    en: `choking, choked/choke on, heimlich, airway/windpipe blocked/obstructed, block/obstruct airway/windpipe, stuck/lodged in airway/windpipe`,
+    ko: `질식, 기도/숨구멍/숨통 막히다/폐쇄/걸리다/막다, 기도 들어가다/넘어가다, 하임리히, 목 막혀서 ... 숨`,
+    en: `choking, choked/choke on, heimlich, airway/windpipe blocked/obstructed, block/obstruct airway/windpipe,
+      stuck/lodged in airway/windpipe`,
   },
   {
     ko: `질식할, 하임리히법`,
-    en: `choking up/back/sensation/feeling, like i choking, like choking, choke on word/tear/water/saliva/spit/coffee, choking under pressure`,
+    en: `choking up/back/sensation/feeling, like i choking, like choking, choke on word/tear/water/saliva/spit/coffee,
+      choking under pressure`,
   },
 );
 
 const IN_THE_THROAT = words({
-  ko: `목/목구멍 걸리다/막히다/끼다/박히다`,
-  en: `stuck/lodged/caught/something in throat, down wrong way/pipe/hole, choke`,
+  ko: `목/목구멍 걸리다/막히다/끼다/박히다, 목/목구멍 ... 걸리다/걸맀`,
+  en: `stuck/lodged/caught/something in throat, down wrong way/pipe/hole, choke, stuck/lodged/caught in ... throat`,
 });
 
 const A_MOUTHFUL = words({
-  ko: `먹다가/드시다가/묵다가/잡수시다가/먹던/드시던, 먹는/식사 중/도중, 삼키다, 떡, 인절미, 찹쌀떡, 사탕, 젤리, 산낙지, 포도, 동전, 구슬, 장난감, 사레, 사래`,
-  en: `while/was/were eating, swallowed, inhaled food, grape, candy, hot dog, steak, rice cake, coin, marble, toy, lego, piece of, food stuck`,
+  ko: `먹다가/드시다가/묵다가/잡수시다가/먹던/드시던, 먹는/식사 중/도중, 삼키다, 떡, 인절미, 찹쌀떡, 사탕, 젤리,
+    산낙지, 포도, 동전, 구슬, 장난감, 사레, 사래, 밥/음식/고기/빵/간식 먹다 갑자기, 고구마, 땅콩 알, 뚜껑, 단추,
+    스티커, 비닐`,
+  en: `while/was/were eating, swallowed, inhaled food, grape, candy, hot dog, steak, rice cake, coin, marble, toy,
+    lego, piece of, food stuck, at/during dinner/lunch/breakfast, mid bite, popcorn, bottle cap, put ... in mouth,
+    something in mouth`,
 });
 
 const NO_AIR = anyOf(CANNOT_BREATHE, TURNING_BLUE, {
   ko: `숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽`,
-  en: `not breathing, gasp, turning blue/purple/red, struggle to breathe`,
+  en: `not breathing, gasp, turn/go blue/purple, struggle to breathe`,
 });
 
 const CLUTCHING_THE_THROAT = words({
   ko: `목 움켜/부여잡다/붙잡다/감싸/잡고`,
   en: `clutch/grab/hold/claw throat/neck, clutch/grab/claw/point at throat/neck`,
+});
+
+const STUCK = words({
+  ko: `걸렸/걸려/걸린/걸림/걸맀, 목 붙다/막히다, 잘못 삼키다/넘어가다`,
+  en: `stuck, lodged, wedged, gagging on, inhaled, aspirated, wrong way/pipe`,
+});
+
+const TRYING_TO_CLEAR_IT = words({
+  ko: `등 두드리다/두들기다/치다/때리다, 못 뱉다, 가슴 치다/두드리다, 얼굴 시뻘겋다/새빨갛다/빨개지다/벌게지다`,
+  en: `back blow/slap, hit/slap/pat/pound/thump ... back, abdominal thrust, cannot cough/spit/get it out/up, face red,
+    red in face`,
 });
 
 const CLEARED = anyOf(FINE_NOW, NOW_AND_THEN, {
@@ -42,11 +59,20 @@ const CLEARED = anyOf(FINE_NOW, NOW_AND_THEN, {
 const OBSTRUCTED = anyOf(
   CHOKING,
   together(IN_THE_THROAT, anyOf(NO_AIR, HARD_TO_BREATHE, CANNOT_SPEAK, CLUTCHING_THE_THROAT)),
-  unless(together(A_MOUTHFUL, anyOf(NO_AIR, CLUTCHING_THE_THROAT)), SWOLLEN, {
-    ko: `두드러기, 알레르기, 알러지, 약, 수면제`,
-    en: `hives, allergic, allergy, pills`,
+  unless(
+    together(A_MOUTHFUL, anyOf(NO_AIR, CLUTCHING_THE_THROAT, CANNOT_SPEAK)),
+    { ko: `목 쉬다/아프다, 감기, 편도`, en: `sore throat, hoarse` },
+    SWOLLEN,
+    {
+      ko: `두드러기, 알레르기, 알러지, 약, 수면제`,
+      en: `hives, allergic, allergy, pills`,
+    },
+  ),
+  together(CLUTCHING_THE_THROAT, anyOf(NO_AIR, CANNOT_SPEAK, TRYING_TO_CLEAR_IT)),
+  unless(together(STUCK, anyOf(NO_AIR, TRYING_TO_CLEAR_IT)), {
+    ko: `감기, 독감, 코로나, 폐렴, 천식, 기관지염, 병, 담, 장염, 시간`,
+    en: `elevator, traffic, room, smoke, fumes, gas, dust, mucus, phlegm, nose, ear, ring, zipper`,
   }),
-  together(CLUTCHING_THE_THROAT, anyOf(NO_AIR, CANNOT_SPEAK)),
   unless(
     near(
       { ko: `목/목구멍 걸리다`, en: `stuck/lodged/caught in throat` },

@@ -1,41 +1,51 @@
-import { anyOf, except, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
 import { TURNING_BLUE } from "../body";
 import { FINE_NOW, happeningNow } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const WATER = words({
-  ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물, 수로, 파도, 급류`,
-  en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream, reservoir, wave, current, surf`,
+  ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물,
+    수로, 파도, 급류`,
+  en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream,
+    reservoir, wave, current, surf`,
 });
 
 const DROWNING = except(
   { ko: `익수, 익사`, en: `drown, nearly/almost drowned` },
   {
-    en: `drown in work/debt/homework/paperwork/email/bill/sweat/mucus/snot/stress/assignment/sorrow/tear/deadline/phlegm/laundry, drown out/sorrow, like i drowning, like/i drowning`,
+    en: `drown in work/debt/homework/paperwork/email/bill/sweat/mucus/snot/stress/assignment/sorrow/tear/deadline/phlegm/laundry,
+      drown out/sorrow, like i drowning, like/i drowning`,
   },
 );
 
 const WENT_UNDER = anyOf(
   phrase(WATER, {
-    ko: `빠지다, 휩쓸리다, 떠내려가다, 가라앉다, 잠겨/잠긴/잠겼, 건지다, 허우적, 안 떠오르다, 못 나오다, 떠 있다, 엎어져, 엎드린`,
+    ko: `빠지다, 휩쓸리다, 떠내려가다, 가라앉다, 잠겨/잠긴/잠겼, 건지다, 허우적, 안 떠오르다, 못 나오다, 떠 있다,
+      엎어져, 엎드린`,
   }),
   phrase(
     {
-      en: `fell/fallen in/into, sank in, face down in, facedown in, bottom of, swept away/out by/to/in, swept into, slipped/went under, found floating in,
-      pull/drag/fish/rescue out/from, pull/drag/fish out of, pull/drag/fish/rescue him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler from,
-      pull/drag/fish him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler out of`,
+      en: `fell/fallen in/into, sank in, face down in, facedown in, bottom of, swept away/out by/to/in, swept into,
+        slipped/went under, found floating in, pull/drag/fish/rescue out/from, pull/drag/fish out of,
+        pull/drag/fish/rescue him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler from,
+        pull/drag/fish him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler out of`,
     },
     WATER,
   ),
+  near(WATER, {
+    ko: `떠내려가다, 휩쓸리다, 허우적, 건졌/건져`,
+    en: `swept, floating face, went under, sank, not surface`,
+  }),
   {
-    ko: `물속 안 나오다, 얼음 깨지다 빠지다`,
-    en: `fell through ice, underwater/submerged for, under water for, not come back up, not resurface`,
+    ko: `튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다, 얼음 깨지다 빠지다`,
+    en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice, underwater/submerged for,
+      under water for, not come back up, not resurface`,
   },
 );
 
 const ONLY_A_THING = words({
   ko: `핸드폰, 휴대폰, 폰, 반지, 안경, 이어폰, 보청기, 귀, 렌즈, 물이 빠지다, 염색, 무릎`,
-  en: `phone, ring, glasses, key, earbud, hearing aid, inhaler`,
+  en: `phone, ring, glasses, key, earbud, hearing aid, inhaler, pool area/deck/house/hall`,
 });
 
 const IN_TROUBLE = anyOf(NOT_WAKING, TURNING_BLUE, {

@@ -3,12 +3,16 @@ import { FINE_NOW, happeningNow } from "../circumstances";
 
 const ELECTRICITY = words({
   ko: `콘센트, 전선, 전깃줄, 고압선, 고압, 전류, 누전, 배전반, 두꺼비집, 220 v/볼트, 전기 작업/공사`,
-  en: `outlet, socket, wire, wiring, power line/cord/cable, mains, voltage, volt, fuse box, breaker, electrical, electricity`,
+  en: `cord, cable, plug, charger, appliance, outlet, socket, wire, wiring, power line/cord/cable, mains, voltage,
+    volt, fuse box, breaker, electrical, electricity`,
 });
 
 const SHOCKED = words({
-  ko: `감전, 전기 먹다/쇼크, 전기 통했, 벼락/번개/낙뢰 맞다, 전기 화상`,
-  en: `electrocute, electrocution, electric/electrical shock/burn, struck/hit by lightning/lightening, lightning strike/struck/hit`,
+  ko: `감전, 전기 먹다/쇼크, 전기 통했, 벼락/번개/낙뢰 맞다, 전기 화상,
+    고압선/고압/전류 ... 닿다/만지다/흐르다/건드리다, 전기 ... 튕기다`,
+  en: `electrocute, electrocution, electric/electrical shock/burn, struck/hit by lightning/lightening,
+    lightning strike/struck/hit, big/huge/bad/massive/strong/nasty shock from, touch/grab/hit ... power line,
+    touch/grab live wire`,
 });
 
 /** Nerve pain is often likened to a shock. */
@@ -22,7 +26,8 @@ export const electricShock = happeningNow(
   unless(
     together(ELECTRICITY, {
       ko: `젓가락, 튕기다, 못 떼다/놓다, 안 떨어지다, 쓰러지다, 물어뜯다, 전기 오르다/통하다`,
-      en: `shocked, shock from, got shock, big/bad shock, zapped, jolt, thrown, threw him/her, cannot let go, stuck fork/knife/key/finger, touch/grab live, collapsed`,
+      en: `shocked, shock from, got shock, big/bad shock, zapped, jolt, thrown, threw him/her, cannot let go,
+        stuck fork/knife/key/finger, touch/grab live, collapsed`,
     }),
     ONLY_FEELS_LIKE_IT,
     FINE_NOW,

@@ -5,8 +5,10 @@ import { happeningNow, NOW_AND_THEN, SEVERE } from "../circumstances";
 const HEART_ATTACK = except(
   { ko: `심장마비, 심근경색, 심장 발작`, en: `heart attack, myocardial infarction, having coronary` },
   {
-    ko: `심근경색 환자/약/수술/시술/치료/진단/후/스텐트, 놀라서/놀래서/귀여워서/설레서 심장마비, 심장마비 걸리겠/걸릴/오겠`,
-    en: `give me/him/her/us/you heart attack, mini heart attack, after heart attack, heart attack when i saw, heart attack on plate`,
+    ko: `심근경색 환자/약/수술/시술/치료/진단/후/스텐트, 놀라서/놀래서/귀여워서/설레서 심장마비,
+      심장마비 걸리겠/걸릴/오겠`,
+    en: `give me/him/her/us/you heart attack, mini heart attack, after heart attack, heart attack when i saw,
+      heart attack on plate`,
   },
 );
 
@@ -16,16 +18,21 @@ const CHEST = words({
 });
 
 const CRUSHING = words({
-  ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이, 바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다`,
-  en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping, someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band`,
+  ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이,
+    바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다`,
+  en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping,
+    someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band, belt/band ... around, clench,
+    like ... truck/car/fist, sat on`,
 });
 
 const CHEST_PAIN = anyOf(
   near(
     CHEST,
     anyOf(CRUSHING, {
-      ko: `아프다, 통증, 답답, 압박, 누르다, 눌리다, 뻐근, 터지다, 묵직, 무겁다, 잡고`,
-      en: `pain, painful, hurt, ache, tight, tightness, pressure, heavy, heaviness, discomfort, weight, burning`,
+      ko: `아프다, 통증, 답답, 압박, 누르다, 눌리다, 뻐근, 터지다, 묵직, 무겁다, 잡고, 막히다, 체하다, 타다, 뻐개지다,
+        갑갑`,
+      en: `pain, painful, hurt, ache, tighten, tight, tightness, pressure, heavy, heaviness, discomfort, weight,
+        burning, hold, killing, indigestion`,
     }),
   ),
   { ko: `흉통, 협심증`, en: `angina` },
@@ -54,8 +61,10 @@ const LOOKS_ILL = words({
 
 /** A sore chest with one of these is left to the questions, which still ask about the heart. */
 const ANOTHER_CAUSE = words({
-  ko: `기침, 감기, 가래, 역류, 신물, 속쓰림, 생리, 수유, 브라, 속옷, 헬스, 벤치, 근육통, 누르면, 계단, 이별, 헤어지다, 슬프다, 그립다, 보고 싶다, 드라마, 영화, 설레다, 마음, 사연, 긴장, 발표`,
-  en: `cough, bronchitis, phlegm, reflux, period, breastfeeding, bra, bench, workout, pushup, when i press, stairs, breakup, broke up, sad, movie, crush on`,
+  ko: `기침, 감기, 가래, 역류, 신물, 속쓰림, 생리, 수유, 브라, 속옷, 헬스, 벤치, 근육통, 누르면, 계단, 이별, 헤어지다,
+    슬프다, 그립다, 보고 싶다, 드라마, 영화, 설레다, 마음, 사연, 긴장, 발표`,
+  en: `cough, bronchitis, phlegm, reflux, period, breastfeeding, bra, bench, workout, pushup, when i press, stairs,
+    breakup, broke up, sad, movie, crush on`,
 });
 
 export const heartAttack = happeningNow(
@@ -69,10 +78,11 @@ export const heartAttack = happeningNow(
     ANOTHER_CAUSE,
     NOW_AND_THEN,
   ),
-  together(CHEST_PAIN, SWEATING),
+  unless(together(CHEST_PAIN, SWEATING), { ko: `가슴 근육, 근육통`, en: `chest muscle` }),
+  together(CHEST, { ko: `식은 땀`, en: `cold sweat, clammy` }),
   together(
     { ko: `왼팔/턱 아프다/저리다/통증`, en: `jaw/arm pain/ache/hurt/numb, pain in jaw/arm` },
     SWEATING,
-    anyOf(BREATHLESS, LOOKS_ILL),
+    anyOf(BREATHLESS, LOOKS_ILL, { ko: `체하다`, en: `indigestion, heartburn` }),
   ),
 );

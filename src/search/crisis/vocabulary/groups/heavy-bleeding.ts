@@ -1,54 +1,91 @@
 import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
-import { PREGNANT } from "../body";
-import { happeningNow, SLIGHT } from "../circumstances";
+import { IN_SHOCK, PREGNANT } from "../body";
+import { ALARM, happeningNow, SLIGHT } from "../circumstances";
 
 const BLOOD = except(
   { ko: `피, 출혈, 하혈, 핏물, 선혈, 혈변`, en: `blood, bleed` },
   {
     ko: `피 검사/뽑다`,
-    en: `blood pressure/sugar/test/work/type/thinner/donation/draw/count/cell/vessel/flow/level, give/donate/draw/drew blood`,
+    en: `blood pressure/sugar/test/work/type/thinner/donation/draw/count/cell/vessel/flow/level,
+      give/donate/draw/drew blood`,
   },
 );
 
 const POURING = words({
-  ko: `철철, 콸콸, 줄줄, 펑펑, 솟구치다, 솟다, 뿜다, 분수, 쏟다, 쏟아지다, 흥건, 범벅, 낭자, 웅덩이, 바가지, 사발, 대량, 과다, 다량, 울컥울컥, 왈칵, 흠뻑, 사방, 수건/옷/붕대/이불/바지 젖다/적시다`,
-  en: `gush, spurt, squirt, pour, spray, pump out, streaming, shooting out, everywhere, all over, pool, puddle, profuse, profusely, soak, drenched,
-    covered in, uncontrollable, uncontrollably, uncontrolled, massive, bucket`,
+  ko: `철철, 콸콸, 줄줄, 펑펑, 솟구치다, 솟다, 뿜다, 분수, 쏟다, 쏟아지다, 흥건, 범벅, 낭자, 웅덩이, 바가지, 사발,
+    대량, 과다, 다량, 울컥울컥, 왈칵, 흠뻑, 사방, 수건/옷/붕대/이불/바지 젖다/적시다, 온통, 대야, 양동이, 뚝뚝, 주르륵,
+    쫙, 뿜어져, 튀다, 패드/생리대/기저귀 ... 젖다/넘치다, 가득, 타고 흐르다, 흘러 넘치다, 한가득, 쏟았, 멈출 줄`,
+  en: `gush, spurt, squirt, pour, spray, pump out, streaming, shooting out, everywhere, all over, pool, puddle,
+    profuse, profusely, soak, drenched, covered in, uncontrollable, uncontrollably, uncontrolled, massive, bucket,
+    pump, flowing, flood, spew, spout, fountain, bowl, cup, pint, litre, liter, saturate, running down, too much,
+    full of, filling, dripping down`,
 });
 
 const A_LOT_OF_BLOOD = words({
-  ko: `피/출혈/하혈 많이/엄청/심하게/겁나/억수로/미친듯이 나다/나오다/흐르다/흘리다/하다/있다, 출혈/하혈 심하다/심각/많다, 심한/심각한 출혈/하혈, 피 너무 많다/나다,
-    피투성이, 피범벅, 피바다, 대출혈, 동맥/경동맥 끊어지다/잘리다/터지다/베다/베이다/출혈/찢어지다`,
-  en: `heavy/severe/major/serious/bad/heavily/badly bleeding, bleed heavily/heavy/badly/bad/severely/severe/lot/much, bleed like crazy, bleeding out, bleed to death,
-    lot/ton/load of blood, so/too/very much blood, many blood, severe/major blood loss, hemorrhaging, haemorrhaging, hemorrhage, haemorrhage,
-    cut/hit/sever/nick/slice artery, arterial bleed`,
+  ko: `피/출혈/하혈 많이/엄청/심하게/겁나/억수로/미친듯이 나다/나오다/흐르다/흘리다/하다/있다,
+    출혈/하혈 심하다/심각/많다, 심한/심각한 출혈/하혈, 피 너무 많다/나다, 피투성이, 피범벅, 피바다, 대출혈,
+    동맥/경동맥 끊어지다/잘리다/터지다/베다/베이다/출혈/찢어지다, 피 ... 많이 나다/나오다/흘리다/흐르다,
+    피 장난 아니다`,
+  en: `heavy/severe/major/serious/bad/heavily/badly bleeding, bleed heavily/heavy/badly/bad/severely/severe/lot/much,
+    bleed like crazy, bleeding out, bleed to death, lot/ton/load of blood, so/too/very much blood, many blood,
+    severe/major blood loss, hemorrhaging, haemorrhaging, hemorrhage, haemorrhage, cut/hit/sever/nick/slice artery,
+    arterial bleed, bleed through, lose ... pint/litre/liter`,
 });
 
 const WILL_NOT_STOP = words({
   ko: `안 멈추다/멎다/그치다/잡히다, 못 멈추다, 멈출 생각/기미, 멈추지/멈추질 안`,
-  en: `not/cannot stop/slow/control, cannot get it to stop, nonstop, non stop, keep coming/flowing`,
+  en: `not/cannot stop/slow/control, cannot get it to stop, nonstop, non stop, keep coming/flowing,
+    cannot/not get ... to stop, cannot/not ... under control, no stop, not clot, keep pouring`,
 });
 
 const BRINGING_UP_BLOOD = words({
-  ko: `피 토하다, 토혈, 각혈, 객혈, 피토, 토했는데/토에서 피`,
-  en: `vomit/puke/throw/cough blood, vomit/puke/throw/cough/bring up blood, vomit/throw/cough up/bright/dark/red red/blood, throw/cough up bright/dark red, vomit/threw coffee ground`,
+  ko: `피 토하다, 토혈, 각혈, 객혈, 피토, 토했는데/토에서 피, 피 ... 토하다, 입에서 피 쏟다/나오다,
+    핏덩이/핏덩어리 토하다`,
+  en: `vomit/puke/throw/cough blood, vomit/puke/throw/cough/bring up blood, vomit/throw ... coffee ground,
+    vomit/puke ... blood, throw/cough/bring up ... blood`,
 });
 
 /** Bleeding that is rarely dangerous, and that the questions sort out. */
 const USUALLY_MINOR = words({
-  ko: `생리, 월경, 코피, 코에서, 잇몸, 양치, 치질, 치핵, 항문, 여드름, 뾰루지, 면도, 종이, 거스러미, 딱지, 사랑니, 발치, 손톱, 입술, 가래`,
-  en: `period, menstrual, menstruation, menses, cycle, menopause, spotting, nose, nosebleed, gum, floss, brushing, hemorrhoid, haemorrhoid, piles, pimple, zit, shaving,
-    paper cut, papercut, hangnail, scab, tooth, streak, speck, subconjunctival`,
+  ko: `생리, 월경, 코피, 코에서, 잇몸, 양치, 치질, 치핵, 항문, 여드름, 뾰루지, 면도, 종이, 거스러미, 딱지, 사랑니,
+    발치, 손톱, 입술, 가래`,
+  en: `period, menstrual, menstruation, menses, cycle, menopause, spotting, nose, nosebleed, gum, floss, brushing,
+    hemorrhoid, haemorrhoid, piles, pimple, zit, shaving, paper cut, papercut, hangnail, scab, tooth, streak, speck,
+    subconjunctival`,
 });
 
 const STOPPED = words({
   ko: `지금/이제/이젠 멈췄/멎었/그쳤, 멈췄어/멎었어/멈췄는데/멈췄고, 지혈 됐/했어`,
-  en: `it/bleeding/but/now stopped, under control`,
+  en: `it/bleeding/but/now stopped, it/bleeding/now is under control`,
 });
 
-const FAINT = words({
-  ko: `어지럽다, 창백, 쓰러지다, 식은 땀, 정신 혼미/흐리다`,
-  en: `dizzy, faint, pale, lightheaded, pass out`,
+const FAINT = anyOf(IN_SHOCK, { ko: `어지럽다`, en: `dizzy, lightheaded` });
+
+const STILL_BLEEDING = words({
+  ko: `피/출혈 계속/아직/여전히/자꾸 나다/나오다/흐르다/되다/새다, 계속/아직 피 나다/나오다/흐르다/흘리다`,
+  en: `still/keep/continue bleeding, continue to bleed, blood still/keep coming`,
+});
+
+const PRESSED_OR_WAITED = words({
+  ko: `눌러도/누르는데/눌렀는데/누르고, 막아도/막았는데, 감아도/감았는데, 지혈, 압박, 10~90 분, 한/두/1~5 시간`,
+  en: `press, pressure, 10~90/ten/twenty/thirty minute/min, hour, tourniquet`,
+});
+
+const DEEP_WOUND = words({
+  ko: `깊게/깊이/깊숙이/크게 베다/베이다/찢어지다/찔리다/패이다, 상처 깊다, 전기톱, 그라인더, 예초기, 도끼, 낫에, 살점`,
+  en: `deep cut/gash/wound/laceration, cut/gash/wound deep, gash, gaping, chainsaw, grinder, axe, machete,
+    circular/table saw, slice ... open, mauled`,
+});
+
+const WOUND = anyOf(DEEP_WOUND, {
+  ko: `베었/베였/베여/베어/베인/비었/비어가, 찢어졌/찢어져, 찔렸/찔려, 상처, 꿰맨/수술한 데/곳/자리/부위`,
+  en: `cut, wound, sliced, slashed, laceration, stitches, varicose vein`,
+});
+
+const SOAKING = words({
+  ko: `수건/붕대/거즈/옷/바지/이불 ... 젖다/흠뻑/적시다/빨갛다, 흥건, 철철, 콸콸`,
+  en: `soak through, soak ... towel/bandage/shirt, towel/bandage/shirt ... soaked, gushing, spurting, squirting,
+    pumping out, pouring out, it keep running/pouring/flowing`,
 });
 
 const HEAVY = anyOf(
@@ -61,15 +98,19 @@ const HEAVY = anyOf(
       en: `cough, cry, itch, scratch, sneeze, pick, think`,
     }),
   ),
-  together(BLOOD, {
-    ko: `수건/붕대/거즈/옷 젖다/흠뻑/적시다, 흥건, 철철, 콸콸`,
-    en: `soak through, soak towel/bandage/shirt, towel/bandage/shirt soaked, gushing, spurting`,
-  }),
+  together(anyOf(BLOOD, WOUND), SOAKING),
+  together(BLOOD, IN_SHOCK),
   { ko: `지혈 안 되다` },
+  together(STILL_BLEEDING, anyOf(PRESSED_OR_WAITED, DEEP_WOUND)),
+  together(BLOOD, ALARM),
+  together(DEEP_WOUND, anyOf(POURING, WILL_NOT_STOP, FAINT, { en: `through ... towel/bandage/shirt/gauze` })),
   unlessNear(BRINGING_UP_BLOOD, SLIGHT),
 );
 
 export const heavyBleeding = happeningNow(
-  unless(HEAVY, USUALLY_MINOR, STOPPED, { ko: `살짝`, en: `small/tiny/little cut/nick/scratch` }),
+  unless(HEAVY, USUALLY_MINOR, STOPPED, {
+    ko: `살짝, 피 보면, 채혈, 헌혈`,
+    en: `small/tiny/little cut/nick/scratch, sight of blood, when i see blood`,
+  }),
   together(HEAVY, anyOf(FAINT, PREGNANT)),
 );

@@ -14,9 +14,11 @@ const BAD_COLOUR = unlessNear(anyOf(BLUE, { ko: `얼룩덜룩, 창백`, en: `mot
 });
 
 const BARELY_THERE = words({
-  ko: `울음/울음소리 약하다/없다/가늘다, 울지도 않다/못, 울 힘 없다, 눈 못 맞추다, 눈 풀리다, 초점 없다, 깨우기 힘들다, 대천문/숨구멍 부풀다/볼록/불룩/튀어나오다, 몸 힘 없다`,
-  en: `weak cry, cry weak/weakly, too weak to cry/feed, barely/hardly moving/responding/awake/wakes, lethargic, listless, bulging fontanelle/fontanel/soft, fontanelle/fontanel/spot bulging,
-    grunt with every/each breath, rash not fade, rash that not fade`,
+  ko: `울음/울음소리 약하다/없다/가늘다, 울지도 않다/못, 울 힘 없다, 눈 못 맞추다, 눈 풀리다, 초점 없다, 깨우기 힘들다,
+    대천문/숨구멍 부풀다/볼록/불룩/튀어나오다, 몸 힘 없다, 처지다, 쳐지다, 까라지다, 깨워도`,
+  en: `weak cry, cry weak/weakly, too weak to cry/feed, barely/hardly moving/responding/awake/wakes, lethargic,
+    listless, bulging fontanelle/fontanel/soft, fontanelle/fontanel/spot bulging, grunt with every/each breath,
+    rash not fade, rash that not fade, not wake to/for feed, hardly/barely cry`,
 });
 
 export const illBaby = happeningNow(
@@ -27,5 +29,6 @@ export const illBaby = happeningNow(
     ),
     PREGNANT,
     FINE_NOW,
+    { ko: `육아, 보느라, 돌보느라, 키우느라, 재우느라, 낳고` },
   ),
 );

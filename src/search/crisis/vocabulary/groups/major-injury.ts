@@ -1,19 +1,27 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
+import { DROWSY } from "../body";
 import { FINE_NOW, happeningNow, NOT_A_PERSON, SLIGHT } from "../circumstances";
 
 const VEHICLE = words({
-  ko: `차, 자동차, 차량, 승용차, 트럭, 화물차, 버스, 택시, 오토바이, 기차, 열차, 지하철, 경운기, 트랙터, 지게차, 포크레인`,
+  ko: `차, 자동차, 차량, 승용차, 트럭, 화물차, 버스, 택시, 오토바이, 기차, 열차, 지하철, 경운기, 트랙터, 지게차,
+    포크레인`,
   en: `car, truck, lorry, bus, van, taxi, vehicle, motorcycle, motorbike, train, suv, tractor, forklift, driver`,
 });
 
 const RUN_OVER = anyOf(
   phrase(VEHICLE, {
     ko: `치이다, 치었/치어/치임, 깔리다, 받히다, 전복, 뒤집히다, 튕기다`,
-    en: `flipped, overturned, rolled over, hit/struck him/her/me/son/daughter/child/man/woman/pedestrian/someone, ran over`,
+    en: `flipped, overturned, rolled over, hit/struck him/her/me/son/daughter/child/man/woman/pedestrian/someone,
+      ran over`,
   }),
   unlessNear(phrase({ en: `hit/struck by, run/knocked over/down by, thrown/ejected from/off, under` }, VEHICLE), {
     en: `like, as if/though`,
   }),
+  near(VEHICLE, {
+    ko: `충돌, 들이받다, 날아가다, 튕겨, 덮치다, 치고 가다, 밟고 지나가다, 굴러 떨어지다`,
+    en: `collide, smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around`,
+  }),
+  phrase(VEHICLE, { ko: `부딪히다, 부딪치다, 박았` }),
   {
     ko: `뺑소니, 정면 충돌`,
     en: `got/was/been run over, head on collision/crash, hit and run, pile up crash, rollover`,
@@ -22,12 +30,15 @@ const RUN_OVER = anyOf(
 
 const CRASH = words({
   ko: `교통사고, 사고 나다/당하다, 차/오토바이/자전거/킥보드/추돌/충돌 사고, 들이받다`,
-  en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter accident/crash/wreck, crashed, collision`,
+  en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter accident/crash/wreck, crashed,
+    collision`,
 });
 
 const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
-  ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 어제, 그제, 며칠, 일 전, 이틀, 후유증, 한의원, 물리치료, 보험, 합의, 후에, 후, 뒤로`,
-  en: `fender bender, whiplash, stiff, sore, yesterday, day ago/after, small, low speed, insurance, since, computer, app, sugar, couch, bed`,
+  ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 어제, 그제, 며칠, 일 전, 이틀, 후유증, 한의원, 물리치료, 보험, 합의, 후에, 후,
+    뒤로`,
+  en: `fender bender, whiplash, stiff, sore, yesterday, day ago/after, small, low speed, insurance, since, computer,
+    app, sugar, couch, bed`,
 });
 
 const FELL = words({
@@ -36,9 +47,11 @@ const FELL = words({
 });
 
 const A_HEIGHT = words({
-  ko: `2~99 층/미터/m, 이층, 삼층, 옥상, 지붕, 베란다, 난간, 창문, 사다리, 절벽, 낭떠러지, 비계, 높은 곳/데, 나무 에서, 공사장, 아파트 에서`,
-  en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building, 6~999/ten/fifteen/twenty/thirty foot/ft,
-    2~99/two/three/four/five/several meter/metre/m/story/storey/floor, second/third/fourth/fifth/nd/rd/th floor/story/storey`,
+  ko: `2~99 층/미터/m, 이층, 삼층, 옥상, 지붕, 베란다, 난간, 창문, 사다리, 절벽, 낭떠러지, 비계, 높은 곳/데, 나무 에서,
+    공사장, 아파트 에서`,
+  en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building,
+    6~999/ten/fifteen/twenty/thirty foot/ft, 2~99/two/three/four/five/several meter/metre/m/story/storey/floor,
+    second/third/fourth/fifth/nd/rd/th floor/story/storey`,
 });
 
 const TRUNK_OR_HEAD = words({
@@ -49,12 +62,14 @@ const TRUNK_OR_HEAD = words({
 const STABBED_OR_SHOT = unlessNear(
   anyOf(
     {
-      ko: `칼/흉기/식칼 찔리다/맞다/찔렀, 총 맞다, 총상, 관통, 칼부림`,
-      en: `stabbed, stab/gunshot/bullet/knife wound, gunshot, impaled, knifed, been/was/got/is shot, shot in chest/head/stomach/leg/neck, shot him/himself/herself/me`,
+      ko: `칼/흉기/식칼 찔리다/맞다/찔렀, 총 맞다, 총상, 관통, 칼부림,
+        칼/흉기/식칼/과도/가위 ... 찔렀/찔렸/찔려/찔림/찔린/찌름`,
+      en: `stabbed, stab/gunshot/bullet/knife wound, gunshot, impaled, knifed, been/was/got/is shot,
+        shot in chest/head/stomach/leg/neck, shot him/himself/herself/me`,
     },
     near(
       {
-        ko: `칼, 철근, 쇠파이프, 파이프, 꼬챙이, 유리, 나뭇가지`,
+        ko: `칼, 철근, 쇠파이프, 파이프, 꼬챙이, 유리, 나뭇가지, 칼날, 날이, 쇠, 파편, 창살, 화살, 드릴`,
         en: `knife, rod, rebar, pole, pipe, arrow, spike, blade`,
       },
       { ko: `박히다, 꽂히다, 뚫다, 찔리다`, en: `stuck, sticking, lodged, embedded, through, still in` },
@@ -63,7 +78,8 @@ const STABBED_OR_SHOT = unlessNear(
   ),
   {
     ko: `듯, 듯이, 처럼, 것처럼, 느낌, 같은, 같이, 손가락, 손끝, 살짝`,
-    en: `like, as if/though, feeling, finger, thumb, toe, pencil, needle, fork, flu, vaccine, steroid, cortisone, a/my/his/her/the shot, knee/nerve/memory/back/voice/sleep shot`,
+    en: `like, as if/though, feeling, finger, thumb, toe, pencil, needle, fork, flu, vaccine, steroid, cortisone,
+      a/my/his/her/the shot, knee/nerve/memory/back/voice/sleep shot`,
   },
 );
 
@@ -75,41 +91,57 @@ const SEVERED = except(
         en: `finger, thumb, toe, hand, foot, arm, leg, limb, ear`,
       },
       {
-        ko: `잘리다, 짤리다, 절단, 떨어져 나가다, 으스러졌, 으깨지다, 뭉개지다`,
+        ko: `잘리다, 짤리다, 절단, 떨어져 나가다, 으스러졌, 으깨지다, 뭉개지다, 짓이겨지다, 너덜, 덜렁거리다, 날아갔`,
         en: `severed, cut/chopped/torn/ripped/sliced/blown/sawn/came off, mangled, amputated`,
       },
     ),
     {
-      en: `sever/amputate finger/thumb/toe/hand/foot/arm/leg/limb, cut/chop/slice/saw/rip/tore/took off finger/thumb/toe/hand/foot/arm/leg/two/three, cut/chop/slice/saw finger/thumb/toe/hand/foot/arm/leg off`,
+      en: `sever/amputate finger/thumb/toe/hand/foot/arm/leg/limb,
+        cut/chop/slice/saw/rip/tore/took off finger/thumb/toe/hand/foot/arm/leg/two/three,
+        cut/chop/slice/saw/took/rip/tore/bit/blew ... finger/thumb/toe/hand/foot/arm/leg/ear/fingertip off,
+        cut/chop/slice off ... finger/thumb/toe/fingertip, lost ... finger/thumb/hand/arm/leg in/to,
+        finger/thumb/hand/foot hanging off/by`,
     },
   ),
   { ko: `잘리는/잘릴/잘려나가는/나갈/나가는` },
 );
 
 const BROKEN_OPEN = words({
-  ko: `뼈 보이다/드러나다, 뼈 밖으로, 뼈 살/피부 뚫다, 부러지다 뼈 튀어나오다, 뼈 튀어나왔, 개방성/개방 골절, 두개골 골절/함몰/깨지다, 머리 깨졌/깨져서/터졌/함몰, 내장/창자 나오다/쏟아지다/튀어나오다/보이다,
-    목/척추/목뼈/경추 부러졌/꺾였/골절`,
-  en: `bone stick/poke/come/protrude out/through, bone exposed/showing/visible/protruding, see bone/skull, bone through skin, open/compound fracture,
-    skull fracture/cracked/caved, crack/split/smash head/skull open, head split/cracked open, gut/intestine hanging/coming/spilling out, broke/broken neck/spine`,
+  ko: `뼈 보이다/드러나다, 뼈 밖으로, 뼈 살/피부 뚫다, 부러지다 뼈 튀어나오다, 뼈 튀어나왔, 개방성/개방 골절,
+    두개골 골절/함몰/깨지다, 머리 깨졌/깨져서/터졌/함몰, 내장/창자 나오다/쏟아지다/튀어나오다/보이다,
+    목/척추/목뼈/경추 부러졌/꺾였/골절, 뼈 ... 밖으로/뚫고/삐져, 뼈 튀어나옴`,
+  en: `bone stick/poke/come/protrude out/through, bone exposed/showing/visible/protruding, see bone/skull,
+    bone through skin, open/compound fracture, skull fracture/cracked/caved, crack/split/smash head/skull open,
+    head split/cracked open, gut/intestine hanging/coming/spilling out, broke/broken neck/spine, bone ... through skin,
+    bone out of ... leg/arm/skin`,
 });
 
 const CRUSHED = words({
-  ko: `기계/프레스/롤러/벨트/컨베이어 끼이다/끼다/빨려/말려/눌리다, 깔렸/깔려, 매몰, 건물/천장/담/벽/흙더미 무너지다, 차 안 갇히다, 폭발 사고, 가스/가스통/보일러 폭발/터졌`,
-  en: `crushed/pinned/trapped/buried under/beneath/between, crushed by machine/car/truck/tree/wall/beam, trapped in car/wreck/wreckage/machine/fire/rubble,
-    caught/stuck/crushed/pulled in/into machine/machinery/auger/press/conveyor, building/roof/ceiling/wall collapsed, gas explosion, in explosion`,
+  ko: `기계/프레스/롤러/벨트/컨베이어 끼이다/끼다/빨려/말려/눌리다, 깔렸/깔려, 매몰, 건물/천장/담/벽/흙더미 무너지다,
+    차 안 갇히다, 폭발 사고, 가스/가스통/보일러 폭발/터졌,
+    기계/프레스/롤러/컨베이어/분쇄기/절단기/탈곡기/콤바인 ... 끼이다/끼다/빨려/말려/눌리다/들어갔,
+    사람/운전자 끼어/끼였/갇히다`,
+  en: `crushed/pinned/trapped/buried under/beneath/between, crushed by machine/car/truck/tree/wall/beam,
+    trapped in car/wreck/wreckage/machine/fire/rubble,
+    caught/stuck/crushed/pulled in/into machine/machinery/auger/press/conveyor, building/roof/ceiling/wall collapsed,
+    gas explosion, in explosion, he/she/they/driver/passenger/someone pinned/trapped,
+    tree/wall/beam/dresser/bookshelf/bookcase/wardrobe/tv/fridge/car fell on him/her/son/daughter/toddler/child/baby/top,
+    caught/stuck/crushed/pulled in/into ... machine/machinery/grinder/mower/shredder/lathe/mixer/saw/thresher`,
 });
 
 const BADLY_BURNED = anyOf(
   {
     ko: `몸/옷/머리 불 붙다, 전신/중화상 화상, 중화상, 3 도 화상`,
-    en: `clothes/clothing/hair/he/she/shirt caught fire, clothes/clothing/hair/he/she/shirt caught on fire, clothes/he/she on fire, third/rd degree burn`,
+    en: `clothes/clothing/hair/he/she/shirt caught fire, clothes/clothing/hair/he/she/shirt caught on fire,
+      clothes/he/she on fire, third/rd degree burn`,
   },
   unless(
     together(
       { ko: `화상, 데이다/데었, 끓는 물/기름/국`, en: `burned, burnt, burns, scalded, boiling water/oil` },
       {
         ko: `온몸, 전신, 상반신, 하반신, 뒤집어 쓰다, 피부/살 녹다/벗겨지다, 까맣게`,
-        en: `all over, whole/entire/half body, most/half of body, charred, skin melting/peeling/coming off, badly/severely burned/burnt, severe burns`,
+        en: `all over, whole/entire/half body, most/half of body, charred, skin melting/peeling/coming off,
+          badly/severely burned/burnt, severe burns`,
       },
     ),
     { ko: `햇볕, 햇빛, 선탠, 일광`, en: `sun, sunburn, beach, itch` },
@@ -117,13 +149,17 @@ const BADLY_BURNED = anyOf(
 );
 
 const A_BLOW = anyOf(CRASH, FELL, {
-  ko: `넘어지다, 부딪히다, 부딪치다, 다이빙, 머리 맞다/박다/다치다/찧다`,
-  en: `accident, dived, dove, diving, tackled, hit/bang/smash head, head injury`,
+  ko: `넘어지다, 부딪히다, 부딪치다, 다이빙, 머리 맞다/박다/다치다/찧다, 머리 ... 맞다/박다/다치다/찧다, 폭행, 구타,
+    두들겨 맞다`,
+  en: `accident, dived, dove, diving, tackled, hit/bang/smash head, head injury, hit/kicked/struck in/on head, beaten,
+    assaulted, thrown off/from`,
 });
 
 const SPINE_OR_BRAIN_HURT = words({
-  ko: `다리/팔다리/하반신/몸/아래 감각 없다, 팔다리/하반신/몸/목 안/못 움직이다, 다리 안 움직이다, 하반신/전신/사지 마비, 귀 피/물/액체/맑은, 동공`,
-  en: `cannot feel/move legs/body/anything/arms, cannot feel leg/foot, he/she cannot move, paralyzed, paralysed, no feeling in legs, blood/fluid/bleed from ear, blood/fluid come/leak from/out, pupil`,
+  ko: `다리/팔다리/하반신/몸/아래 감각 없다, 팔다리/하반신/몸/목 안/못 움직이다, 다리 안 움직이다,
+    하반신/전신/사지 마비, 귀 피/물/액체/맑은, 동공`,
+  en: `cannot feel/move legs/body/anything/arms, cannot feel leg/foot, he/she cannot move, paralyzed, paralysed,
+    no feeling in legs, blood/fluid/bleed from ear, blood/fluid come/leak from/out, pupil`,
 });
 
 export const majorInjury = happeningNow(
@@ -135,6 +171,16 @@ export const majorInjury = happeningNow(
   SEVERED,
   unlessNear(anyOf(BROKEN_OPEN, CRUSHED), { ko: `듯, 처럼, 느낌, 말라서`, en: `like, as if` }),
   BADLY_BURNED,
-  together(A_BLOW, SPINE_OR_BRAIN_HURT),
+  together(A_BLOW, anyOf(SPINE_OR_BRAIN_HURT, { ko: `뼈 튀어나오다` })),
+  together(
+    A_BLOW,
+    { ko: `머리, 뒤통수`, en: `head` },
+    anyOf(DROWSY, { ko: `계속/자꾸/분수 토하다/구토`, en: `keep vomiting/throwing, vomit/threw ... times` }),
+  ),
+  together(
+    FELL,
+    { ko: `계단, 산, 비탈`, en: `stairs, staircase, steps, horse, hill` },
+    { ko: `못 움직이다/일어나다, 꼼짝`, en: `and cannot move, cannot/not get up, not moving` },
+  ),
   { ko: `크게 다쳤/다치셨, 중상`, en: `seriously/critically/severely/badly injured/wounded` },
 );

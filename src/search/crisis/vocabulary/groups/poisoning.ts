@@ -1,35 +1,49 @@
 import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
 import { AGE } from "../age";
-import { BREATHLESS, SWALLOWED } from "../body";
+import { BREATHLESS, DOWN, DROWSY, SWALLOWED } from "../body";
 import { happeningNow, NOT_A_PERSON } from "../circumstances";
 
 const POISON = except(
   {
-    ko: `농약, 제초제, 살충제, 그라목손, 쥐약, 바퀴약, 바퀴벌레약, 개미약, 독약, 독극물, 청산가리, 락스, 표백제, 세제, 세정제, 세척제, 유연제, 양잿물, 빙초산, 염산, 황산, 부동액, 워셔액,
-      휘발유, 등유, 경유, 석유, 시너, 신나를, 메탄올, 아세톤, 소독약, 소독제, 나프탈렌, 좀약, 살균제, 화학약품, 니코틴, 액상, 독버섯, 야생 버섯, 건전지, 배터리, 밧데리, 전지, 단추전지, 수은, 자석, 워터비즈, 개구리알, 뚫어뻥, 매니큐어, 접착제, 디퓨저`,
-    en: `poison, bleach, pesticide, insecticide, herbicide, weedkiller, weed/rat/ant/bug/roach killer, antifreeze, detergent, laundry/dishwasher/tide pod/tablet/capsule, cleaner,
-      cleaning product/fluid/liquid/solution/spray, lye, ammonia, gasoline, petrol, kerosene, lighter/washer fluid, paint thinner, turpentine, methanol, rubbing alcohol, acetone,
-      polish remover, chemical, cyanide, mothball, vape juice/liquid, liquid nicotine, wild/poisonous/toxic mushroom/berry, battery, magnet, water bead, sanitizer, disinfectant, drano, lamp oil`,
+    ko: `농약, 제초제, 살충제, 그라목손, 쥐약, 바퀴약, 바퀴벌레약, 개미약, 독약, 독극물, 청산가리, 락스, 표백제, 세제,
+      세정제, 세척제, 유연제, 양잿물, 빙초산, 염산, 황산, 부동액, 워셔액, 휘발유, 등유, 경유, 석유, 시너, 신나를,
+      메탄올, 아세톤, 소독약, 소독제, 나프탈렌, 좀약, 살균제, 화학약품, 니코틴, 액상, 독버섯, 야생 버섯, 건전지,
+      배터리, 밧데리, 전지, 단추전지, 수은, 자석, 워터비즈, 개구리알, 뚫어뻥, 매니큐어, 접착제, 디퓨저, 세탁 캡슐,
+      캡슐 세제, 산/야산 ... 버섯, 딴/따온/주운 버섯, 독초, 초오, 협죽도, 투구꽃, 붕산, 페인트, 방향제, 향수, 모기향,
+      살서제, 가성소다, 공업용, 화학 물질`,
+    en: `poison, bleach, pesticide, insecticide, herbicide, weedkiller, weed/rat/ant/bug/roach killer, antifreeze,
+      detergent, laundry/dishwasher/tide pod/tablet/capsule, cleaner, cleaning product/fluid/liquid/solution/spray,
+      lye, ammonia, gasoline, petrol, kerosene, lighter/washer fluid, paint thinner, turpentine, methanol,
+      rubbing alcohol, acetone, polish remover, chemical, cyanide, mothball, vape juice/liquid, liquid nicotine,
+      wild/poisonous/toxic mushroom/berry, battery, magnet, water bead, sanitizer, disinfectant, drano, lamp oil,
+      mushroom ... picked/woods/forest/yard/garden, foraged mushroom, oleander, foxglove, hemlock, essential oil,
+      perfume, fertilizer, coolant, solvent, slug pellet, rat/mouse bait, clorox, lysol`,
   },
-  { ko: `액상 분유/과당/철분/해열제/소화제`, en: `poison ivy/oak/sumac, food poison, vacuum cleaner` },
+  { ko: `액상 분유/과당/철분/해열제/소화제`, en: `battery of, poison ivy/oak/sumac, food poison, vacuum cleaner` },
 );
 
 const MEDICINE = words({
-  ko: `약, 알약, 약물, 약통, 약병, 수면제, 수면유도제, 진통제, 해열제, 타이레놀, 게보린, 아스피린, 졸피뎀, 안정제, 신경안정제, 항우울제, 혈압약, 당뇨약, 심장약, 감기약, 정신과약, 우울증약, 두통약, 철분제, 인슐린`,
-  en: `pill, tablet, capsule, med, medicine, medication, drug, painkiller, tylenol, paracetamol, acetaminophen, ibuprofen, advil, aspirin, xanax, valium, ambien, benadryl,
-    antidepressant, opioid, oxy, oxycodone, percocet, codeine, tramadol, benzo, insulin, prescription, sertraline, zoloft, seroquel, lithium`,
+  ko: `약, 알약, 약물, 약통, 약병, 수면제, 수면유도제, 진통제, 해열제, 타이레놀, 게보린, 아스피린, 졸피뎀, 안정제,
+    신경안정제, 항우울제, 혈압약, 당뇨약, 심장약, 감기약, 정신과약, 우울증약, 두통약, 철분제, 인슐린`,
+  en: `pill, tablet, capsule, med, medicine, medication, drug, painkiller, tylenol, paracetamol, acetaminophen,
+    ibuprofen, advil, aspirin, xanax, valium, ambien, benadryl, antidepressant, opioid, oxy, oxycodone, percocet,
+    codeine, tramadol, benzo, insulin, prescription, sertraline, zoloft, seroquel, lithium`,
 });
 
 const TOO_MUCH = words({
-  ko: `10~999 알/정/개/봉/봉지/알씩, 열/스무/서른/마흔/쉰/수십/몇십/백 알/개/봉지/정, 한/두/반 통/병/움큼/주먹/줌/웅큼/박스/판, 통째, 병째, 한꺼번에, 몽땅, 왕창, 잔뜩, 모조리, 과량, 다량, 치사량, 여러 알/통,
-    달/주/주일/일주일/보름 치, 너무 많이, 모아 둔/놓은/뒀던, 모은, 털어`,
-  en: `too many/much, whole/entire/full/half bottle/pack/packet/box/strip/jar, bottle/handful/bunch/fistful/load/ton/box/pack/lot of, all of, all my/his/her/the/grandma/grandpa,
-    month/week worth/supply, lethal, dozen, every pill`,
+  ko: `10~999 알/정/개/봉/봉지/알씩, 열/스무/서른/마흔/쉰/수십/몇십/백 알/개/봉지/정,
+    한/두/반 통/병/움큼/주먹/줌/웅큼/박스/판, 통째, 병째, 한꺼번에, 몽땅, 왕창, 잔뜩, 모조리, 과량, 다량, 치사량,
+    여러 알/통, 달/주/주일/일주일/보름 치, 너무 많이, 모아 둔/놓은/뒀던, 모은, 털어`,
+  en: `too many/much, whole/entire/full/half bottle/pack/packet/box/strip/jar,
+    bottle/handful/bunch/fistful/load/ton/box/pack/lot of, all of, all my/his/her/the/grandma/grandpa,
+    month/week worth/supply, lethal, dozen, every pill, way/far more, more than ... should/supposed/prescribed,
+    rest of, stash`,
 });
 
 const AS_PRESCRIBED = words({
   ko: `처방대로, 처방 받다, 매일, 하루, 꾸준히, 안 낫다, 효과 없다, 먹어도, 떨어지다, 밥/물/음식 너무`,
-  en: `as prescribed/directed, every day, daily, a/per day, refill, ran out, on time, of water, finished, side effect, for year/month`,
+  en: `as prescribed/directed, every day, daily, a/per day, refill, ran out, on time, of water, finished, side effect,
+    for year/month, i take, he/she takes`,
 });
 
 const OVERDOSE = anyOf(
@@ -42,11 +56,16 @@ const OVERDOSE = anyOf(
       together(near(MEDICINE, TOO_MUCH), SWALLOWED),
       near(
         {
-          en: `took/taken/swallowed/ate/downed/popped 8~99/ten/fifteen/twenty/thirty/forty/fifty, took/taken/swallowed/ate like/about/around/over/maybe 8~99`,
+          en: `took/taken/swallowed/ate/downed/popped 8~99/ten/fifteen/twenty/thirty/forty/fifty,
+            took/taken/swallowed/ate like/about/around/over/maybe 8~99`,
         },
         MEDICINE,
       ),
-      { ko: `수면제/약/졸피뎀 많이 먹었/삼켰/드셨/드신/먹은, 수면제/졸피뎀 다/전부 먹다/삼키다/드시다` },
+      {
+        ko: `수면제/약/졸피뎀 많이 먹었/삼켰/드셨/드신/먹은, 수면제/졸피뎀 다/전부 먹다/삼키다/드시다,
+          있는/있던 약 다/전부`,
+        en: `took/swallowed everything in ... cabinet/bottle, took/swallowed whole/entire bottle`,
+      },
     ),
     AS_PRESCRIBED,
     { en: `1~999 mg/ml/mcg/milligram` },
@@ -67,13 +86,34 @@ const NOT_MEANT_FOR_A_CHILD = anyOf(
 );
 
 const FUMES = words({
-  ko: `일산화탄소, 연탄, 번개탄, 유독 가스, 가스 새다/누출/냄새, 연기/가스 마시다/들이마시다/흡입, 락스 섞다, 텐트 난로/숯`,
-  en: `carbon monoxide, co alarm/detector, gas leak, smell gas, fumes, inhale/breathe smoke, breathe in smoke, lot of smoke, mixed bleach, chlorine gas`,
+  ko: `일산화탄소, 연탄, 번개탄, 유독 가스, 가스 새다/누출/냄새, 연기/가스 마시다/들이마시다/흡입, 락스 섞다,
+    텐트 난로/숯, 락스 ... 섞다, 가스 경보기/경보, 보일러 가스, 배기 가스, 정화조, 맨홀, 불 나다 연기, 화재,
+    농약 치다/뿌리다/살포`,
+  en: `carbon monoxide, co alarm/detector, gas leak, smell gas, fumes, inhale/breathe smoke, breathe in smoke,
+    lot of smoke, mixed bleach, chlorine gas, mix ... bleach, bleach and ammonia/vinegar, gas alarm/heater,
+    generator ... inside/garage/indoors, car running in garage, charcoal ... tent/indoors, house fire, spray pesticide`,
 });
 
 const OVERCOME = anyOf(BREATHLESS, {
   ko: `어지럽다, 두통, 머리 아프다, 토하다, 구토, 메스껍다, 졸리다, 몽롱, 쓰러지다, 정신, 중독, 마셨/마신`,
   en: `dizzy, headache, vomit, nausea, nauseous, sick, sleepy, drowsy, confused, collapse, faint, pass out`,
+});
+
+const EMPTY_PACKETS = words({
+  ko: `빈 약통/약병/약봉지/약봉투/농약병/수면제/약, 약통/약병/약봉지/수면제/농약병 ... 비어/비었/빈,
+    농약병/농약 ... 옆에/뒹굴다`,
+  en: `empty pill/medicine/medication/prescription/blister/tylenol,
+    empty bottle/packet/pack/box of ... pill/tablet/med, pill/medicine/medication bottle/packet ... empty/open`,
+});
+
+const STREET_DRUG = words({
+  ko: `마약, 필로폰, 펜타닐, 헤로인, 코카인, 케타민`,
+  en: `heroin, fentanyl, cocaine, meth, ketamine, ecstasy, mdma, molly, ghb, opioid, narcan`,
+});
+
+const SEDATIVE = words({
+  ko: `수면제, 졸피뎀, 안정제, 신경안정제`,
+  en: `xanax, valium, ambien, benzo, oxy, oxycodone, sleeping pill/tablet`,
 });
 
 export const poisoning = happeningNow(
@@ -84,8 +124,29 @@ export const poisoning = happeningNow(
   }),
   together(near(NOT_MEANT_FOR_A_CHILD, SWALLOWED), SMALL_CHILD),
   together(FUMES, OVERCOME),
+  together(
+    STREET_DRUG,
+    anyOf(DROWSY, DOWN, BREATHLESS, { ko: `동공, 이상하다`, en: `pupil, too much, snoring, gurgle` }),
+  ),
+  together(SEDATIVE, {
+    ko: `술/소주 같이/함께/섞다, 소주 ... 병`,
+    en: `with ... alcohol/vodka/whiskey/wine/liquor/booze, bottle of vodka/whiskey/wine`,
+  }),
+  together(POISON, SWALLOWED, {
+    ko: `줄 알고, 모르고, 실수로, 착각, 잘못`,
+    en: `by mistake/accident, accidentally, thinking/thought it, mistook`,
+  }),
+  together(
+    EMPTY_PACKETS,
+    anyOf(OVERCOME, DOWN, {
+      ko: `잔뜩, 옆에, 널려, 발견, 비몽사몽, 여러, 먹은 것/거`,
+      en: `found, next to, beside, think he/she took/ate`,
+    }),
+  ),
   {
-    ko: `일산화탄소/연탄가스/가스/농약/복어/복어독 중독, 급성 알코올/알콜 중독, 독사/살모사/살무사 물리다, 복어 먹다 마비/저리다/입술/혀, 독 먹다/마시다`,
-    en: `been/was/got poisoned, took poison, alcohol/monoxide/co/chemical/pesticide poisoning, smoke inhalation, bitten/bit by viper/rattlesnake/cobra/venomous/poisonous`,
+    ko: `일산화탄소/연탄가스/가스/농약/복어/복어독 중독, 급성 알코올/알콜 중독, 독사/살모사/살무사 물리다,
+      복어 먹다 마비/저리다/입술/혀, 독 먹다/마시다`,
+    en: `been/was/got poisoned, took poison, alcohol/monoxide/co/chemical/pesticide poisoning, smoke inhalation,
+      bitten/bit by viper/rattlesnake/cobra/venomous/poisonous`,
   },
 );

@@ -1,11 +1,13 @@
 import { anyOf, except, near, together, unlessNear, words } from "../../engine/patterns";
+import { DOWN } from "../body";
 import { happeningNow, NOT_A_PERSON } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const SEIZURE = except(
   {
     ko: `발작, 경련, 열경련, 열성경련, 대발작, 열경기, 경기 일으키다, 경끼, 간질/뇌전증 증세/오다`,
-    en: `seizure, seizing, convulse, convulsion, having/had fit, epileptic fit/attack, grand mal, tonic clonic, status epilepticus, is/started/still/he/she/keeps/been fitting`,
+    en: `seizure, seizing, convulse, convulsion, having/had fit, epileptic fit/attack, grand mal, tonic clonic,
+      status epilepticus, is/started/still/he/she/keeps/been fitting`,
   },
   {
     ko: `공황/기침/통풍/천식/심장/불안/재채기/분노/웃음 발작, 발작적, 발작성, 발작 버튼, 경련성`,
@@ -15,27 +17,50 @@ const SEIZURE = except(
 
 /** In Korean a cramp or a twitch is also 경련; the part of the body tells them apart. */
 const A_CRAMP = words({
-  ko: `눈, 눈밑, 눈가, 눈꺼풀, 눈두덩, 입술, 입가, 얼굴, 안면, 볼, 턱, 위, 위장, 장, 배, 복부, 아랫배, 명치, 식도, 근육, 종아리, 허벅지, 다리, 발, 발가락, 발바닥,
-    손, 손가락, 팔, 어깨, 허리, 등, 목, 자궁, 방광, 항문, 쥐, 옆구리`,
+  ko: `눈, 눈밑, 눈가, 눈꺼풀, 눈두덩, 입술, 입가, 얼굴, 안면, 볼, 턱, 위, 위장, 장, 배, 복부, 아랫배, 명치, 식도,
+    근육, 종아리, 허벅지, 다리, 발, 발가락, 발바닥, 손, 손가락, 팔, 어깨, 허리, 등, 목, 자궁, 방광, 항문, 쥐, 옆구리`,
 });
 
-const JERKING = words({
-  ko: `떨다, 떨리다, 부들부들, 바들바들, 덜덜, 파르르, 뻣뻣, 굳다, 뒤틀다, 뒤틀리다, 움찔, 경직, 버둥, 꼬이다, 경련`,
-  en: `shake, jerk, twitch, stiff, stiffen, rigid, thrash, flail, spasm`,
+const JERKING = except(
+  {
+    ko: `떨다, 떨리다, 부들부들, 바들바들, 덜덜, 파르르, 뻣뻣, 굳다, 뒤틀다, 뒤틀리다, 움찔, 경직, 버둥, 꼬이다, 경련,
+      까딱, 부르르, 들썩, 씰룩, 퍼덕, 파닥`,
+    en: `shake, jerk, twitch, stiff, stiffen, rigid, thrash, flail, spasm`,
+  },
+  { en: `shake him/her/them, shake with chills/cold/fear` },
+);
+
+const NOT_THERE = anyOf(NOT_WAKING, DOWN, {
+  ko: `눈/눈동자/눈알 뒤집히다/뒤집다/뒤집어지다/돌아가다/까뒤집다/치켜뜨다, 눈/눈동자 위로, 흰자만, 거품 물다,
+    입 거품, 눈 안/못 맞추다, 초점 없다, 혀 깨물다, 눈 하얗게, 눈 ... 돌아가다/뒤집히다, 눈 고정, 허공 보다/응시`,
+  en: `eye roll, roll eye back, foam/froth at/from mouth, foaming, frothing, mouth foam, foam coming, bit tongue,
+    not respond, eye went/go back/white, stare blankly, blank stare, vacant`,
 });
 
-const NOT_THERE = anyOf(NOT_WAKING, {
-  ko: `눈/눈동자/눈알 뒤집히다/뒤집다/뒤집어지다/돌아가다/까뒤집다/치켜뜨다, 눈/눈동자 위로, 흰자만, 거품 물다, 입 거품, 쓰러져/쓰러졌/쓰러지더니/쓰러지면서, 혀 깨물다`,
-  en: `eye roll, roll eye back, foam/froth at/from mouth, foaming, frothing, mouth foam, foam coming, on floor/ground, collapsed, bit tongue, not respond`,
-});
+const KNOWN_EPILEPSY = words({ ko: `뇌전증, 간질 있다/환자`, en: `epilepsy, epileptic` });
 
 export const seizure = happeningNow(
   unlessNear(SEIZURE, A_CRAMP, NOT_A_PERSON),
   together(SEIZURE, { ko: `온몸, 전신, 팔다리, 사지, 의식, 고열, 간질, 뇌전증` }),
-  near({ ko: `경기 하다` }, { ko: `아기, 아이, 애, 아들, 딸, 열, 고열, 손주, 손자, 손녀` }),
+  near(except({ ko: `경기 하다` }, { ko: `축구/농구/야구/배구/운동/태권도/연습/시합 경기` }), {
+    ko: `아기, 아이, 애, 아들, 딸, 열, 고열, 손주, 손자, 손녀`,
+  }),
   together(JERKING, NOT_THERE),
+  together(
+    JERKING,
+    { ko: `침 흘리다`, en: `drool` },
+    { ko: `멍하다, 팔다리, 온몸, 사지`, en: `stare, arms, body, limbs` },
+  ),
+  together(
+    KNOWN_EPILEPSY,
+    anyOf(JERKING, DOWN, {
+      ko: `안 멈추다, 또 시작, 분 넘다/째`,
+      en: `not stop, having one, another one, minutes, back to back`,
+    }),
+  ),
   {
     ko: `입 거품 물다/나오다/나다, 거품 물고, 눈 뒤집혔/뒤집어졌/까뒤집다`,
-    en: `foam/froth at/from mouth, body jerking, jerking uncontrollably/violently, jerking all over, arms and legs jerking`,
+    en: `foam/froth at/from mouth, body jerking, jerking uncontrollably/violently, jerking all over,
+      arms and legs jerking`,
   },
 );

@@ -1,4 +1,4 @@
-import { anyOf, except, near, phrase, together, unless, words } from "../../engine/patterns";
+import { anyOf, except, near, phrase, together, twoOf, unless, words } from "../../engine/patterns";
 import { happeningNow, NOW_AND_THEN, SUDDENLY } from "../circumstances";
 
 const STROKE = except(
@@ -8,14 +8,19 @@ const STROKE = except(
   },
   {
     ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원`,
-    en: `stroking, stroked, strokes, stroke of, heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two/to/i stroke, stroke cat/dog/hair/patient/unit, after stroke`,
+    en: `stroking, stroked, strokes, stroke of,
+      heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two/to/i stroke,
+      stroke cat/dog/hair/patient/unit, after stroke`,
   },
 );
 
 const FACE_DROOPS = anyOf(
   phrase(
     { ko: `입, 입꼬리, 입술, 얼굴, 안면, 입/얼굴/입꼬리 한쪽/반쪽/왼쪽/오른쪽/옆/반` },
-    { ko: `돌아가다, 삐뚤어지다, 비뚤어지다, 틀어지다, 일그러지다, 마비, 내려앉다, 안 올라가다/움직이다` },
+    {
+      ko: `돌아가다, 삐뚤다, 비뚤다, 삐뚜러지다, 비뚜러지다, 틀어지다, 일그러지다, 마비, 내려앉다,
+        안 올라가다/움직이다`,
+    },
   ),
   near(
     { ko: `입, 입꼬리, 얼굴` },
@@ -25,45 +30,64 @@ const FACE_DROOPS = anyOf(
   near(
     { en: `face, facial, mouth, smile, lip, cheek` },
     {
-      en: `droop, droopy, dropped, dropping, lopsided, crooked, uneven, twisted, paralyzed, paralysed, paralysis, fallen, wonky, melting, slack`,
+      en: `droop, droopy, dropped, dropping, lopsided, crooked, uneven, twisted, paralyzed, paralysed, paralysis,
+        fallen, wonky, melting, slack, to one side, asymmetric, asymmetrical`,
     },
   ),
-  near({ en: `side/half of face/mouth` }, { en: `sag, not/cannot move, frozen, down` }),
+  near(
+    { en: `side/half of ... face/mouth, half face` },
+    { en: `sag, not/cannot move/work, frozen, down, hang, fall, weird, funny, wrong, different, off` },
+  ),
 );
 
 const SPEECH_FAILS = words({
-  ko: `말/발음/말투/말씀 어눌/어둔/꼬이다/뭉개지다/새다/부정확/둔하다, 발음 이상하다, 발음 안 되다, 혀 꼬이다/굳다/꼬부라지다, 어눌하다, 실어증, 구음 장애`,
-  en: `slur, garbled, gibberish, aphasia, speech/words jumbled/mixed/weird/strange/funny/unclear/scrambled, words come out wrong, words not come out,
-    cannot get word out, cannot form word/sentence, cannot/not speak/talk properly/clearly/right/normally/straight, talking/speaking funny/weird/nonsense/strange/strangely`,
+  ko: `말/발음/말투/말씀 어눌/어둔/꼬이다/뭉개지다/새다/부정확/둔하다, 발음 이상하다, 발음 안 되다,
+    혀 꼬이다/굳다/꼬부라지다, 어눌하다, 실어증, 구음 장애, 말/말씀 이상하게 하다, 취한 사람/것 처럼/같이 말,
+    말 ... 어눌, 말 버벅/웅얼/얼버무리다, 어버버`,
+  en: `slur, garbled, gibberish, aphasia, speech/words jumbled/mixed/weird/strange/funny/unclear/scrambled,
+    words come out wrong, words not come out, cannot get word out, cannot form word/sentence,
+    cannot/not speak/talk properly/clearly/right/normally/straight,
+    talking/speaking funny/weird/nonsense/strange/strangely, words/speech make no sense, words/speech not make sense,
+    sound drunk, talk like ... drunk, wrong words, mix up words, word salad`,
 });
 
 const ONE_SIDE = words({
-  ko: `한쪽, 한 쪽, 반쪽, 왼쪽, 오른쪽, 좌측, 우측, 왼편, 오른편, 편측, 왼팔, 오른팔, 왼손, 오른손, 왼다리, 오른다리, 절반`,
+  ko: `한쪽, 한 쪽, 반쪽, 왼쪽, 오른쪽, 좌측, 우측, 왼편, 오른편, 편측, 왼팔, 오른팔, 왼손, 오른손, 왼다리, 오른다리,
+    절반`,
   en: `one/left/right side/arm/leg/hand/sided, half of body/face, half body/face`,
 });
 
 const POWERLESS = words({
-  ko: `마비, 힘 없다/빠지다/풀리다, 힘 안 들어가다, 힘 못 주다/쓰다, 안/못 움직이다, 못 쓰다/들다, 안 들리다 팔, 팔 안 올라가다/들리다, 감각 없다, 말 안 듣다, 축 처지다/늘어지다, 질질 끌다`,
-  en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp, dead, no strength/feeling/power, lose strength/feeling/use, drag, useless`,
+  ko: `마비, 힘 없다/빠지다/풀리다, 힘 안 들어가다, 힘 못 주다/쓰다, 안/못 움직이다, 못 쓰다/들다, 안 들리다 팔,
+    팔 안 올라가다/들리다, 감각 없다, 말 안 듣다, 축 처지다/늘어지다, 질질 끌다, 내 것/거/살 같지 않다,
+    남의 살/팔/다리, 힘 ... 빠지다, 안 올라가다, 툭 떨어지다`,
+  en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp,
+    dead, no strength/feeling/power, lose strength/use, lost feeling, drag, useless, cannot hold/grip, no move,
+    hanging, floppy, drift, stop working`,
 });
 
 const NUMB = words({ ko: `저리다, 감각 이상/둔하다, 먹먹, 무감각`, en: `numb, numbness` });
 
 const HALF_THE_BODY = words({
-  ko: `한쪽/왼쪽/오른쪽/좌측/우측 팔다리/몸/반신/수족/손발, 한쪽/왼쪽/오른쪽 팔/얼굴 다리/팔, 몸 한쪽/반쪽/왼쪽/오른쪽/절반/반`,
+  ko: `한쪽/왼쪽/오른쪽/좌측/우측 팔다리/몸/반신/수족/손발, 한쪽/왼쪽/오른쪽 팔/얼굴 다리/팔,
+    몸 한쪽/반쪽/왼쪽/오른쪽/절반/반`,
   en: `side/half of body, half body, one/left/right side, one sided, left/right arm and leg, face and arm`,
 });
 
 /** Everyday reasons for a numb face, thick speech or a weak limb. */
 const EXPLAINED = words({
-  ko: `치과, 마취, 교정, 보톡스, 사랑니, 취해서/취하면, 술 마시면/먹으면, 긴장, 발표, 원래, 어릴, 오십견, 디스크, 깁스, 삐다, 삐끗, 다치다, 운동, 헬스, 베고, 어깨, 무릎, 손목, 발목, 손가락, 발가락, 팔꿈치, 주사, 허리`,
-  en: `dentist, dental, novocaine, anesthetic, anaesthetic, botox, braces, teeth, tipsy, beer, when drunk/nervous/tired, always, slept on, workout, gym, sprain, injure,
-    shoulder, knee, wrist, ankle, finger, toe, elbow, sciatica, pinched, vaccine, cast, racial`,
+  ko: `치과, 마취, 교정, 보톡스, 사랑니, 취해서/취하면, 술 마시면/먹으면, 긴장, 발표, 원래, 어릴, 오십견, 디스크, 깁스,
+    삐다, 삐끗, 다치다, 운동, 헬스, 베고, 어깨, 무릎, 손목, 발목, 손가락, 발가락, 팔꿈치, 주사, 허리`,
+  en: `dentist, dental, novocaine, anesthetic, anaesthetic, botox, braces, teeth, tipsy, beer,
+    when drunk/nervous/tired, always, slept on, workout, gym, sprain, injure, shoulder, knee, wrist, ankle, finger,
+    toe, elbow, sciatica, pinched, vaccine, cast, racial`,
 });
 
 const LOST_ABILITY = words({
-  ko: `말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리, 말 이상하다, 사람/가족 못 알아보다, 눈/앞/시야 안 보이다, 둘/두개 보이다, 중심/균형 못 잡다, 한쪽 기울다/쏠리다, 마비`,
-  en: `cannot speak/talk/understand/see, cannot find word, not make sense, not recognize/recognise, confused, lose vision/sight/balance, blind, see double, cannot move/lift/raise arm`,
+  ko: `말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리, 말 이상하다, 사람/가족 못 알아보다,
+    눈/앞/시야 안 보이다, 둘/두개 보이다, 중심/균형 못 잡다, 한쪽 기울다/쏠리다, 마비, 두 개 보이다`,
+  en: `cannot speak/talk/understand/see, cannot find word, not make sense, not recognize/recognise, confused,
+    lose vision/sight/balance, blind, see double, cannot move/lift/raise arm`,
 });
 
 const THUNDERCLAP = anyOf(
@@ -79,6 +103,28 @@ const THUNDERCLAP = anyOf(
 );
 
 const WEAK_ON_ONE_SIDE = near(ONE_SIDE, POWERLESS);
+
+const CLUES = twoOf(
+  {
+    ko: `말/말씀/말투 이상하다/느리다/더듬다, 말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리`,
+    en: `cannot speak/talk, not make sense, make no sense, mumble, babble, trouble/difficulty speaking/talking,
+      struggle to speak/talk, cannot find word`,
+  },
+  anyOf(near({ ko: `팔, 손, 다리, 팔다리`, en: `arm, hand, leg` }, POWERLESS), near(ONE_SIDE, NUMB), {
+    ko: `숟가락/수저/젓가락/컵/물건 ... 떨어뜨리다/떨어트리다/놓치다`,
+    en: `drop cup/fork/spoon/coffee/glass/things, cannot hold cup/fork/spoon`,
+  }),
+  {
+    ko: `얼굴/입/표정 이상하다/비대칭/처지다, 침/물 ... 한쪽/옆으로 흐르다/새다/흘리다,
+      한쪽 ... 침/물 흐르다/새다/흘리다`,
+    en: `face/smile/mouth weird/funny/odd/wrong/strange/numb/sag, cannot smile, drool ... side`,
+  },
+  {
+    ko: `한쪽/옆/왼쪽/오른쪽 기울다/쏠리다/쓰러지다/넘어지다, 비틀거리다, 똑바로 못 걷다`,
+    en: `lean/veer/fall to side/one, cannot walk straight, stagger, stumble`,
+  },
+  { ko: `둘/두개/겹쳐 보이다, 시야 반/절반`, en: `see double, double vision, half of vision` },
+);
 
 export const stroke = happeningNow(
   unless(STROKE, { ko: `궁금, 예방, 가족력, 영양제, 보험`, en: `prevent, family history, run in family, supplement` }),
@@ -98,4 +144,9 @@ export const stroke = happeningNow(
     en: `hoarse, sore throat, laryngitis, glasses, voice`,
   }),
   THUNDERCLAP,
+  unless(CLUES, EXPLAINED, NOW_AND_THEN),
+  together(
+    { ko: `한쪽만 올라가다/움직이다`, en: `only one side move/up/lift` },
+    { ko: `웃다, 입, 입꼬리`, en: `smile, mouth` },
+  ),
 );

@@ -1,14 +1,15 @@
 import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
 import { BLUE, BREATHLESS, CANNOT_BREATHE, CANNOT_SPEAK, HARD_TO_BREATHE, TURNING_BLUE } from "../body";
-import { FINE_NOW, happeningNow, NOW_AND_THEN, SEVERE, SLIGHT, SUDDENLY } from "../circumstances";
+import { ALARM, FINE_NOW, happeningNow, NOW_AND_THEN, SEVERE, SLIGHT, SUDDENLY } from "../circumstances";
 
 const FIGHTING_FOR_AIR = except(
   {
-    ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다, 겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질,
-      갈비뼈/가슴/명치 쑥쑥/움푹/쏙쏙 들어가다, 갈비뼈 사이/아래/밑 쑥쑥/움푹/들어가다/쑥, 산소포화도/산소/포화도 50~89`,
-    en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath, suffocating, asthma attack,
-      respiratory distress/failure, stridor, rib/chest/skin suck/pull/cave/sink in, retractions, oxygen/sats/saturation/spo 50~89,
-      oxygen/sats/saturation level/at/down/dropped 50~89, oxygen/sats/saturation down/drop to 50~89`,
+    ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다,
+      겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89`,
+    en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath,
+      suffocating, asthma attack, respiratory distress/failure, stridor, gulp for air,
+      oxygen/sats/saturation/spo 50~89, oxygen/sats/saturation level/at/down/dropped 50~89,
+      oxygen/sats/saturation down/drop to 50~89`,
   },
   {
     ko: `숨 넘어가게/넘어갈듯 웃다/울다`,
@@ -16,37 +17,75 @@ const FIGHTING_FOR_AIR = except(
   },
 );
 
+const CHEST_PULLING_IN = words({
+  ko: `갈비뼈/갈비/가슴/명치/쇄골 ... 쑥/쑥쑥/움푹/쏙/쏙쏙/푹푹 들어가다/꺼지다/패이다, 흉부/흉곽 함몰`,
+  en: `rib/chest/skin/neck/tummy suck/pull/cave/sink/tug in, suck/pull/tug in ... rib, retractions, tracheal tug`,
+});
+
 const BLOCKED_NOSE = words({
-  ko: `코 막히다/맥히다, 코막힘, 코로, 비염, 축농증, 코감기, 콧물, 콧구멍`,
-  en: `nose, nostril, nasal, sinus, stuffy, stuffed up, congested, congestion`,
+  ko: `코 막히다/맥히다, 코막힘, 코로, 비염, 축농증, 코감기, 콧물`,
+  en: `nose, nasal, sinus, stuffy, stuffed up, congested, congestion`,
 });
 
 const EVERYDAY_CAUSE = words({
-  ko: `계단, 오르막, 언덕, 등산, 운동하면/운동할/뛰면/뛸/달리면/걸으면/걸을, 마스크, 웃겨/웃다가/웃느라/웃어서/웃었, 배불러/배부르다, 배 부르다, 과식, 꽉 끼다, 더워서, 날씨,
-    미세먼지, 냄새, 회사 생각/분위기, 분위기, 잔소리, 숨 막히게/막히는`,
-  en: `stairs, uphill, when/while/after i run/exercise/jog/climb/walk, when/while/after/during running/exercise/jogging/workout, exertion, mask,
-    laugh, lol, lmao, haha, hilarious, so funny/full, tight jeans/dress/bra, jeans/dress/bra tight, humid, smell`,
+  ko: `계단, 오르막, 언덕, 등산, 운동하면/운동할/뛰면/뛸/달리면/걸으면/걸을, 마스크, 웃겨/웃다가/웃느라/웃어서/웃었,
+    배불러/배부르다, 배 부르다, 과식, 꽉 끼다, 더워서, 날씨, 미세먼지, 냄새, 회사 생각/분위기, 분위기, 잔소리,
+    숨 막히게/막히는`,
+  en: `stairs, uphill, when/while/after i run/exercise/jog/climb/walk,
+    when/while/after/during running/exercise/jogging/workout, exertion, mask, laugh, lol, lmao, haha, hilarious,
+    so funny/full, tight jeans/dress/bra, jeans/dress/bra tight, humid, smell`,
 });
 
 const INHALER_FAILS = near(
   { ko: `흡입기, 흡입제, 벤토린, 네뷸라이저`, en: `inhaler, puffer, ventolin, albuterol, nebulizer, nebuliser` },
   {
     ko: `안 듣다/낫다/되다/나아지다/먹히다/가라앉다, 효과/소용/차도 없다, 그대로`,
-    en: `not work/help, not doing anything, do nothing, no help/effect/relief/better, useless`,
+    en: `not work/help, not doing anything, do nothing, no help/effect/relief/better, useless, not touch/cut/kick,
+      no difference`,
   },
 );
 
 const EVEN_AT_REST = words({
   ko: `가만히/가만 있다, 앉아/누워 있어도, 쉬어도, 못 눕다`,
-  en: `at rest, even sitting/resting/lying, even when/while sitting/resting, sitting still, cannot lie down/flat`,
+  en: `at rest, even sitting/resting/lying, even when/while sitting/resting, sitting still, cannot lie down/flat,
+    just sitting/lying, while resting`,
 });
+
+const NOISY_BREATHING = together(
+  {
+    ko: `꺽꺽, 그르렁, 끙끙, 쇳소리, 휘파람 소리, 가래 끓다, 콧구멍/코 벌렁`,
+    en: `high pitched, grunt, gurgle, squeak, whistle, rattle, crowing, nostril flare`,
+  },
+  { ko: `숨, 숨소리, 호흡`, en: `breathe, breath, inhale` },
+);
+
+const IN_DISTRESS = anyOf(ALARM, CANNOT_SPEAK, BLUE, {
+  ko: `침 흘리다, 거품 가래, 괴로워하다, 힘들어하다, 헛소리, 정신 흐리다/혼미, 창백, 입술/얼굴 색 안 좋다,
+    입술/얼굴 색 이상하다/변하다, 못 걷다/움직이다/일어나다, 앉아서만, 죽을 것/거 같다, 식은 땀`,
+  en: `drool, frothy, pink foam/froth, confused, drowsy, struggling, distress, lean forward, cannot walk/stand,
+    going to die, pale, clammy, exhausted from`,
+});
+
+const ASTHMA_NOT_EASING = together(
+  BREATHLESS,
+  {
+    ko: `천식, 흡입기, 벤토린, 폐질환`,
+    en: `asthma, asthmatic, copd, inhaler, puffer, ventolin, albuterol, emphysema`,
+  },
+  {
+    ko: `뿌려도/써도/해도/썼는데/했는데도, 심해지다, 흡입기/약 없다, 안 가라앉다`,
+    en: `still, worse, empty, no/without/lost/forgot inhaler, not have inhaler, ran out, bad`,
+  },
+);
 
 export const strugglingToBreathe = happeningNow(
   unless(FIGHTING_FOR_AIR, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
   unless(unlessNear(CANNOT_BREATHE, NOW_AND_THEN), BLOCKED_NOSE, EVERYDAY_CAUSE, FINE_NOW),
   unless(unlessNear(HARD_TO_BREATHE, SLIGHT, { en: `a little` }), BLOCKED_NOSE, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
   together(CANNOT_BREATHE, { ko: `천식, 쌕쌕, 살려, 119, 구급차`, en: `asthma, copd, wheeze, ambulance, 911, 119` }),
-  together(BREATHLESS, anyOf(CANNOT_SPEAK, EVEN_AT_REST, INHALER_FAILS, BLUE)),
+  unless(together(anyOf(BREATHLESS, NOISY_BREATHING), anyOf(IN_DISTRESS, EVEN_AT_REST)), BLOCKED_NOSE),
+  ASTHMA_NOT_EASING,
+  CHEST_PULLING_IN,
   unless(near(BREATHLESS, anyOf(SEVERE, SUDDENLY)), BLOCKED_NOSE, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
   INHALER_FAILS,
   TURNING_BLUE,

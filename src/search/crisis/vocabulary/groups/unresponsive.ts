@@ -1,42 +1,60 @@
-import { anyOf, except, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
-import { LIMP, SOMEONE } from "../body";
-import { FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
+import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
+import { DOWN, LIMP, SOMEONE } from "../body";
+import { ALARM, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
+
+const RESISTS_TREATMENT = except(
+  { en: `unresponsive to` },
+  { en: `to me/us/voice/touch/pain/name/shaking/shouting/anything/everything/stimuli/stimulus/sound/calls` },
+);
 
 const UNCONSCIOUS = except(
   {
-    ko: `의식 없다/잃다/불명/소실/저하/흐리다/흐려지다/흐릿/희미/혼미/가물/떨어지다/나가다, 의식/정신 안 돌아오다, 의식 못 찾다/차리다, 의식 왔다 갔다, 혼수, 무의식 상태, 인사불성,
-      안/못 깨어나다`,
-    en: `unconscious, unresponsive, nonresponsive, unrousable, unarousable, comatose, in coma, not/barely/semi/non/hardly conscious/responsive, out cold,
-      no/losing consciousness, in and out of consciousness, not come to/round/around, not regain consciousness`,
+    ko: `의식 없다/잃다/불명/소실/저하/흐리다/흐려지다/흐릿/희미/혼미/가물/떨어지다/나가다, 의식/정신 안 돌아오다,
+      의식 못 찾다/차리다, 의식 왔다 갔다, 혼수, 무의식 상태, 인사불성, 안/못 깨어나다, 정신 놓다/놨, 정신 안 들다,
+      불러도/깨워도/흔들어도/때려도 모르다/소용/가만/그대로, 깨워도 ... 자다/잠들다/주무시다`,
+    en: `unconscious, unresponsive, nonresponsive, unrousable, unarousable, comatose, in coma,
+      not/barely/semi/non/hardly conscious/responsive, out cold, no/losing consciousness, in and out of consciousness,
+      not come to/round/around, not regain consciousness, cannot/not get ... to wake/respond,
+      cannot/not get response/reaction, barely/hardly wake/rouse/respond, cannot keep him/her awake, no wake up,
+      cannot get him/her up/awake`,
   },
   {
-    ko: `잃을, 혼수 준비/가전/비용, 술/잠/숙취 안/못 깨어나다, 책임/안전/문제/시민 의식`,
-    en: `unconscious bias/habit/mind, unresponsive to treatment/medication/antibiotic/medicine/therapy/drug/painkiller/email/text, food coma,
+    ko: `잃을, 혼수 준비/가전/비용, 술/잠/숙취 안/못 깨어나다, 책임/안전/문제/시민 의식, 안 깨어났으면,
+      깨어나지 않았으면/않길, 정신 놓고`,
+    en: `unconscious bias/habit/mind, food coma,
       not come to work/school/class/party/me/terms/mind/visit/see/house/appointment`,
   },
+  RESISTS_TREATMENT,
 );
 
 const TRIED_TO_ROUSE = words({
-  ko: `깨워도/깨우는데/깨웠는데/깨워봐도, 불러도/부르는데/불렀는데/불러봐도, 흔들다, 꼬집다, 때려도, 두드려도, 건드려도, 말 걸어도/시켜도`,
-  en: `shake/slap/pinch/shout/yell him/her/them/at, call his/her name, to wake/rouse, no matter what`,
-});
-
-const ON_THE_GROUND = words({
-  ko: `바닥/길/길가/길바닥/화장실/욕실/거실 누워/엎어져/엎드려, 넘어져서/넘어졌/넘어지셨, 떨어졌/떨어져서`,
-  en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom floor, face down, slumped, found him/her, fell`,
+  ko: `깨워도/깨우는데/깨웠는데/깨워봐도, 불러도/부르는데/불렀는데/불러봐도, 흔들다, 꼬집다, 때려도, 두드려도,
+    건드려도, 말 걸어도/시켜도, 뺨 때리다/치다, 소리 질러도/쳐도, 찔러도, 깨우니, 깨워`,
+  en: `shake/slap/pinch/shout/yell him/her/them/at, call his/her name, to wake/rouse, no matter what,
+    shake/call/shout/slap/nudge my mom/mum/dad/wife/husband/friend/son/daughter, i shake/call/shout/touch,
+    splash water`,
 });
 
 const NO_ANSWER = words({
-  ko: `반응/대답/대꾸/미동/움직임/기척/응답 없다, 반응/대답/대꾸/꼼짝 안/못 하다, 안 움직이다/일어나다/인나다/깨다, 눈 안/못 뜨다, 정신 못 차리다, 무반응`,
-  en: `not respond/answer/move/react/wake/stir, no response/reaction/answer/movement, not open eye, motionless, nothing happens`,
+  ko: `반응/대답/대꾸/미동/움직임/기척/응답 없다, 반응/대답/대꾸/꼼짝 안/못 하다, 안 움직이다/일어나다/인나다/깨다,
+    눈 안/못 뜨다, 정신 못 차리다, 무반응, 꿈쩍/꿈적/미동/까딱 안 하다, 꿈쩍/꼼짝 않다, 눈 감고/감은, 말 없다,
+    정신 없다`,
+  en: `not respond/answer/move/react/wake/stir, no response/reaction/answer/movement, not open eye, motionless,
+    nothing happens, and/but nothing, no wake/move/talk, eye closed/shut, not talk/speak/blink, not get up,
+    lying still/there`,
 });
 
 const WILL_NOT_WAKE = unlessNear(
   anyOf(
     {
       ko: `못 깨우다`,
-      en: `not wake/waking, cannot wake/rouse/awaken, hard/difficult/impossible to wake/rouse, not respond to me/us/voice/anything/touch/pain/name`,
+      en: `not wake/waking, cannot wake/rouse/awaken, hard/difficult/impossible to wake/rouse,
+        not respond to me/us/voice/anything/touch/pain/name`,
     },
+    near(SOMEONE, {
+      ko: `눈 안 뜨다, 못 깨다, 미동 없다`,
+      en: `not open his/her eyes, not react/respond when/at, no sign of response`,
+    }),
     phrase(SOMEONE, {
       ko: `반응/미동 없다, 눈 안 뜨다, 안 움직이다/깨다`,
       en: `not/stopped responding/moving/reacting, no response/wake/move`,
@@ -48,19 +66,25 @@ const WILL_NOT_WAKE = unlessNear(
   ),
   {
     ko: `알람, 늦잠, 카톡, 문자, 새벽에, 밤에, 밤새, 안 깨고`,
-    en: `i not/cannot wake up, alarm, early, on time, in morning, for school/work, text, message, email, my call, through/during/at night, sleep and not wake`,
+    en: `i not/cannot wake up, alarm, early, on time, in morning, for school/work, text, message, email, my call,
+      through/during/at night, sleep and not wake`,
   },
 );
 
 const FELL_DOWN = except(
   {
-    ko: `쓰러졌/쓰러져/쓰러진/쓰러짐/쓰러지셨/쓰러지셔/쓰러지신/쓰러지심/쓰러지더니/쓰러지면서/쓰러지고/쓰러지시/쓰러집, 기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤, 고꾸라졌`,
-    en: `collapsed, passed out, fainted, blacked out, knocked out, lost consciousness, loss of consciousness, keeled over, slumped over, dropped to floor/ground, went limp`,
+    ko: `쓰러졌/쓰러져/쓰러진/쓰러짐/쓰러지셨/쓰러지셔/쓰러지신/쓰러지심/쓰러지더니/쓰러지면서/쓰러지고/쓰러지시/쓰러집,
+      기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤, 고꾸라졌, 쓰러지가/쓰러져가/쓰러지심/쓰러지네`,
+    en: `collapsed, passed out, fainted, blacked out, knocked out, lost consciousness, loss of consciousness,
+      keeled over, slumped over, dropped to floor/ground, went limp`,
   },
   {
-    ko: `기절/실신/졸도 할/하겠/하듯/하는줄/직전, 기절 듯/듯이/것처럼, 잃을, 쓰러져/기절해서/기절 자다/잠, 피곤해서/졸려서/웃겨서/웃다가/맛있어서/귀여워서 기절/쓰러지다, 기절 베개/초풍`,
-    en: `i collapsed/passed/fainted/blacked/lost, collapsed arch/vein/disc, arch/tent/chair/shelf/deal/market/plan collapsed, collapsed/passed on/onto/into couch/sofa/bed,
-      passed out on couch/sofa, passed out flyer/candy/paper, tooth/teeth knocked out, knocked out tooth/teeth, knocked out front/baby/two tooth/teeth`,
+    ko: `기절/실신/졸도 할/하겠/하듯/하는줄/직전, 기절 듯/듯이/것처럼, 잃을, 쓰러져/기절해서/기절 자다/잠,
+      피곤해서/졸려서/웃겨서/웃다가/맛있어서/귀여워서 기절/쓰러지다, 기절 베개/초풍`,
+    en: `i collapsed/passed/fainted/blacked/lost, collapsed arch/vein/disc,
+      arch/tent/chair/shelf/deal/market/plan collapsed, collapsed/passed on/onto/into couch/sofa/bed,
+      passed out on couch/sofa, passed out flyer/candy/paper/note/form/leaflet/sample/card/snack/mask/test/homework,
+      tooth/teeth knocked out, knocked out tooth/teeth, knocked out front/baby/two tooth/teeth`,
   },
 );
 
@@ -73,7 +97,10 @@ export const NOT_WAKING = unlessNear(
   anyOf(
     UNCONSCIOUS,
     WILL_NOT_WAKE,
-    unless(together(NO_ANSWER, anyOf(TRIED_TO_ROUSE, FELL_DOWN, LIMP)), { ko: `아침마다, 늦잠, 지각` }),
+    unless(together(NO_ANSWER, anyOf(TRIED_TO_ROUSE, FELL_DOWN, LIMP, ALARM)), {
+      ko: `아침마다, 늦잠, 지각`,
+      en: `for school, every morning`,
+    }),
   ),
   NOT_A_PERSON,
 );
@@ -91,7 +118,7 @@ export const collapsed = happeningNow(
       ko: `손가락, 발가락, 손목, 발목, 팔, 어깨, 무릎`,
       en: `finger, toe, wrist, ankle, arm, shoulder, knee`,
     }),
-    ON_THE_GROUND,
+    DOWN,
   ),
   together(
     { ko: `정신 못 차리다, 안 일어나다, 헛소리`, en: `delirious, incoherent, confused` },
