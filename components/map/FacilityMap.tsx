@@ -4,7 +4,7 @@ import { clustersAt, spreadM, zoomOf, type Cluster } from "../../src/facilities/
 import { METRES_PER_KM } from "../../src/facilities/distance";
 import type { Point } from "../../src/facilities/facility";
 import type { Place } from "../../src/facilities/places";
-import { isInView } from "../../src/facilities/viewport";
+import { isInView } from "./viewport";
 import { originText } from "../../src/i18n/facilityText";
 import { useLanguage, useT } from "../../src/i18n/useT";
 import type { KnownOrigin } from "../../src/regions/origin";

@@ -2,7 +2,7 @@ import { isEqual } from "es-toolkit/predicate";
 import { useCallback, useState } from "react";
 import { distanceM } from "../../src/facilities/distance";
 import type { Point } from "../../src/facilities/facility";
-import { viewportAround } from "../../src/facilities/viewport";
+import { viewportAround } from "./viewport";
 
 /** Two searches whose centres are closer than this share of the radius find much the same places. */
 const SAME_AREA_SHARE = 0.15;

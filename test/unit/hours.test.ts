@@ -1,5 +1,5 @@
 import { describe, expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { holidayCautionFor } from "../../src/facilities/holidays";
 import { openStateAt } from "../../src/facilities/hours";
 import { hoursStatusAt } from "../../src/facilities/hoursStatus";

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "@jest/globals";
+import { nearest } from "../../src/facilities/nearest";
 import { placesAround } from "../../src/facilities/places";
 import { needsFarErs, recommend, searchesFor } from "../../src/facilities/recommend";
 import { daily, facilityAt, GANGNAM, korea } from "../support/facilities";
@@ -103,4 +104,10 @@ describe("outside the ranked five", () => {
     expect(needsFarErs(searchesFor(needOf("er")), at2am([er("open", 9, 0)]))).toBe(false);
     expect(shown(needOf("er"), [doubtful, er("open", 25, 1)])).toMatchObject({ nearestOpen: ["open"] });
   });
+});
+
+test("the nearest AEDs include those of unknown hours, one that is surely open, and last the closed", () => {
+  const aed = (id, km, fields = {}) => facilityAt(km, { id, type: "aed", ...fields });
+  const all = [aed("closed", 0.01, closed), ...[..."abcdefghijk"].map((id) => aed(id, 0.1, unknown)), aed("open", 1)];
+  expect(ids(nearest("aed", at2am(all)))).toEqual([..."abcdefghij", "open", "closed"]);
 });

@@ -1,6 +1,6 @@
-import type { Viewport } from "../services/mapView";
-import { longitudeScale, METRES_PER_DEGREE } from "./distance";
-import type { Point } from "./facility";
+import type { Viewport } from "../../src/services/mapView";
+import { longitudeScale, METRES_PER_DEGREE } from "../../src/facilities/distance";
+import type { Point } from "../../src/facilities/facility";
 
 /** The square that holds a circle. */
 export function viewportAround({ lat, lng }: Point, radiusM: number): Viewport {
