@@ -8,7 +8,7 @@ import { Button } from "../../components/ui/Button";
 import { Row } from "../../components/ui/Row";
 import { Segmented } from "../../components/ui/Segmented";
 import { Text } from "../../components/ui/Text";
-import { guideForAge } from "./guideForAge";
+import { guideForAge } from "../../src/first-aid/ageVersions";
 import { CPR_MODES, type CprMode } from "../../src/first-aid/cprBeat";
 import { useCprBeat } from "../../src/hooks/useCprBeat";
 import { useJustArrived } from "../../src/hooks/useElapsed";

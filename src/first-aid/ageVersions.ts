@@ -1,5 +1,6 @@
+import { GUIDES_BY_ID } from ".";
 import type { AgeBand, Patient } from "../catalog/patient";
-import type { GuideAge } from "./guide";
+import { GUIDE_AGES, type Guide, type GuideAge } from "./guide";
 import type { GuideId } from "./ids";
 
 type AgeVersions = Partial<Record<GuideAge, GuideId>>;
@@ -26,6 +27,12 @@ export function ageVersionsOf(id: GuideId): AgeVersions | undefined {
   return VERSIONS.find((versions) => Object.values(versions).includes(id));
 }
 
-export function guideForPatient(id: GuideId, { age }: Patient): GuideId {
-  return age ? (ageVersionsOf(id)?.[GUIDE_AGE[age]] ?? id) : id;
+export function guideForAge(id: GuideId, age: GuideAge): Guide {
+  return GUIDES_BY_ID[ageVersionsOf(id)?.[age] ?? id];
+}
+
+/** The patient's age when it is known, and otherwise the age the guide was written for. */
+export function startingAge(id: GuideId, { age }: Patient = {}): GuideAge {
+  if (age) return GUIDE_AGE[age];
+  return GUIDE_AGES.find((version) => ageVersionsOf(id)?.[version] === id) ?? "adult";
 }

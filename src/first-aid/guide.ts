@@ -24,7 +24,7 @@ export const guideSchema = z.object({
   images: z.array(z.object({ key: z.enum(IMAGE_KEYS), step: z.int().min(0) })).default([]),
   /** The first of `images`, for where there is room for only one. */
   imageKey: z.enum(IMAGE_KEYS).nullable(),
-  /** What a bystander may need next. Pass each through `guideForPatient`. */
+  /** What a bystander may need next. Pass each through `guideForAge`. */
   nextIds: z.array(z.enum(GUIDE_IDS)).default([]),
   /** "Publisher, Title". */
   source: z.string().min(1),

@@ -1,3 +1,4 @@
+import { keyBy } from "es-toolkit/array";
 import { guideSchema, type Guide, type GuideGroup } from "./guide";
 import { GROUPS } from "./guides";
 
@@ -10,8 +11,9 @@ export const GUIDES: Guide[] = GROUPS.flatMap((group) =>
   ),
 );
 
-const guidesById = new Map<string, Guide>(GUIDES.map((guide) => [guide.id, guide]));
+export const GUIDES_BY_ID = keyBy(GUIDES, ({ id }) => id);
 
+/** For an id from a saved check, which may name a guide that has since gone. */
 export function findGuide(id: string): Guide | undefined {
-  return guidesById.get(id);
+  return GUIDES.find((guide) => guide.id === id);
 }

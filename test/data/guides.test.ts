@@ -1,7 +1,7 @@
 import { describe, expect, it } from "@jest/globals";
 import { SYMPTOMS } from "../../src/catalog";
 import { findGuide, GUIDE_GROUPS, GUIDES } from "../../src/first-aid";
-import { ageVersionsOf, guideForPatient } from "../../src/first-aid/ageVersions";
+import { ageVersionsOf, guideForAge, startingAge } from "../../src/first-aid/ageVersions";
 import { GUIDE_IDS } from "../../src/first-aid/ids";
 import { IMAGE_KEYS } from "../../src/first-aid/illustrations";
 import { CRISIS_GUIDES } from "../../src/search/crisis/groups";
@@ -127,7 +127,7 @@ describe("age versions", () => {
     ["burn", "infant", "burn"],
     ["cpr-child", undefined, "cpr-child"],
   ])("turns %s for age %s into %s", (id, age, expected) => {
-    expect(guideForPatient(id, { age })).toBe(expected);
+    expect(guideForAge(id, startingAge(id, { age })).id).toBe(expected);
   });
 
   it("offers the same switch from each version, and none where one guide serves all", () => {
