@@ -1,5 +1,15 @@
+import { once } from "es-toolkit/function";
 import { SYMPTOMS } from "../catalog";
 import { MAX_SUGGESTIONS } from "../contracts/suggestSymptoms";
+import { createCatalogIndex } from "./symptoms/engine/catalogIndex";
+import { denialsIn, respects } from "./symptoms/engine/denial";
+import { createLexicon } from "./symptoms/engine/lexicon";
+import { quote } from "./symptoms/engine/quote";
+import { rank } from "./symptoms/engine/rank";
+import { createSignFinder } from "./symptoms/engine/signs";
+import { createSpeller } from "./symptoms/engine/speller";
+import { toPassage, wordsOf } from "./symptoms/engine/passage";
+import { CONCEPTS, SIGNS } from "./symptoms/vocabulary";
 
 export type SymptomMatch = {
   symptomId: string;
@@ -7,10 +17,34 @@ export type SymptomMatch = {
   matched: string;
 };
 
+/** Room for the longest text the box accepts, even decomposed. The rest of a paste is not read. */
+const CHARACTERS_READ = 1500;
+
+const engine = once(() => {
+  const signs = createSignFinder(SIGNS);
+  const lexicon = createLexicon(CONCEPTS, signs.expressions);
+  const catalog = createCatalogIndex(SYMPTOMS);
+  return { signs, lexicon, catalog, respell: createSpeller([...lexicon.words, ...catalog.words]) };
+});
+
+/** Builds the index now, which the first search would otherwise have to do. */
+export function prepareSearch(): void {
+  engine();
+}
+
+/** The symptoms that a text describes, best first. */
 export function searchSymptoms(text: string): SymptomMatch[] {
-  const typed = text.normalize("NFC").toLowerCase();
-  return SYMPTOMS.flatMap(({ id, name, synonyms }) => {
-    const matched = [name.ko, name.en, ...synonyms].find((phrase) => typed.includes(phrase.toLowerCase()));
-    return matched ? [{ symptomId: id, matched }] : [];
-  }).slice(0, MAX_SUGGESTIONS);
+  const typed = wordsOf(text.slice(0, CHARACTERS_READ));
+  if (typed.length === 0) return [];
+  const { signs, lexicon, catalog, respell } = engine();
+
+  const asTyped = lexicon.read(toPassage(typed));
+  const meant = respell(asTyped);
+  const reading = meant.some((word, at) => word !== typed[at]) ? lexicon.read(toPassage(meant)) : asTyped;
+
+  const denials = denialsIn(reading);
+  const clues = [...signs.cluesIn(reading), ...catalog.cluesIn(reading)].filter((clue) => respects(denials, clue));
+  return rank(clues, reading)
+    .slice(0, MAX_SUGGESTIONS)
+    .map((clue) => ({ symptomId: clue.symptomId, matched: quote(clue, typed, reading) }));
 }

@@ -1,0 +1,62 @@
+import { groupBy } from "es-toolkit/array";
+import { once } from "es-toolkit/function";
+import Fuse from "fuse.js";
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { SYMPTOMS } from "../../src/catalog";
+import { MAX_SUGGESTIONS } from "../../src/contracts/suggestSymptoms";
+import { normalize } from "../../src/search/normalize";
+import { searchSymptoms } from "../../src/search/symptomSearch";
+import { DATA_DIR, rate, readRows } from "./rows";
+
+export type Phrase = { text: string; lang: string; label: string };
+
+/** The settings that did best on the tuning phrases. Without token search, Fuse.js finds little in a sentence. */
+const fuse = once(
+  () =>
+    new Fuse(SYMPTOMS, {
+      keys: ["name.ko", "name.en", "synonyms"],
+      useTokenSearch: true,
+      ignoreLocation: true,
+      threshold: 0.3,
+    }),
+);
+
+export const searchWithFuse = (text: string) =>
+  fuse()
+    .search(normalize(text), { limit: MAX_SUGGESTIONS })
+    .map(({ item }) => item.id);
+
+const searchWithOurs = (text: string) => searchSymptoms(text).map(({ symptomId }) => symptomId);
+
+function scores(phrases: string, rows: Phrase[]) {
+  return Object.entries(groupBy(rows, ({ lang }) => lang)).map(([language, inLanguage]) => {
+    const [ours = [], theirs = []] = [searchWithOurs, searchWithFuse].map((search) =>
+      inLanguage.map(({ text, label }) => search(text).indexOf(label)),
+    );
+    return {
+      phrases,
+      language,
+      first: rate(ours, (place) => place === 0),
+      "top five": rate(ours, (place) => place >= 0),
+      "Fuse.js first": rate(theirs, (place) => place === 0),
+      "Fuse.js top five": rate(theirs, (place) => place >= 0),
+    };
+  });
+}
+
+function forumScores(file: string) {
+  const rows = readRows<Phrase>(file);
+  const half = (remainder: number) => rows.filter((_, index) => index % 2 === remainder);
+  return [...scores("forum, even rows (tuning)", half(0)), ...scores("forum, odd rows (held out)", half(1))];
+}
+
+/** `forumFile` is the AskAPatient set, which is not kept in this repository. */
+export function reportSearch(forumFile?: string): void {
+  console.log("Symptom search. Targets on held-out phrases: 70% first, 90% in the top five, half of Fuse.js's misses.");
+  const files = readdirSync(DATA_DIR).filter((file) => /^phrases.*\.jsonl$/.test(file));
+  console.table([
+    ...files.flatMap((file) => scores(file, readRows<Phrase>(path.join(DATA_DIR, file)))),
+    ...(forumFile ? forumScores(forumFile) : []),
+  ]);
+}

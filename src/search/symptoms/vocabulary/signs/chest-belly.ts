@@ -1,0 +1,142 @@
+import type { Signs } from "../notation";
+
+export const CHEST_AND_BELLY: Signs = {
+  "chest-pain": {
+    means: `흉통, 협심증, 심근경색, 심장마비, angina, heart attack
+      CHEST | HEART + PAIN | TIGHT | 찌릿 | 따끔 | 터지다 | 불편 | discomfort | sitting on`,
+    suggests: `RIB + PAIN
+      CHEST + UNWELL | BURNING | CRAMP | STIFF | NUMB`,
+    hints: "CHEST, HEART",
+  },
+  palpitations: {
+    means: `두근, 심계항진, 부정맥, 빈맥, 서맥, 심방세동, palpitation, palpitate, palps, arrhythmia, tachycardia
+      afib, fibrillation
+      HEART | CHEST + POUNDING
+      HEART + HIGH | LOW | 느리다 | slow | jump | 100~250`,
+    suggests: "HEART + UNWELL",
+    hints: "HEART",
+  },
+  "shortness-of-breath": {
+    means: `숨 차다/가쁘다/차오르다, 숨차다, 호흡곤란, 헐떡, 헉헉, 숨 안 쉬어지다, breathless, breathlessness
+      winded, dyspnea, dyspnoea, sob, suffocate, out of breath/puff, gasp, puffed
+      BREATH & NOT | TIGHT | BLOCKED | 가쁘다 | 모자라다 | short | shortness | catch | gasp | shallow
+        | labored | enough`,
+    hints: "BREATH",
+  },
+  wheezing: {
+    outranks: `쌕쌕, 색색, 쎅쎅, 천식, 천명, 흡입기, wheeze, wheezy, asthma, inhaler
+      BREATH | CHEST + 휘파람 | 쇳소리 | 그렁 | 가랑가랑 | 피리 | whistle | rattle`,
+    suggests: `copd
+      BREATH & NOISE`,
+  },
+  cough: {
+    means: `COUGH, 기관지염, 백일해, bronchitis, chesty, chest infection, 가래, phlegm, sputum
+      COUGH + PHLEGM | PERSISTS | DRY`,
+    suggests: "PHLEGM, 폐렴, pneumonia",
+  },
+  "coughing-blood": {
+    outranks: `객혈, 각혈, 혈담, 피가래, hemoptysis, haemoptysis
+      COUGH | PHLEGM + BLOOD`,
+    suggests: `PHLEGM + RED | rusty
+      뱉다 | spit + BLOOD`,
+  },
+  choking: {
+    outranks: `사레, 사래, 질식, 기도 막히다/걸리다/넘어가다/들어가다, 하임리히, choke, heimlich, windpipe
+      wrong way/pipe
+      THROAT + STUCK + BREATH`,
+    means: `캑캑, 컥컥, airway
+      떡 | 사탕 | 젤리 | 고기 + STUCK`,
+    suggests: "gag",
+  },
+  "breast-problem": {
+    outranks: `젖몸살, 유선염, 유방통, mastitis, engorged
+      BREAST + PAIN | LUMP | SWOLLEN | DISCHARGE | RED | BLOOD | PUS | 딱딱 | hard
+      가슴 + 멍울 | 몽우리 | 혹 | 덩어리 | 만져지다 | 수유 | 모유 | 분비물`,
+    suggests: "유방, 유두, breast, nipple",
+  },
+  "abdominal-pain": {
+    means: `복통, 배앓이, 위경련, 맹장, 맹장염, 위통, 담석, 췌장염, stomachache, bellyache, tummyache, appendicitis
+      gallstone, gallbladder, pancreatitis
+      BELLY + PAIN | CRAMP | 살살 | 싸르르 | 사르르 | 찌릿`,
+    suggests: `배탈, 장염, 위염, cramps, cramping, gastritis
+      BELLY | INSIDES + UNWELL | BURNING | TIGHT | PAIN`,
+    hints: "BELLY",
+  },
+  indigestion: {
+    outranks: "체하다, 급체, 체기, 체끼, 얹히다, 식체",
+    means: `소화불량, 더부룩, 소화제, indigestion, dyspepsia, upset stomach/tummy, stomach upset
+      소화 | digest | digestion | digestive & NOT
+      INSIDES + TIGHT | BLOCKED | UNWELL | 부대끼다
+      EAT + 안 내려가다 | 내려가다 않다 | sitting in | full`,
+    suggests: "트림, 과식, 소화, 위염, burp, belch, overate, gastritis",
+    hints: "heartburn, BELLY",
+  },
+  heartburn: {
+    outranks: "신물, 쓴물, 역류, 위산, 속쓰림, 생목, heartburn, heart burn, reflux, gerd, gord",
+    means: `acid, acidity, antacid, sour taste/stomach, 제산제
+      INSIDES | CHEST | stomach | 식도 | esophagus + BURNING
+      CHEST + BURNING + EAT | 눕다 | lie | lying`,
+  },
+  bloating: {
+    means: `팽만, 헛배, 방귀, 방구, 가스 차다, 꾸르륵, 꾸룩, 부글, bloat, gassy, flatulence, fart, distended
+      distension, trapped/pass wind/gas
+      BELLY + 빵빵 | 가스 | 부르다 | SWOLLEN | gas | gurgle | rumble`,
+    suggests: "가스, 더부룩, 트림, gas, wind, burp, belch",
+  },
+  "nausea-vomiting": {
+    means: `VOMIT, 메스껍다, 메스꺼움, 메슥, 미식거리다, 미식미식, 울렁, 구역, 구역질, 헛구역질, 니글, 느글, 오심
+      멀미, 욕지기, 속 뒤집히다/뒤집어지다, 우웩, nausea, nauseous, nauseated, queasy, queasiness, retch
+      heave, carsick, seasick, feel/felt sick, motion/travel sickness, sick to stomach
+      cant/cannot/couldnt keep anything/food/water/fluids down`,
+    suggests: `식중독, 장염, food poisoning, stomach bug/flu, upset stomach, stomach upset, sickness, gag
+      INSIDES + UNWELL`,
+    hints: "sick",
+  },
+  diarrhea: {
+    means: `설사, 물똥, 물설사, 배탈, 장염, 식중독, 폭풍설사, 노로, diarrhea, diarrhoea, diarrea, diarhea, diahrea
+      the runs/trots/shits, gastroenteritis, norovirus, food poisoning, stomach bug/flu
+      STOOL + 묽다 | 무르다 | 물처럼 | 물 같다 | 좍좍 | 주룩 | loose | watery | runny | liquid | soft
+        | explosive`,
+    suggests: `ibs, 과민성
+      TOILET | STOOL + OFTEN | run`,
+  },
+  constipation: {
+    means: `변비, 토끼똥, 숙변, 관장, 잔변감, constipation, constipated, laxative, backed up, impacted
+      STOOL & NOT
+      STOOL + 딱딱 | 단단 | 굳다 | hard | strain | pellet
+      화장실 & 못`,
+  },
+  "vomiting-blood": {
+    outranks: `토혈, 피토, hematemesis, haematemesis
+      VOMIT + BLOOD | BLACK`,
+    suggests: "VOMIT + RED",
+  },
+  "blood-in-stool": {
+    outranks: `혈변, 흑변, 피똥, 흑색변, melena, melaena
+      STOOL + BLOOD | BLACK
+      설사 | diarrhea | diarrhoea & BLOOD`,
+    means: `ANUS | TOILET | 휴지 | 닦다 | wipe + BLOOD
+      STOOL + RED`,
+  },
+  hemorrhoids: {
+    outranks: `치질, 치핵, 치열, 치루, 탈항, hemorrhoid, haemorrhoid, hemroid, piles, fissure
+      ANUS + PAIN | LUMP | ITCH | BURNING | SWOLLEN | CUT`,
+    suggests: "ANUS",
+    hints: "STOOL + BLOOD | PAIN",
+  },
+  jaundice: {
+    means: `황달, jaundice
+      EYE | SKIN | FACE | WHOLE_BODY | BABY | look | turn + YELLOW`,
+    suggests: "간염, 간수치, 빌리루빈, hepatitis, liver, bilirubin",
+  },
+  "groin-lump": {
+    outranks: `탈장, 가래톳, hernia
+      GROIN | 배꼽 | navel | belly button + LUMP | SWOLLEN`,
+    suggests: `GROIN + PAIN
+      BELLY + LUMP`,
+    hints: "GROIN",
+  },
+  hiccups: {
+    outranks: "딸꾹, 딸꾹질, 딸국질, 딸깍질, 깔딱질, hiccup, hiccough, hickup",
+  },
+};

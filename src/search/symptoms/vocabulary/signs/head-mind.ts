@@ -1,0 +1,153 @@
+import type { Signs } from "../notation";
+
+export const HEAD_AND_MIND: Signs = {
+  headache: {
+    means: `두통, 편두통, 지끈, 골 때리다, headache, migraine, migrane, cephalgia
+      HEAD + PAIN | TIGHT | 깨지다 | 터지다 | 띵 | 띵하다 | 울리다 | 찌릿 | 찡하다 | burst | explode | split
+        | pound | bang | thump`,
+    suggests: "HEAD + UNWELL",
+    hints: "HEAD",
+  },
+  dizziness: {
+    means: `어지럽다, 어지럼, 어지러움, 어질, 어찔, 아찔, 현기증, 빙빙, 빙글, 핑 돌다, 핑핑, 이석증, 메니에르, 휘청
+      비틀거리다, 비틀비틀, 천장/세상/하늘/머리 돌다, dizzy, dizziness, vertigo, lightheaded, lightheadedness
+      light headed/headedness/head, woozy, giddy, spin, unsteady, wobbly, off balance, head rush, equilibrium
+      feel/felt faint
+      중심 | 균형 | balance | coordination & NOT
+      HEAD + swim`,
+    suggests: `빈혈, 저혈압, 멀미, anemia, balance, sway, stagger
+      BLOOD_PRESSURE + LOW`,
+  },
+  fainting: {
+    outranks: `기절, 실신, 졸도, 혼절, 까무러치다, 정신/의식 잃다, fainted, fainting, syncope, pass/black out
+      lost/lose consciousness, loss of consciousness`,
+    means: "쓰러지다, faint, blackout, collapse, keel over",
+    suggests: `went black
+      눈앞 + 캄캄 | 깜깜 | 하얘지다 | 노래지다`,
+  },
+  confusion: {
+    means: `혼란, 섬망, 횡설수설, 헛소리, 엉뚱한, 딴소리, 오락가락, 혼미, 몽롱, 비몽사몽, 지남력
+      이상한 말/소리 하다, confused, confusion, disoriented, disorientated, disorientation, delirious
+      delirium, incoherent, muddled, dazed, fog, foggy, fogginess, spacey, spaced out, out of it
+      talk nonsense, act strange/strangely/weird, doesnt/dont know where/who
+      알아보다 | 어딘지 | 어디인지 & NOT | 모르다
+      make sense | recognize | recognise | think straight/clearly | know where & NOT`,
+    suggests: `멍하다, 정신 없다, 헷갈리다
+      집중 | concentrate | concentration | focus | thinking & NOT`,
+  },
+  seizure: {
+    outranks: `뇌전증, 간질, 열성 경련, 열경련, 경기 하다/일으키다, 거품 물다, seizure, convulsion, convulse, epilepsy
+      epileptic, seizing, had/having fit, foaming
+      EYE + 뒤집히다 | 돌아가다 | roll back
+      WHOLE_BODY | CHILD + 경련`,
+    means: `발작, fitting
+      WHOLE_BODY + jerk
+      STIFF + SHAKE`,
+    suggests: "경련",
+  },
+  "one-sided-weakness": {
+    outranks: `편마비, 반신마비, 반신불수, 뇌졸중, 뇌졸증, 중풍, 뇌경색, 풍 오다/맞다, stroke, hemiplegia, tia
+      ONE_SIDE + WEAK`,
+    means: `LEFT_OR_RIGHT + WEAK
+      ONE_SIDE | LEFT_OR_RIGHT + MOVE & NOT
+      ARM | HAND + WEAK`,
+    suggests: `마비, paralysis, 떨어뜨리다, keep dropping
+      LEG + WEAK
+      ONE_SIDE + NUMB`,
+  },
+  "speech-trouble": {
+    outranks: "어눌, 실어증, 구음장애, 혀 꼬이다/꼬부라지다/굳다, slur, aphasia, garbled",
+    means: `stutter, stammer, mumble
+      SPEAK & NOT | 꼬이다 | 새다 | 더듬다 | 뭉개지다 | 이상하다 | 부정확 | 둔하다 | jumbled | wrong | find
+        | mix`,
+  },
+  "facial-droop": {
+    outranks: `구안와사, 와사풍, palsy
+      FACE | MOUTH | LIP | smile + DROOP | 마비 | paralyzed | paralysed | paralysis
+      FACE + ONE_SIDE | LEFT_OR_RIGHT + MOVE & NOT`,
+    means: `FACE + MOVE & NOT
+      FACE + WEAK
+      EYE + 안 감기다 | wont/cant close
+      MOUTH + 물 새다/흐르다`,
+    suggests: `FACE + NUMB
+      EYELID + DROOP`,
+  },
+  "numbness-tingling": {
+    means: `NUMB, 신경통, 말초신경, neuropathy, paresthesia, nerve pain/damage
+      LIMB | FACE | LIP + NUMB`,
+    suggests: `마비, zap, nerve
+      FOOT | HAND | SKIN + BURNING
+      FEELING & NOT
+      LIMB + fall/fell asleep`,
+  },
+  tremor: {
+    means: `수전증, 손떨림, 파킨슨, tremor, parkinson, shakes, tic
+      LIMB | EYE | EYELID | HEAD | LIP | FACE | MUSCLE | JAW | WHOLE_BODY + SHAKE`,
+    suggests: "SHAKE, jittery, jitters",
+  },
+  "memory-problem": {
+    means: `건망증, 치매, 깜빡깜빡, 깜박깜박, 까먹다, 잊어버리다, 잊어먹다, 알츠하이머, 길 잃다, 같은 말/질문
+      forgetful, forgetfulness, forget, amnesia, dementia, alzheimer, memory, 기억력, same question
+      REMEMBER & NOT | LOW | 가물가물
+      OFTEN + 깜빡 | 깜박 | 잊다 | 잃어버리다 | misplace`,
+    suggests: `깜빡, cognitive, fog, foggy
+      집중 | 집중력 | concentrate | concentration & NOT | LOW`,
+  },
+  unresponsive: {
+    outranks: `의식불명, 혼수, 무의식, unconscious, unresponsive, coma, out cold
+      wont/not/cant/cannot/doesnt/isnt wake/rouse
+      의식 | 반응 | respond | response | responsive | conscious & NOT
+      깨우다 | 흔들다 | 불러도 + 안/못 일어나다/깨다/깨어나다 | 일어나다/깨다/깨어나다 않다/못하다 | 대답 없다`,
+    means: "정신 못 차리다",
+    hints: "쓰러지다, 정신/의식 잃다, collapse, pass out",
+  },
+  anxiety: {
+    outranks: "공황, 공황 발작/장애, panic, panic/anxiety attack",
+    means: `불안, 초조, 조마조마, 안절부절, 과호흡, 강박, 노이로제, anxiety, anxious, nervous, nervousness, panicky
+      agitated, agitation, restless, restlessness, on edge, dread, doom, hyperventilate, jittery, overthink
+      racing thought/mind, mind race`,
+    suggests: `긴장, 스트레스, 두렵다, 공포, 예민, 걱정 많다, stress, worrying, fear, tense, overwhelmed, irritable
+      irritability, freak out, uneasy, edgy, jumpy`,
+    hints: "걱정, 무섭다, 겁 나다, worry, scared, afraid",
+  },
+  "low-mood": {
+    means: `우울, 무기력, 울적, 슬프다, 공허, 허무, 절망, 번아웃, 조울, 아무것도 하기 싫다
+      기분 가라앉다/처지다/다운, 눈물만, 만사 귀찮다, 사는 게, depressed, depression, depressive, sad, sadness
+      hopeless, hopelessness, worthless, miserable, despair, apathy, apathetic, anhedonia, tearful, weepy
+      unmotivated, moody, moodiness, mood, feel/felt down/low/empty/blue, crying spell
+      의욕 | 흥미 | 재미 | 낙이 | 희망 | 즐겁다 & NOT | LOW
+      motivation | interest | enjoy | joy | pleasure | emotion & NOT`,
+    suggests: "외롭다, 눈물, 감정 기복, 짜증, cry, lonely, emotional, unhappy, irritable, irritability, anger, angry",
+  },
+  insomnia: {
+    means: `불면, 불면증, 뒤척이다, 뜬눈, 잠 설치다, 밤 새우다, insomnia, sleepless, sleeplessness, toss and turn
+      wide/lie/lying/lay/stay/keep/kept awake, up night
+      SLEEP & NOT | disturbed | disturbance | broken | interrupted | restless | little | deprivation
+      WAKE & OFTEN
+      NIGHT + 깨요 | 깨서 | 깹니다 | 깨고 | awake`,
+    suggests: "악몽, 가위 눌리다, nightmare, dream",
+    hints: "수면제, 잠, 수면, sleep",
+  },
+  "self-harm-thoughts": {
+    outranks: `자살, 자해, 죽고/사라지고/없어지고/끝내고/뛰어내리고/죽어버리고 싶다, 살기 싫다, 살고 싶다 않다, 극단적
+      유서, 손목 긋다, 살 이유 없다, 목숨, 죽는 게 낫다, 죽을 생각, suicide, suicidal, self harm
+      kill/hurt/harm/cut myself/himself/herself, want/wanna to die, wanna die, end life/all
+      better off dead/without, wish i dead, thought of death/dying, dont want to live/exist
+      dont want to be here/alive, no reason/point to/in live`,
+  },
+  hallucinations: {
+    outranks: `환청, 환각, 환시, 망상, 헛것, 헛게, 조현, 도청, 감시, 미행, hallucinate, hallucination, delusion
+      delusional, paranoid, paranoia, psychosis, psychotic, hear/heard/see/saw voices/things
+      arent/isnt/not there/real`,
+    means: `voices
+      아무도 없다 | 귀신 | 없는 사람/게/것/소리 + HEAR | SEE
+      SOMEONE + 욕하다 | spying | watching me | following me`,
+  },
+  "assault-or-abuse": {
+    outranks: `폭행, 폭력, 학대, 성폭행, 성추행, 강간, 구타, 강제로, 목 조르다/졸리다, assault, abuse, abusive, rape
+      molest, violence, violent, mugged, strangle, beat/beaten up/me, grope, forced me, drink spiked
+      SOMEONE + 때리다 | 맞았 | 맞아서 | 맞고 | 밀치다 | 협박
+        | hit/punch/slap/kick/choke/hurt/attack/threaten/push me`,
+    suggests: "때리다, 싸우다, 괴롭힘, attacked, fight, bullied",
+  },
+};

@@ -1,0 +1,191 @@
+import type { Signs } from "../notation";
+
+export const LIMBS_AND_SKIN: Signs = {
+  "neck-pain": {
+    means: `목 디스크, 거북목, 일자목, 낙침, 잠 잘못 자다, 목 뻐근/결리다/뻣뻣/땡기다/당기다, torticollis, neckache
+      NECK + PAIN | STIFF | CRAMP | 뻐근 | 결리다
+      NECK + MOVE & NOT
+      NECK + PAIN + MOVE | SHOULDER | 숙이다 | 젖히다 | 베개 | 자세`,
+    suggests: `담, 담 걸리다/오다/들다/결리다
+      NECK + TWISTED | TIGHT | UNWELL | tension`,
+    hints: "NECK",
+  },
+  "back-pain": {
+    means: `요통, 디스크, 좌골신경통, 협착증, backache, lumbago, sciatica, slipped/herniated/bulging disc/disk
+      threw/throw/put/thrown back out, threw/throw out back, did/done back in
+      BACK + PAIN | STIFF | CRAMP | TWISTED | 나가다 | 찌릿 | went/gone out
+      BACK + MOVE & NOT`,
+    suggests: `담, 담 걸리다/오다/들다/결리다
+      BACK & UNWELL | TIGHT | BURNING | NOT`,
+    hints: "BACK",
+  },
+  "shoulder-pain": {
+    means: `오십견, 회전근개, rotator
+      SHOULDER + PAIN | STIFF | CRAMP | CLICK | TWISTED
+      SHOULDER + MOVE & NOT`,
+    suggests: `SHOULDER + UNWELL | TIGHT | INJURED | NOT | 빠지다
+      ARM + 안 올라가다
+      ARM + 올리다 | raise | lift & NOT`,
+    hints: "SHOULDER",
+  },
+  "arm-pain": {
+    means: `엘보, tennis/golfer elbow
+      ARM + PAIN | STIFF`,
+    suggests: "ARM + UNWELL | SWOLLEN | TIGHT | BURNING | INJURED | TWISTED | CRAMP",
+    hints: "ARM",
+  },
+  "wrist-pain": {
+    means: `손목터널, 수근관, 건초염, 결절종, carpal
+      WRIST + PAIN | STIFF | TWISTED | SWOLLEN | CLICK`,
+    suggests: "WRIST + UNWELL | NUMB | INJURED | LUMP",
+    hints: "WRIST",
+  },
+  "hand-finger-pain": {
+    means: `방아쇠, trigger finger
+      HAND + PAIN | STIFF | TWISTED
+      HAND & JOINT + PAIN | STIFF`,
+    suggests: `HAND + UNWELL | SWOLLEN | INJURED | CLICK | CRAMP | BURNING | jam
+      HAND + MOVE & NOT`,
+    hints: "HAND",
+  },
+  "hip-pain": {
+    means: "HIP + PAIN | STIFF | CLICK",
+    suggests: `HIP + UNWELL | NUMB | INJURED
+      GROIN + PAIN`,
+    hints: "HIP",
+  },
+  "leg-pain": {
+    means: "LEG + PAIN | STIFF | 터지다",
+    suggests: `하지불안, sciatica, shin splint
+      LEG + UNWELL | TIGHT | BURNING | TWISTED | INJURED | WEAK | CRAMP | restless
+      WALK & NOT | PAIN`,
+    hints: "LEG, limp, 절뚝",
+  },
+  "knee-pain": {
+    means: `반월상, 십자인대, meniscus, acl
+      KNEE + PAIN | STIFF | SWOLLEN | CLICK | TWISTED | 물 차다`,
+    suggests: "KNEE + UNWELL | INJURED | NOT | WEAK",
+    hints: "KNEE",
+  },
+  "foot-pain": {
+    means: `족저근막염, 족저, 무지외반, 티눈, plantar, bunion
+      FOOT | ANKLE + PAIN | STIFF`,
+    suggests: `통풍, gout
+      FOOT + UNWELL | BURNING | INJURED | SWOLLEN | CRAMP`,
+    hints: "FOOT, ANKLE",
+  },
+  "joint-pain": {
+    outranks: "통풍, gout",
+    means: `관절통, 관절염, 류마티스, 류머티즘, arthritis, arthritic, arthralgia, rheumatoid, rheumatism
+      JOINT + PAIN | STIFF | SWOLLEN | INFLAMED | CLICK | UNWELL`,
+    suggests: "tendonitis, tendinitis, bursitis, stiffness",
+    hints: `JOINT
+      KNEE | HIP | WRIST | HAND | ANKLE | SHOULDER | BONE | elbow + PAIN | STIFF`,
+  },
+  "muscle-cramp": {
+    outranks: "LIMB | MUSCLE & CRAMP",
+    means: `쥐 나다/내리다, 근육경련, 근경련, charley/charlie horse
+      LIMB | MUSCLE + CRAMP
+      LIMB + 쥐 나다/내리다`,
+    suggests: `CRAMP, 담 걸리다/오다/들다/결리다
+      MUSCLE + SHAKE | TIGHT | STIFF`,
+  },
+  "leg-swelling": {
+    means: `하지정맥류, 정맥류, 혈전, 양말 자국, 코끼리 다리, dvt, varicose, cankles
+      LEG | ANKLE | FOOT + SWOLLEN
+      LEG + SWOLLEN + ONE_SIDE | PAIN
+      LEG + clot
+      one leg + SWOLLEN`,
+    hints: "SWOLLEN",
+  },
+  rash: {
+    means: `발진, 습진, 피부염, 아토피, 땀띠, 건선, 옻, 풀독, 쇳독, rash, eczema, dermatitis, psoriasis
+      poison ivy/oak, ringworm
+      SPOTS + RED | ITCH | SKIN | WHOLE_BODY`,
+    suggests: `SPOTS, 각질, flaky, scaly
+      SKIN | FACE + RED | DRY | UNWELL | BURNING | 뒤집어지다 | peel`,
+    hints: "SKIN, hives, 두드러기",
+  },
+  hives: {
+    outranks: "두드러기, 두드레기, 두더러기, 담마진, 팽진, hives, urticaria, welt, wheal, weal, nettle rash",
+    means: "ITCH + 부풀다 | raised | 모기 물린 것/거 처럼/같다",
+    hints: "SPOTS, 두드러기 같은, 알레르기, allergic",
+  },
+  itching: {
+    means: `ITCH, 소양증, pruritus, 옴, scabies
+      SKIN | WHOLE_BODY + ITCH | crawl`,
+    hints: "SKIN",
+  },
+  blisters: {
+    outranks: "대상포진, shingles, zoster",
+    means: "BLISTER, 한포진, 포진",
+    suggests: "헤르페스, herpes, 수두, chickenpox, cold sore",
+  },
+  "red-swollen-skin": {
+    outranks: `봉와직염, 연조직염, cellulitis, erysipelas
+      RED + SWOLLEN + HOT`,
+    means: `RED + HOT | 번지다 | spread | streak
+      SKIN + SWOLLEN | INFLAMED | HOT
+      SKIN | LIMB + RED + SWOLLEN`,
+    suggests: "RED + SWOLLEN",
+  },
+  "boil-or-lump": {
+    means: `종기, 농양, 낭종, 피지낭종, 지방종, 모낭염, 부스럼, 뾰루지, boil, abscess, cyst, lipoma, carbuncle
+      ingrown hair
+      LUMP + SKIN | PUS | BACK | HIP | LIMB`,
+    suggests: `혹, 멍울, 몽우리, 사마귀, lump, wart
+      LUMP + PAIN | RED`,
+    hints: "LUMP, PUS",
+  },
+  acne: {
+    outranks: "여드름, acne, pimple, zit, blackhead, whitehead",
+    means: `뾰루지, 블랙헤드, 피지, 트러블, breakout
+      FACE | SKIN | chin + break/broke out | 뾰루지`,
+    suggests: `break/broke out
+      FACE | chin + SPOTS`,
+  },
+  "athletes-foot": {
+    outranks: `무좀, 백선, athlete foot, tinea
+      발가락 사이 | between toe + ITCH | PUS | 갈라지다 | 벗겨지다 | 짓무르다 | 각질 | peel | crack | white`,
+    means: `FOOT + ITCH | 각질 | 껍질 | 허물 | peel | flaky
+      FOOT | NAIL + 곰팡이 | 두꺼워지다 | fungus | fungal | thick | crumbly`,
+    suggests: "발가락 사이, between toe, jock itch, 완선",
+  },
+  "ingrown-nail": {
+    outranks: `내향성, 생인손, 조갑주위염, paronychia, hangnail
+      NAIL + 파고들다 | 파고 | 내성 | PUS | SWOLLEN | INFLAMED | ingrown | ingrowing | dig | grow into`,
+    means: `거스러미
+      NAIL + PAIN | RED`,
+    hints: "NAIL",
+  },
+  "changing-mole": {
+    outranks: `점 | mole | freckle | birthmark + 커지다 | 변하다 | 모양 | 색 | 색깔 | 진해지다 | 번지다 | BLOOD | ITCH
+        | change | bigger | grow | grown | darker | irregular`,
+    means: `흑색종, 피부암, 검버섯, mole, melanoma, skin cancer
+      점 + 생기다
+      dark/black/brown spot/patch + SKIN | change | bigger | grow | new`,
+    suggests: "검은/까만 점",
+  },
+  "hair-loss": {
+    outranks: `탈모, 땜빵, 대머리, 머리 빠지다, alopecia, bald, hairloss, balding
+      HAIR + 빠지다 | 가늘다 | 줄다 | 휑하다 | loss | lose | lost | fall | fell | thin | shed | clump
+        | fell/came/coming out`,
+    means: "HEAD + 한 움큼 | 숭숭 | 휑하다",
+    hints: "HAIR",
+  },
+  sunburn: {
+    outranks: `일광화상, sunburn, sunburnt
+      SUN + 타다 고/서/았 | 탔 | 타서 | 익다 | 화상 | 벗겨지다 | 껍질 | RED | BURNING | BLISTER | burnt | peel`,
+    hints: "SUN",
+  },
+  "wound-infection": {
+    outranks: `WOUND | CUT | scrape | graze + PUS | INFLAMED | DISCHARGE
+      WOUND + RED | SWOLLEN | HOT
+      WOUND | CUT + 아물다 | heal & NOT
+      CUT + RED + SWOLLEN | HOT`,
+    means: `덧나다, 욕창, bedsore
+      WOUND + PERSISTS`,
+    suggests: "PUS, 파상풍, tetanus, infected",
+    hints: "WOUND",
+  },
+};

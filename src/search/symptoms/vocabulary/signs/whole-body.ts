@@ -1,0 +1,133 @@
+import type { Signs } from "../notation";
+
+export const WHOLE_BODY: Signs = {
+  fever: {
+    means: `열, 발열, 고열, 미열, 열나다, 신열, 불덩이, 37.5~42 도, fever, feverish, febrile, pyrexia, temperature
+      temp, burning up, 38~42/100~106 degree/c/f
+      체온 + HIGH`,
+    suggests: `체온, 해열제, 열감, thermometer, hot flash/flush
+      WHOLE_BODY | HEAD + HOT`,
+  },
+  chills: {
+    means: `오한, 으슬, 오슬, 으실, 한기, 오들오들, chills, shiver, shivery, rigor, teeth chatter, hot and cold
+      cant/cannot get warm, feel/felt/am/always/so cold/chilly/freezing
+      춥다 + SHAKE
+      WHOLE_BODY + 춥다 | 추운
+      cold | freezing + SHAKE`,
+    suggests: "춥다, 추위, 소름, chill, chilly, freezing, goosebumps",
+  },
+  "common-cold": {
+    means: `감기, 독감, 코감기, 몸살감기, 감기몸살, 고뿔, 코로나, 인플루엔자, 냉방병, flu, influenza, covid, corona
+      a/head/bad/common/caught/catch cold, sniffles, come/came down with, under weather`,
+    suggests: `cold, 목감기
+      콧물 | 재채기 | runny | sneeze + COUGH | THROAT | 열 | fever`,
+    hints: "COUGH, 콧물, 몸살, runny, sneeze, 감기약",
+  },
+  "body-aches": {
+    means: `몸살, 근육통, 전신통, 알 배기다, 두들겨 맞은, 찌뿌둥, 찌뿌드드, myalgia, bodyache, fibromyalgia
+      aches and pains, hit by truck
+      WHOLE_BODY | MUSCLE + PAIN | STIFF`,
+    suggests: `achy, achey, achiness, aches, soreness, stiffness
+      BONE + PAIN
+      MUSCLE + UNWELL | BURNING | WEAK | TIGHT | TWISTED`,
+    hints: "PAIN, MUSCLE, flu",
+  },
+  fatigue: {
+    means: `피곤, 피로, 나른, 노곤, 지치다, 녹초, 기진맥진, 탈진, 쇠약, 파김치, 천근만근
+      기운/기력/맥아리/매가리/체력 없다/빠지다/떨어지다/달리다/딸리다/저하, 축 처지다/늘어지다, tired
+      tiredness, fatigue, exhausted, exhaustion, lethargic, lethargy, drained, sluggish, knackered, shattered
+      weary, listless, malaise, worn/wiped/burnt/burned out, run down, 졸리다, 졸음, 잠 쏟아지다, sleepy
+      sleepiness, drowsy, drowsiness, groggy, grogginess, sleep day/much
+      energy | stamina | 기운 | 기력 & NOT | LOW | zero
+      WHOLE_BODY | MUSCLE + WEAK | 무겁다 | 처지다`,
+    suggests: "WEAK, 무기력, zombie, sedated, sedation",
+  },
+  "loss-of-appetite": {
+    means: `입맛, 밥맛, 식욕, 식욕부진, appetite, anorexia, off food, 먹기 싫다
+      입맛 | 밥맛 | 식욕 | 밥 생각 | appetite | hungry | hunger & NOT
+      먹고 싶다 | want/desire to eat | feel like eating | interest in food/eating & NOT`,
+    suggests: "EAT & NOT",
+  },
+  "weight-loss": {
+    means: `야위다, 수척, 홀쭉, 핼쑥, 헐렁, weightloss, wasting away, getting thinner/skinny, clothes loose/baggy
+      WEIGHT + 빠지다 | 줄다 | 줄어들다 | 감소 | lose | lost | loss | loosing | drop | shed`,
+    hints: "weight, 체중, 몸무게",
+  },
+  dehydration: {
+    means: `탈수, 갈증, 목마르다, 목 마르다/타다, 조갈, dehydrated, dehydration, thirst, thirsty, cottonmouth
+      cotton mouth, sunken
+      MOUTH | LIP + DRY`,
+    suggests: "URINE + 진하다 | dark | LESS",
+  },
+  "night-sweats": {
+    outranks: "SWEAT + NIGHT | SLEEP | 이불 | 베개 | 잠옷 | sheets | pajamas | WAKE",
+    means: "WAKE | sheets + drenched | soaked",
+    suggests: "SWEAT, 도한, 다한증, hot flash/flush",
+  },
+  "swollen-glands": {
+    outranks: "NECK | ARMPIT & LUMP",
+    means: `임파선, 림프, 림프절, 임파절, 볼거리, 침샘, gland, lymph, node, mumps
+      ARMPIT | NECK + LUMP
+      ARMPIT | neck | gland | 임파선 | 림프절 | node + SWOLLEN`,
+    suggests: `GROIN | JAW + LUMP
+      ARMPIT + PAIN`,
+  },
+  "general-swelling": {
+    means: `water/fluid retention, retain water/fluid
+      WHOLE_BODY | FACE | 손발 + SWOLLEN`,
+    suggests: `부종, 붓기, edema, oedema, swelling
+      HAND | LIP | EYE + SWOLLEN`,
+    hints: "SWOLLEN, weight gain",
+  },
+  "high-blood-pressure": {
+    outranks: "BLOOD_PRESSURE + HIGH | 140~260",
+    means: "고혈압, hypertension, hypertensive",
+    suggests: "BLOOD_PRESSURE",
+    hints: "혈압약",
+  },
+  "high-blood-sugar": {
+    outranks: "BLOOD_SUGAR + HIGH | 180~700",
+    means: "고혈당, 케톤, 당화혈색소, hyperglycemia, hyperglycaemia, ketone, ketoacidosis, dka",
+    suggests: `BLOOD_SUGAR
+      갈증 | 목 마르다 | thirsty + URINE`,
+  },
+  "low-blood-sugar": {
+    outranks: `저혈당, hypoglycemia, hypoglycaemia, hypoglycemic, hypo
+      BLOOD_SUGAR + LOW | 20~70
+      BLOOD_SUGAR | 인슐린 | insulin + SHAKE | SWEAT`,
+    suggests: `BLOOD_SUGAR, 인슐린, insulin
+      굶다 | 공복 | 허기 | skipped | hungry + SHAKE | SWEAT`,
+  },
+  "allergic-reaction": {
+    outranks: `땅콩 | 새우 | 갑각류 | 견과류 | 게장 | 꽃게 | 복숭아 | 메밀 | 호두 | 키위 | peanut | shrimp | prawn
+        | shellfish | nut | seafood | crab | latex | sesame + SWOLLEN | ITCH | NUMB`,
+    means: `알레르기, 알러지, 알레르지, 알러르기, 아나필락시스, 혈관부종, allergy, allergic, anaphylaxis
+      anaphylactic, epipen, angioedema
+      LIP | 혀 | tongue + SWOLLEN`,
+    suggests: `reaction
+      throat | FACE + SWOLLEN | closing`,
+    hints: "두드러기, hives",
+  },
+  "medicine-side-effect": {
+    outranks: `부작용, side effect, adverse
+      MEDICINE + reaction | react`,
+    means: `MEDICINE & 바꾸다 | 새로 | 먹고 나다/부터 | 먹은 뒤/후/다음 | 맞고 | new | start | switch | since
+        | after take`,
+    suggests: `withdrawal
+      MEDICINE & 먹고 | 먹었더니 | 후 | after | from | make | made`,
+    hints: "MEDICINE",
+  },
+  hangover: {
+    outranks: `숙취, 술병, 술 안/덜 깨다, hangover, hungover, hung over
+      ALCOHOL + HEAD | 두통 | 울렁 | 메스껍다 | INSIDES | VOMIT | headache | nauseous | sick | rough
+        | awful + 어제 | 어젯밤 | 다음날 | 아침 | 전날 | NIGHT | yesterday | morning`,
+    suggests: `과음, 해장
+      ALCOHOL + HEAD | 두통 | 울렁 | INSIDES | VOMIT | headache | nauseous | sick`,
+    hints: "ALCOHOL",
+  },
+  "after-surgery-problem": {
+    outranks: `SURGERY + PAIN | BLOOD | PUS | SWOLLEN | RED | INFLAMED | DISCHARGE | WOUND | 열 | 열나다 | 벌어지다
+        | fever | open`,
+    suggests: "SURGERY",
+  },
+};
