@@ -57,6 +57,7 @@ async function layOutProject(folder: string, { host, params, secrets }: Options)
     hub: await onLoopback(),
     eventarc: await onLoopback(),
     tasks: await onLoopback(),
+    logging: await onLoopback(),
     ui: { enabled: false },
   };
   await mkdir(path.join(folder, "functions"));
