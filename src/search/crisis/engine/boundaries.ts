@@ -1,4 +1,5 @@
 import { takeWhile } from "es-toolkit/array";
+import { SOMEONE } from "../vocabulary/body";
 import { FILLERS, NEGATIVES, PARTICLES_AND_ENDINGS } from "../vocabulary/grammar";
 import type { Word } from "./dictionary";
 import { bySound, isHangul } from "./korean";
@@ -7,23 +8,36 @@ import type { Span, Unit } from "./units";
 
 /** A match of this many syllables is no accident of spelling, wherever it starts. */
 const UNMISTAKABLE_LENGTH = 4;
+const ECHO_WORD_LENGTH = 4;
 const MOST_UNITS_SKIPPED = 12;
 const LONGEST_GAP = { syllables: 8, words: 4 };
 
-export const fillers = new Set(entriesOf(FILLERS));
+// Korean word order is free, so the person may be named mid-phrase: "물에 아이가 빠졌어요".
+export const fillers = new Set([...entriesOf(FILLERS), ...entriesOf({ ko: SOMEONE.ko })]);
 const negatives = new Set(entriesOf(NEGATIVES));
 const suffixes = new Set(entriesOf(PARTICLES_AND_ENDINGS).map(bySound));
 
-const isSuffix = (units: Unit[], at: number) => suffixes.has(units[at]?.text ?? "");
 const isEdge = (units: Unit[], at: number) => units[at]?.startsWord ?? true;
+
+/** The "어" of "어떡해" opens a word, so it is no ending. */
+function isSuffix(units: Unit[], at: number): boolean {
+  const opensLongerWord = isEdge(units, at) && !isEdge(units, at + 1);
+  return suffixes.has(units[at]?.text ?? "") && !opensLongerWord;
+}
+
+/** A doubled sound word, such as "꼴딱꼴딱". */
+function isEchoWord(units: Unit[], at: number): boolean {
+  const [a, b, c, d] = units.slice(at, at + ECHO_WORD_LENGTH).map((unit) => unit.text);
+  return a !== undefined && a === c && b === d;
+}
 
 /** The places where a phrase may go on after `from`, skipping particles, endings and fillers. */
 export function placesAfter(units: Unit[], wordsAt: Word[][], from: number): number[] {
   const places = new Set([from]);
   places.forEach((at) => {
     if (at - from >= MOST_UNITS_SKIPPED) return;
-    const opensLongerWord = isEdge(units, at) && !isEdge(units, at + 1);
-    if (isSuffix(units, at) && !opensLongerWord) places.add(at + 1);
+    if (isSuffix(units, at)) places.add(at + 1);
+    if (isEchoWord(units, at)) places.add(at + ECHO_WORD_LENGTH);
     for (const word of wordsAt[at] ?? []) if (fillers.has(word.listed)) places.add(word.end);
   });
   return [...places];
@@ -39,6 +53,7 @@ export function placesAfterGap(units: Unit[], from: number): number[] {
 
 /** Whether a match begins and ends where a Korean word could, with or without spaces. */
 export function standsAlone(units: Unit[], wordsAt: Word[][], { start, end }: Span): boolean {
+  if (end - start === 1 && !isEdge(units, start) && isSuffix(units, start)) return false;
   const opens =
     isEdge(units, start) ||
     isSuffix(units, start - 1) ||

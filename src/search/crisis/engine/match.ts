@@ -37,6 +37,11 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
   const isDenied = (span: Span) =>
     comesAfter(DENIAL.before, span) || comesBefore(DENIAL.after, span) || inDeniedList(span);
 
+  const explainedBy: Link = (span, reason) =>
+    gapBetween(span, reason) <= SENTENCE_REACH &&
+    !units.slice(reason.end, span.start).some((unit) => unit.text === ".") &&
+    !mentioned(DENIAL.turn).some((turn) => turn.start >= reason.end && turn.end <= span.end);
+
   const stated = memoize((pattern: Pattern): Span[] => mentioned(pattern).filter((span) => !isDenied(span)));
 
   const mentioned: (pattern: Pattern) => Span[] = memoize((pattern: Pattern): Span[] => {
@@ -59,7 +64,7 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
       case "unlessNear":
         return unlinked(mentioned(first), stated(second), sharesClause);
       case "unless":
-        return unlinked(mentioned(first), stated(second), within(SENTENCE_REACH));
+        return unlinked(mentioned(first), stated(second), explainedBy);
     }
   });
 

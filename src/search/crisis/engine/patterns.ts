@@ -49,7 +49,7 @@ export const except = relation("except");
 /** The first part, unless one of the others is in the same clause. */
 export const unlessNear = relation("unlessNear");
 
-/** The first part, unless one of the others is within about a sentence of it. */
+/** The first part, unless one of the others is within about a sentence, and no "now" or "but" leaves it behind. */
 export const unless = relation("unless");
 
 export function entriesOf({ ko = "", en = "" }: Wording): string[] {

@@ -5,10 +5,12 @@ import { anyOf, except, near, phrase, unless, words } from "../engine/patterns";
 export const SOMEONE = words({
   ko: `사람, 엄마, 아빠, 어머니, 아버지, 어머님, 아버님, 할머니, 할아버지, 할매, 할배, 영감, 어르신, 남편, 신랑, 아내,
     와이프, 집사람, 친구, 동생, 형, 누나, 언니, 오빠, 아들, 딸, 아이, 애, 아기, 환자, 손님, 아저씨, 아주머니, 동료,
-    남친, 여친, 누가`,
+    남친, 여친, 누가, 분이, 학생, 아줌마, 아부지, 어무이, 시어머니, 시아버지, 장모님, 장인어른, 이모, 삼촌, 조카, 손자,
+    손녀, 남자친구, 여자친구, 룸메`,
   en: `he, she, someone, somebody, person, man, woman, guy, lady, mom, mum, mother, dad, father, grandma, grandpa,
     grandmother, grandfather, husband, wife, partner, friend, brother, sister, son, daughter, child, kid, toddler,
-    baby, boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt`,
+    baby, boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt, nan, nana, gran,
+    granny, grandad, granddad, hubby, bf, gf, mate, cousin, colleague, customer, student, infant, patient, passenger`,
 });
 
 export const BLUE = words({
@@ -22,7 +24,7 @@ export const TURNING_BLUE = unless(
     near({ ko: `입술, 얼굴, 안색, 낯빛, 입 주변/주위, 온몸, 혀`, en: `lip, face, around mouth, tongue` }, BLUE),
     {
       ko: `청색증, 파랗게/새파랗게/퍼렇게 질리다`,
-      en: `cyanosis, cyanotic, and turning/going blue/purple/grey/gray`,
+      en: `lip and ... blue/purple/grey/gray, cyanosis, cyanotic, and turning/going blue/purple/grey/gray`,
     },
     phrase(SOMEONE, { en: `turn/go/look blue/purple/grey/gray`, ko: `파래지다, 파랗게/새파랗게/보라색 변하다/되다` }),
   ),
@@ -37,7 +39,7 @@ export const CANNOT_BREATHE = except(
   {
     ko: `숨/호흡 못 쉬다/하다, 숨 안 쉬어지다/쉬여지다/셔지다/쉬지다, 숨 쉬어지지/셔지지 않다, 호흡/숨쉬기 안 되다,
       숨 안 들어가다/들어오다/나오다, 공기/산소 안 들어가다/들어오다, 숨 쉬다 불가능, 숨 ... 안 쉬어지다,
-      숨 ... 못 쉬다, 공기/숨 안 통하다/트이다, 숨/공기 못 들이마시다/들이쉬다/뱉다/내쉬다/마시다`,
+      숨 ... 못 쉬다, 공기/숨 안 통하다/트이다, 숨/공기 못 들이마시다/들이쉬다/뱉다/내쉬다/마시다, 숨 안 돌아오다`,
     en: `cannot breathe/breath, cannot to/hardly/barely breathe/breath, barely/hardly/scarcely breathe/breath,
       barely able to breathe, cannot/not get air/oxygen, cannot/not get enough air/oxygen,
       cannot catch/get/take/draw breath, not getting ... air, cannot ... or breathe, cannot ... or get air,
@@ -97,14 +99,15 @@ export const LIMP = except(
 export const SWALLOWED = words({
   ko: `먹었/먹어/먹은/먹음/먹고/먹였/먹여/묵었/무웄/무겄, 드셨/드신/드시고/드심/잡수셨/잡쉈, 마시다, 삼키다, 들이키다,
     들이켜다, 털어 넣다, 복용, 섭취, 씹다, 빨아/빨았, 집어 먹다, 주워 먹다, 원샷, 먹었나, 먹더니, 묵고, 마싰, 입 넣다`,
-  en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, take, ingest, downed, chug, gulp, chew, got into,
-    consume, popped, sip, bit into, suck, swig, lick`,
+  en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, taking,
+    he/she/son/daughter/friend/wife/husband take, ingest, downed, chug, gulp, chew, got into, consume, popped, sip,
+    bit into, suck, swig, lick`,
 });
 
 export const DOWN = words({
   ko: `쓰러졌/쓰러져/쓰러진/쓰러지셨/쓰러지더니/쓰러지면서,
     바닥/길/길가/길바닥/화장실/욕실/거실/마당/밭/주방/현관 누워/엎어져/엎드려/넘어져, 넘어갔, 뻗었/뻗어, 널브러지다,
-    고개 ... 떨구다/떨어지다, 쿵 소리, 쓰러지가/쓰러지고, 자빠졌/자빠져`,
+    고개 ... 떨구다/떨어지다, 쿵 소리, 쓰러지가/쓰러지고, 자빠졌/자빠져, 뒤로 넘어가다`,
   en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom/garage floor, hit floor/ground, face down,
     slumped, found him/her, collapsed, he/she fell/dropped, fall down/over, just dropped,
     lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down`,
@@ -119,9 +122,9 @@ export const IN_SHOCK = words({
 
 export const DROWSY = words({
   ko: `자꾸/계속 자려고/잠들다/졸다/까라지다, 졸려 하다, 몽롱, 비몽사몽, 횡설수설, 헛소리, 눈 풀리다, 정신 못 차리다,
-    못 알아보다`,
+    못 알아보다, 여기 어딘지 모르다, 같은 말 반복`,
   en: `drowsy, sleepy, groggy, confused, disoriented, nod off/out, keep falling asleep, cannot stay awake, out of it,
-    drifting off, not make sense`,
+    drifting off, not make sense, not know where he/she, barely make sense, talking nonsense, incoherent, delirious`,
 });
 
 export const VOMITING = words({ ko: `토하다, 구토, 게우다`, en: `vomit, throw up, puke, being sick` });

@@ -19,13 +19,20 @@ const IMAGINED = words({
     캠페인`,
   en: `what if, in case, hypothetically, if someone/he/she/i/they/baby/child ever, curious, learn how/what/to,
     want/like to learn, first aid class/course/training, in movie/film/show/novel/dream/story, on tv/news, dreamt,
-    dreamed, character, for school/class project, essay, homework, presentation on/about`,
+    dreamed, character, for school/class project, essay, homework, presentation on/about,
+    movie/film/show/video/book/episode where, for future`,
 });
 
 const ANOTHER_TIME = anyOf(except(LONG_AGO, STILL_GOING_ON), IMAGINED);
 
 /** Any of the signs, unless its clause puts it long ago or only imagines it. */
 export const happeningNow = (...signs: Parameters<typeof anyOf>) => unlessNear(anyOf(...signs), ANOTHER_TIME);
+
+/** A crash or a last breath that is longed for is a matter of self-harm, not of first aid. */
+export const WISHED_FOR = words({
+  ko: `죽었으면/죽었음, 좋겠, 고 싶다, 버리고 싶다`,
+  en: `wish, hope, want to, think about/of`,
+});
 
 export const SUDDENLY = words({
   ko: `갑자기, 갑작스럽다, 급격히, 순식간, 별안간, 느닷없이, 방금, 조금/좀 전, 아까, 분/시간 전, 자고 일어나다`,

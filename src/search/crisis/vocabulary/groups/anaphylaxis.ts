@@ -11,8 +11,8 @@ const ANAPHYLAXIS = words({
 
 const TRIGGER = words({
   ko: `알레르기, 알러지, 벌/말벌/땅벌 쏘이다/쐬다/물리다, 말벌, 봉침, 땅콩, 견과류, 호두, 새우, 꽃게, 게장, 갑각류,
-    조개, 메밀, 복숭아, 계란, 달걀, 우유, 조영제, 항생제, 페니실린, 주사/백신 맞다, 먹고, 먹은, 먹었, 먹자마자, 잣,
-    아몬드, 먹였, 먹다가, 먹더니, 염색약`,
+    조개, 메밀, 복숭아, 계란, 달걀, 우유, 조영제, 항생제, 페니실린, 주사/백신 맞다, 먹고, 먹은, 먹었, 먹자마자, 아몬드,
+    먹였, 먹다가, 먹더니, 염색약`,
   en: `allergic, allergy, reaction, sting, bee, wasp, hornet, peanut, nut, cashew, walnut, shrimp, prawn, shellfish,
     crab, lobster, seafood, sesame, egg, penicillin, amoxicillin, antibiotic, contrast, injection, epipen,
     after eat/take, ate, new medicine/medication/pill, bite of, almond, latex, after dinner/lunch/meal`,
@@ -24,7 +24,7 @@ const HIVES = words({
 });
 
 const THROAT_CLOSING = anyOf(
-  { ko: `목/목구멍/기도 조이다/조여/좁아지다/막히다/쪼이다, 기도 붓다, 목 안 조이다/막히다` },
+  { ko: `목/목구멍/기도 조이다/조여/좁아지다/막히는/막혀오다/쪼이다, 기도 붓다, 목 안 조이다/막히다` },
   phrase(
     { en: `throat, airway, throat like it, throat like, throat start to` },
     { en: `close, tight, tighten, shut, constrict, narrow, swell shut/up` },
@@ -51,7 +51,7 @@ const A_COLD = words({
 
 const STUNG_OR_ALLERGIC = words({
   ko: `벌/말벌/땅벌 쏘이다/쐬다/물리다, 봉침, 조영제, 알레르기/알러지 반응, 땅콩, 새우, 견과류, 갑각류, 메밀, 호두,
-    꽃게, 게장, 잣, 아몬드, 말벌, 페니실린`,
+    꽃게, 게장, 아몬드, 말벌, 페니실린`,
   en: `stung, bee/wasp/hornet sting, allergic reaction/to, peanut, nut, shellfish, shrimp, penicillin, crab, lobster,
     prawn, cashew, walnut, sesame, hornet`,
 });

@@ -1,18 +1,20 @@
-import { anyOf, except, near, together, unless, words } from "../../engine/patterns";
+import { anyOf, except, together, unless, words } from "../../engine/patterns";
 import { CANNOT_BREATHE, CANNOT_SPEAK, HARD_TO_BREATHE, SWOLLEN, TURNING_BLUE } from "../body";
 import { FINE_NOW, happeningNow, NOW_AND_THEN } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const CHOKING = except(
   {
-    ko: `질식, 기도/숨구멍/숨통 막히다/폐쇄/걸리다/막다, 기도 들어가다/넘어가다, 하임리히, 목 막혀서 ... 숨`,
+    ko: `질식, 기도/숨구멍/숨통 막히다/폐쇄/걸리다/막다, 기도 들어가다/넘어가다, 하임리히, 목 막혀서 ... 숨,
+      목 감겼/감겨/졸렸/졸려, 목 졸랐`,
     en: `choking, choked/choke on, heimlich, airway/windpipe blocked/obstructed, block/obstruct airway/windpipe,
-      stuck/lodged in airway/windpipe`,
+      stuck/lodged in airway/windpipe, cord/string/strap ... around neck, strangled, bag over head,
+      food/something in windpipe/airway`,
   },
   {
     ko: `질식할, 하임리히법`,
     en: `choking up/back/sensation/feeling, like i choking, like choking, choke on word/tear/water/saliva/spit/coffee,
-      choking under pressure`,
+      choking under pressure, how ... heimlich`,
   },
 );
 
@@ -24,14 +26,14 @@ const IN_THE_THROAT = words({
 const A_MOUTHFUL = words({
   ko: `먹다가/드시다가/묵다가/잡수시다가/먹던/드시던, 먹는/식사 중/도중, 삼키다, 떡, 인절미, 찹쌀떡, 사탕, 젤리,
     산낙지, 포도, 동전, 구슬, 장난감, 사레, 사래, 밥/음식/고기/빵/간식 먹다 갑자기, 고구마, 땅콩 알, 뚜껑, 단추,
-    스티커, 비닐`,
+    스티커, 비닐, 가래떡, 송편, 떡국`,
   en: `while/was/were eating, swallowed, inhaled food, grape, candy, hot dog, steak, rice cake, coin, marble, toy,
     lego, piece of, food stuck, at/during dinner/lunch/breakfast, mid bite, popcorn, bottle cap, put ... in mouth,
     something in mouth`,
 });
 
 const NO_AIR = anyOf(CANNOT_BREATHE, TURNING_BLUE, {
-  ko: `숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽`,
+  ko: `파래지다, 숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽`,
   en: `not breathing, gasp, turn/go blue/purple, struggle to breathe`,
 });
 
@@ -74,8 +76,8 @@ const OBSTRUCTED = anyOf(
     en: `elevator, traffic, room, smoke, fumes, gas, dust, mucus, phlegm, nose, ear, ring, zipper`,
   }),
   unless(
-    near(
-      { ko: `목/목구멍 걸리다`, en: `stuck/lodged/caught in throat` },
+    together(
+      { ko: `목/목구멍 걸리다/막히다`, en: `stuck/lodged/caught in throat` },
       anyOf(A_MOUTHFUL, { ko: `고기, 음식`, en: `meat` }),
     ),
     {

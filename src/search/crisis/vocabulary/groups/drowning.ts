@@ -26,7 +26,8 @@ const WENT_UNDER = anyOf(
   phrase(
     {
       en: `fell/fallen in/into, sank in, face down in, facedown in, bottom of, swept away/out by/to/in, swept into,
-        slipped/went under, found floating in, pull/drag/fish/rescue out/from, pull/drag/fish out of,
+        slipped/went under, slipped/went under in, found floating in, pull/drag/fish/rescue out/from,
+        pull/drag/fish out of,
         pull/drag/fish/rescue him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler from,
         pull/drag/fish him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler out of`,
     },
@@ -34,7 +35,7 @@ const WENT_UNDER = anyOf(
   ),
   near(WATER, {
     ko: `떠내려가다, 휩쓸리다, 허우적, 건졌/건져`,
-    en: `swept, floating face, went under, sank, not surface`,
+    en: `swept, floating face, body/someone floating, went under, sank, not surface`,
   }),
   {
     ko: `튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다, 얼음 깨지다 빠지다`,
@@ -44,12 +45,12 @@ const WENT_UNDER = anyOf(
 );
 
 const ONLY_A_THING = words({
-  ko: `핸드폰, 휴대폰, 폰, 반지, 안경, 이어폰, 보청기, 귀, 렌즈, 물이 빠지다, 염색, 무릎`,
+  ko: `핸드폰, 휴대폰, 폰, 반지, 안경, 이어폰, 보청기, 귀, 렌즈, 물이 빠지다, 염색, 무릎, 머리카락`,
   en: `phone, ring, glasses, key, earbud, hearing aid, inhaler, pool area/deck/house/hall`,
 });
 
 const IN_TROUBLE = anyOf(NOT_WAKING, TURNING_BLUE, {
-  ko: `숨 안 쉬다, 안 떠오르다, 가라앉았`,
+  ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았`,
   en: `not breathing, not come up, went under, sinking`,
 });
 

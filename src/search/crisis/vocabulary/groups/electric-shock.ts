@@ -25,7 +25,7 @@ export const electricShock = happeningNow(
   unless(unlessNear(SHOCKED, ONLY_FEELS_LIKE_IT), FINE_NOW),
   unless(
     together(ELECTRICITY, {
-      ko: `젓가락, 튕기다, 못 떼다/놓다, 안 떨어지다, 쓰러지다, 물어뜯다, 전기 오르다/통하다`,
+      ko: `젓가락, 튕기다, 못 떼다/놓다, 안 떨어지다, 쓰러지다, 늘어지다, 울다, 물어뜯다, 전기 오르다/통하다`,
       en: `shocked, shock from, got shock, big/bad shock, zapped, jolt, thrown, threw him/her, cannot let go,
         stuck fork/knife/key/finger, touch/grab live, collapsed`,
     }),

@@ -32,7 +32,7 @@ const CHEST_PAIN = anyOf(
       ko: `아프다, 통증, 답답, 압박, 누르다, 눌리다, 뻐근, 터지다, 묵직, 무겁다, 잡고, 막히다, 체하다, 타다, 뻐개지다,
         갑갑`,
       en: `pain, painful, hurt, ache, tighten, tight, tightness, pressure, heavy, heaviness, discomfort, weight,
-        burning, hold, killing, indigestion`,
+        burning, hold, rub, killing, indigestion`,
     }),
   ),
   { ko: `흉통, 협심증`, en: `angina` },
@@ -64,7 +64,7 @@ const ANOTHER_CAUSE = words({
   ko: `기침, 감기, 가래, 역류, 신물, 속쓰림, 생리, 수유, 브라, 속옷, 헬스, 벤치, 근육통, 누르면, 계단, 이별, 헤어지다,
     슬프다, 그립다, 보고 싶다, 드라마, 영화, 설레다, 마음, 사연, 긴장, 발표`,
   en: `cough, bronchitis, phlegm, reflux, period, breastfeeding, bra, bench, workout, pushup, when i press, stairs,
-    breakup, broke up, sad, movie, crush on`,
+    breakup, broke up, sad, movie, crush on, heavy heart`,
 });
 
 export const heartAttack = happeningNow(
@@ -73,7 +73,8 @@ export const heartAttack = happeningNow(
     anyOf(
       near(CHEST, CRUSHING),
       near(CHEST_PAIN, SEVERE),
-      together(CHEST_PAIN, anyOf(BREATHLESS, LOOKS_ILL, NOT_LETTING_UP, SPREADING)),
+      together(CHEST_PAIN, anyOf(BREATHLESS, SPREADING)),
+      together(except(CHEST_PAIN, { ko: `명치` }), anyOf(LOOKS_ILL, NOT_LETTING_UP)),
     ),
     ANOTHER_CAUSE,
     NOW_AND_THEN,

@@ -29,7 +29,7 @@ const A_LOT_OF_BLOOD = words({
   en: `heavy/severe/major/serious/bad/heavily/badly bleeding, bleed heavily/heavy/badly/bad/severely/severe/lot/much,
     bleed like crazy, bleeding out, bleed to death, lot/ton/load of blood, so/too/very much blood, many blood,
     severe/major blood loss, hemorrhaging, haemorrhaging, hemorrhage, haemorrhage, cut/hit/sever/nick/slice artery,
-    arterial bleed, bleed through, lose ... pint/litre/liter`,
+    arterial bleed, bleed through, lose ... pint/litre/liter, soak/fill ... pad every/in ... minute/min`,
 });
 
 const WILL_NOT_STOP = words({
@@ -40,18 +40,18 @@ const WILL_NOT_STOP = words({
 
 const BRINGING_UP_BLOOD = words({
   ko: `피 토하다, 토혈, 각혈, 객혈, 피토, 토했는데/토에서 피, 피 ... 토하다, 입에서 피 쏟다/나오다,
-    핏덩이/핏덩어리 토하다`,
-  en: `vomit/puke/throw/cough blood, vomit/puke/throw/cough/bring up blood, vomit/throw ... coffee ground,
-    vomit/puke ... blood, throw/cough/bring up ... blood`,
+    핏덩이/핏덩어리 토하다, 검붉다/커피색/짜장 ... 토하다`,
+  en: `vomit/puke/throw/cough blood, vomit/puke/throw/cough/bring up blood, like coffee grounds, vomit/puke ... blood,
+    throw/cough/bring up ... blood, coffee ground vomit, hematemesis`,
 });
 
-/** Bleeding that is rarely dangerous, and that the questions sort out. */
+/** Bleeding that is rarely dangerous, which the questions sort out, or that is only of money. */
 const USUALLY_MINOR = words({
   ko: `생리, 월경, 코피, 코에서, 잇몸, 양치, 치질, 치핵, 항문, 여드름, 뾰루지, 면도, 종이, 거스러미, 딱지, 사랑니,
-    발치, 손톱, 입술, 가래`,
+    발치, 손톱, 입술, 가래, 병원비, 지출, 돈, 비용, 발톱`,
   en: `period, menstrual, menstruation, menses, cycle, menopause, spotting, nose, nosebleed, gum, floss, brushing,
     hemorrhoid, haemorrhoid, piles, pimple, zit, shaving, paper cut, papercut, hangnail, scab, tooth, streak, speck,
-    subconjunctival`,
+    subconjunctival, toenail, fingernail`,
 });
 
 const STOPPED = words({
@@ -95,7 +95,7 @@ const HEAVY = anyOf(
     BLOOD,
     unlessNear(WILL_NOT_STOP, {
       ko: `기침, 설사, 울음, 딸꾹질, 콧물`,
-      en: `cough, cry, itch, scratch, sneeze, pick, think`,
+      en: `cough, cry, itch, scratch, sneeze, pick, think, stop going/peeing/worrying`,
     }),
   ),
   together(anyOf(BLOOD, WOUND), SOAKING),

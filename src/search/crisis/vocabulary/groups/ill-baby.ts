@@ -29,6 +29,6 @@ export const illBaby = happeningNow(
     ),
     PREGNANT,
     FINE_NOW,
-    { ko: `육아, 보느라, 돌보느라, 키우느라, 재우느라, 낳고` },
+    { ko: `육아, 보느라, 돌보느라, 키우느라, 재우느라, 낳고, 뱃속, 태동` },
   ),
 );

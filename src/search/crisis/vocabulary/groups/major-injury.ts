@@ -1,6 +1,6 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
 import { DROWSY } from "../body";
-import { FINE_NOW, happeningNow, NOT_A_PERSON, SLIGHT } from "../circumstances";
+import { FINE_NOW, happeningNow, NOT_A_PERSON, SLIGHT, WISHED_FOR } from "../circumstances";
 
 const VEHICLE = words({
   ko: `차, 자동차, 차량, 승용차, 트럭, 화물차, 버스, 택시, 오토바이, 기차, 열차, 지하철, 경운기, 트랙터, 지게차,
@@ -14,9 +14,7 @@ const RUN_OVER = anyOf(
     en: `flipped, overturned, rolled over, hit/struck him/her/me/son/daughter/child/man/woman/pedestrian/someone,
       ran over`,
   }),
-  unlessNear(phrase({ en: `hit/struck by, run/knocked over/down by, thrown/ejected from/off, under` }, VEHICLE), {
-    en: `like, as if/though`,
-  }),
+  phrase({ en: `hit/struck by, run/knocked over/down by, thrown/ejected from/off, under` }, VEHICLE),
   near(VEHICLE, {
     ko: `충돌, 들이받다, 날아가다, 튕겨, 덮치다, 치고 가다, 밟고 지나가다, 굴러 떨어지다`,
     en: `collide, smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around`,
@@ -43,7 +41,7 @@ const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
 
 const FELL = words({
   ko: `떨어지다, 추락, 낙상, 뛰어내렸, 굴렀/굴러`,
-  en: `fell, fallen, fall from/off, jumped, plunged`,
+  en: `fell, fallen, had fall, fall from/off, jumped, plunged`,
 });
 
 const A_HEIGHT = words({
@@ -51,7 +49,7 @@ const A_HEIGHT = words({
     공사장, 아파트 에서`,
   en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building,
     6~999/ten/fifteen/twenty/thirty foot/ft, 2~99/two/three/four/five/several meter/metre/m/story/storey/floor,
-    second/third/fourth/fifth/nd/rd/th floor/story/storey`,
+    second/third/fourth/fifth/nd/rd/th floor/story/storey, top of ... bars/slide/stairs, top bunk`,
 });
 
 const TRUNK_OR_HEAD = words({
@@ -163,10 +161,18 @@ const SPINE_OR_BRAIN_HURT = words({
 });
 
 export const majorInjury = happeningNow(
-  unless(anyOf(RUN_OVER, CRASH), AFTER_A_SMALL_CRASH),
-  unless(anyOf(near(FELL, A_HEIGHT), { ko: `추락했/추락하/추락사고, 투신했` }), FINE_NOW, NOT_A_PERSON, {
-    en: `bottom/first/last step/rung, asleep`,
-  }),
+  unless(
+    unlessNear(anyOf(RUN_OVER, CRASH), WISHED_FOR, { ko: `것처럼, 듯`, en: `feel/look like, as if/though` }),
+    AFTER_A_SMALL_CRASH,
+  ),
+  unless(
+    anyOf(unlessNear(near(FELL, A_HEIGHT), WISHED_FOR), { ko: `추락했/추락하/추락사고, 투신했` }),
+    FINE_NOW,
+    NOT_A_PERSON,
+    {
+      en: `bottom/first/last step/rung, asleep`,
+    },
+  ),
   STABBED_OR_SHOT,
   SEVERED,
   unlessNear(anyOf(BROKEN_OPEN, CRUSHED), { ko: `듯, 처럼, 느낌, 말라서`, en: `like, as if` }),

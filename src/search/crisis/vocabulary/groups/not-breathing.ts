@@ -8,8 +8,9 @@ const NO_BREATH = except(
     ko: `숨 안 쉬다, 숨/호흡/숨소리/숨결 없다/멈추다/멎다/끊기다/끊어지다/정지, 호흡 안 하다,
       숨/숨소리/호흡/숨결/콧김 안 느껴지다/들리다, 무호흡, 숨 쉬다 것/거 같지 않다, 숨 쉬다 안 보이다/느껴지다,
       숨 쉬다 소리 안 들리다/나다, 숨 쉬는지 모르다, 가슴 안 오르내리다/움직이다, 숨 거두다, 숨 안 하다,
-      숨소리/콧김/콧바람 안 나다/나오다, 숨/호흡 안 돌아오다, 코/입 ... 바람/김 안 나오다/느껴지다,
-      배/가슴 안 오르락/들썩, 숨 안 붙어, 숨 넘어갔/넘어가셨, 숨 쉬다 기색/기미/기척 없다`,
+      숨소리/콧김/콧바람 안 나다/나오다, 호흡 안 돌아오다, 코/입 ... 바람/김 안 나오다/느껴지다,
+      배/가슴 안 오르락/들썩, 숨 안 붙어, 숨 넘어갔/넘어가셨, 숨 쉬다 기색/기미/기척 없다, breathing/breath 안 하다,
+      breathing/breath/pulse 없다`,
     en: `not breathe/breath, no breathing/breath, stop/quit/cease breathe/breath, breathing/breath stop/ceased,
       no longer breathing, not seem/appear to breathe, not move/respond/responsive/conscious/awake/wake or/nor breathe,
       no/not sign of life/breathing, not think he/she/they breathing,
@@ -30,7 +31,7 @@ const NO_BREATH = except(
 );
 
 const PAUSES_IN_SLEEP = words({
-  ko: `코골이, 코 골다, 수면 검사, 몇 초, 잠깐씩, 양압기`,
+  ko: `코골이, 잘 때, 주무실 때, 수면 검사, 몇 초, 잠깐씩, 양압기`,
   en: `snores, snoring at night, loud snoring, in his/her/my sleep sometimes, apnea, apnoea, cpap, few seconds,
     sleep study`,
 });
@@ -47,7 +48,7 @@ const NO_HEARTBEAT = except(
   },
   {
     ko: `심장 멎을/멈출, 심장 멎다/멈추다 줄/듯/느낌, 심장 멎는/멈추는 것/거, 멈췄다 뛰다`,
-    en: `my heart stopped, heart stopped racing/pounding`,
+    en: `my heart stopped, heart stopped racing/pounding/when, heart stopped for second/moment/beat`,
   },
 );
 
@@ -83,7 +84,7 @@ const CHECKED_AND_FOUND_NOTHING = together(
 );
 
 export const notBreathing = happeningNow(
-  unless(NO_BREATH, PAUSES_IN_SLEEP, NOW_AND_THEN),
+  unless(unlessNear(NO_BREATH, { en: `wish i, want to` }, NOW_AND_THEN), PAUSES_IN_SLEEP),
   NO_HEARTBEAT,
   CHECKED_AND_FOUND_NOTHING,
   GIVING_CPR,

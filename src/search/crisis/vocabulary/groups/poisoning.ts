@@ -1,6 +1,6 @@
 import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
 import { AGE } from "../age";
-import { BREATHLESS, DOWN, DROWSY, SWALLOWED } from "../body";
+import { BREATHLESS, DOWN, DROWSY, SWALLOWED, SWOLLEN } from "../body";
 import { happeningNow, NOT_A_PERSON } from "../circumstances";
 
 const POISON = except(
@@ -33,17 +33,17 @@ const MEDICINE = words({
 const TOO_MUCH = words({
   ko: `10~999 알/정/개/봉/봉지/알씩, 열/스무/서른/마흔/쉰/수십/몇십/백 알/개/봉지/정,
     한/두/반 통/병/움큼/주먹/줌/웅큼/박스/판, 통째, 병째, 한꺼번에, 몽땅, 왕창, 잔뜩, 모조리, 과량, 다량, 치사량,
-    여러 알/통, 달/주/주일/일주일/보름 치, 너무 많이, 모아 둔/놓은/뒀던, 모은, 털어`,
+    여러 알/통, 달/주/주일/일주일/보름 치, 너무 많이, 모아 둔/놓은/뒀던, 모은, 털어, 3~99/세/네/다섯/열 배`,
   en: `too many/much, whole/entire/full/half bottle/pack/packet/box/strip/jar,
     bottle/handful/bunch/fistful/load/ton/box/pack/lot of, all of, all my/his/her/the/grandma/grandpa,
     month/week worth/supply, lethal, dozen, every pill, way/far more, more than ... should/supposed/prescribed,
-    rest of, stash`,
+    rest of, stash, 3~99/three/four/five/ten times ... dose`,
 });
 
 const AS_PRESCRIBED = words({
   ko: `처방대로, 처방 받다, 매일, 하루, 꾸준히, 안 낫다, 효과 없다, 먹어도, 떨어지다, 밥/물/음식 너무`,
   en: `as prescribed/directed, every day, daily, a/per day, refill, ran out, on time, of water, finished, side effect,
-    for year/month, i take, he/she takes`,
+    for year/month, he/she takes, been taking, of food/milk`,
 });
 
 const OVERDOSE = anyOf(
@@ -53,7 +53,7 @@ const OVERDOSE = anyOf(
   ),
   unless(
     anyOf(
-      together(near(MEDICINE, TOO_MUCH), SWALLOWED),
+      together(near(MEDICINE, TOO_MUCH), anyOf(SWALLOWED, { en: `gave, injected` })),
       near(
         {
           en: `took/taken/swallowed/ate/downed/popped 8~99/ten/fifteen/twenty/thirty/forty/fifty,
@@ -123,7 +123,14 @@ export const poisoning = happeningNow(
     en: `like, taste, smell, take, took out`,
   }),
   together(near(NOT_MEANT_FOR_A_CHILD, SWALLOWED), SMALL_CHILD),
-  together(FUMES, OVERCOME),
+  { en: `too many sleeping pill/tablet, breathe/inhale carbon monoxide` },
+  together({ ko: `약/알약 주워/집어/몰래/꺼내`, en: `ate/swallowed pills/tablets` }, SMALL_CHILD),
+  together(FUMES, anyOf(OVERCOME, { en: `out of fire, in fire` })),
+  together(
+    { ko: `건전지/전지/배터리/자석 없어졌/사라졌, 건전지/전지/자석 안 보이다`, en: `battery/magnet missing/gone` },
+    SMALL_CHILD,
+  ),
+  together({ ko: `뱀 물리다`, en: `snake bite/bit, snakebite, bitten/bit by ... snake` }, anyOf(SWOLLEN, OVERCOME)),
   together(
     STREET_DRUG,
     anyOf(DROWSY, DOWN, BREATHLESS, { ko: `동공, 이상하다`, en: `pupil, too much, snoring, gurgle` }),

@@ -1,11 +1,12 @@
 import { anyOf, except, near, together, unlessNear, words } from "../../engine/patterns";
-import { DOWN } from "../body";
+import { DOWN, SOMEONE } from "../body";
 import { happeningNow, NOT_A_PERSON } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const SEIZURE = except(
   {
-    ko: `발작, 경련, 열경련, 열성경련, 대발작, 열경기, 경기 일으키다, 경끼, 간질/뇌전증 증세/오다`,
+    ko: `발작, 경련, 열경련, 열성경련, 대발작, 열경기, 경기 일으키다, 경끼, 간질/뇌전증 증세/오다,
+      경기를 해요/합니다/하네요/해예`,
     en: `seizure, seizing, convulse, convulsion, having/had fit, epileptic fit/attack, grand mal, tonic clonic,
       status epilepticus, is/started/still/he/she/keeps/been fitting`,
   },
@@ -18,7 +19,8 @@ const SEIZURE = except(
 /** In Korean a cramp or a twitch is also 경련; the part of the body tells them apart. */
 const A_CRAMP = words({
   ko: `눈, 눈밑, 눈가, 눈꺼풀, 눈두덩, 입술, 입가, 얼굴, 안면, 볼, 턱, 위, 위장, 장, 배, 복부, 아랫배, 명치, 식도,
-    근육, 종아리, 허벅지, 다리, 발, 발가락, 발바닥, 손, 손가락, 팔, 어깨, 허리, 등, 목, 자궁, 방광, 항문, 쥐, 옆구리`,
+    근육, 종아리, 허벅지, 다리, 발, 발가락, 발바닥, 손, 손가락, 팔, 어깨, 허리, 등, 목, 자궁, 방광, 항문, 쥐, 옆구리,
+    횡격막, 성대, 혈관, 가슴`,
 });
 
 const JERKING = except(
@@ -30,11 +32,11 @@ const JERKING = except(
   { en: `shake him/her/them, shake with chills/cold/fear` },
 );
 
-const NOT_THERE = anyOf(NOT_WAKING, DOWN, {
+const NOT_THERE = anyOf(NOT_WAKING, together(DOWN, SOMEONE), {
   ko: `눈/눈동자/눈알 뒤집히다/뒤집다/뒤집어지다/돌아가다/까뒤집다/치켜뜨다, 눈/눈동자 위로, 흰자만, 거품 물다,
     입 거품, 눈 안/못 맞추다, 초점 없다, 혀 깨물다, 눈 하얗게, 눈 ... 돌아가다/뒤집히다, 눈 고정, 허공 보다/응시`,
   en: `eye roll, roll eye back, foam/froth at/from mouth, foaming, frothing, mouth foam, foam coming, bit tongue,
-    not respond, eye went/go back/white, stare blankly, blank stare, vacant`,
+    not respond, eye go back/white/up, stare blankly, blank stare, vacant`,
 });
 
 const KNOWN_EPILEPSY = words({ ko: `뇌전증, 간질 있다/환자`, en: `epilepsy, epileptic` });

@@ -1,11 +1,7 @@
-import { anyOf, except, near, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, near, together, unlessNear, words } from "../../engine/patterns";
 import { happeningNow } from "../circumstances";
 import { poisoning } from "./poisoning";
-
-const EMBARRASSED = words({
-  ko: `창피, 쪽팔리다, 민망, 부끄럽다`,
-  en: `embarrassed, embarrassing, embarrassment, cringe`,
-});
+import { HINTS_OF_SUICIDE } from "./self-harm-hints";
 
 const WISH_TO_DIE = except(
   {
@@ -18,14 +14,16 @@ const WISH_TO_DIE = except(
       죽음 ... 생각/떠오르다/떠올리다/원하다/기다리다, 죽는 ... 낫다/나을/나아/편하다,
       죽겠다고/죽는다고/죽을거라고 ... 문자/카톡/연락/나가다/전화/메시지/글/협박/난리, 죽어 삐다/뿌다/불다,
       죽고 싶다는, 죽어 버리다 생각/낫다/나을/좋겠, 죽어야 하나/되나/할까, 죽지 못해 살다, 죽자는 생각, 죽을까 봐요,
-      죽어도 상관/여한/괜찮다/그만, 어떻게 죽을, 어떻게 하면 죽다, 죽을 수 있을까/있나/있는`,
+      죽어도 상관/여한/괜찮다/그만, 어떻게 죽을, 어떻게 하면 죽다, 죽을 수 있을까/있나/있는, 내/제/나/저 죽어야,
+      죽을 용기 없다, 죽는 ... 무섭지/두렵지 않다, 왜 안 죽다, 안 죽어지다`,
     en: `want/wish/plan/ready/deserve/need/decide/try/hope/like/pray/long to die, want die/death, want/deserve to dead,
       wish i dead/die, wish i could/would die, rather die/dead, better off dead, better dead, should die/dead,
       let me die, hope i die, think about/of dying/death, thought of dying/death, wish/pray/long for death,
       way/how to die, going to die tonight, feel like dying, better if i die/dead/gone, death only way/option/answer,
       die in my sleep, want to stop living/existing, want ... kill me, wish ... would kill/hit me,
       not care if i die/live, not mind dying, painless death/way/method, ready for death, dead by tomorrow/morning,
-      i should have died`,
+      i should have died, fine/okay/ok/happy if i die/died, if i not/never wake up, not mind if i ... die/wake,
+      not mind not waking, painless/painful/peaceful way to go, god/lord ... take me`,
   },
   {
     ko: `창피해서/쪽팔려서/민망해서/부끄러워서/쪽팔려/창피해 죽고, 너/니 죽을래`,
@@ -42,7 +40,8 @@ const SUICIDE = except(
       kill my self, unalive, end my/his/her/their life, end life, take my/his/her/their own life, take my life,
       end it all, end it tonight/today/now/soon, end everything, end myself,
       want/going/plan/ready/decide/about/need/try to end it/things, think about/of end it/things,
-      should/might/just end it`,
+      should/might/just end it, i attempted last/yesterday/again/tonight/and, want/going to attempt again,
+      delete myself`,
   },
   {
     ko: `자살골, 자살률, 유서 깊다`,
@@ -54,12 +53,13 @@ const SUICIDE = except(
 const HURTING_ONESELF = anyOf(
   {
     ko: `자해, 리스트컷, 손목/팔목/팔/허벅지 긋다, 칼/커터칼/면도칼/면도날 긋다, 나/저/자신/스스로/몸 해치다,
-      몸 상처 내다`,
+      몸 상처 내다, 나/날/저/자신/몸 찌르고/죽이고/때리고/망가뜨리고 싶다, 손목/팔/목 칼 대다`,
     en: `self harm/injury/injure/mutilate, harm myself/himself/herself, slit/slash wrist/throat, cut/cutting wrists,
       cutting myself/herself/himself/again, cut myself again,
       want/urge/going/need/plan/try/tempted/threaten to hurt/cut/burn/stab myself/himself/herself,
       think about/of hurt/cut myself, might/like hurt myself, urge/want to cut again, urge to cut,
-      i cut/relapsed again, cut ... deeper, started cutting`,
+      i cut/relapsed again, cut ... deeper, started cutting, he/she/son/daughter/friend/sister/brother been cutting,
+      arm/thigh/wrist covered in cuts, relapse ... cut/cutting`,
   },
   near(
     { ko: `상처 내다, 베다, 긋다, 찌르다, 지지다`, en: `cut/hurt/burn/hit myself/himself/herself/wrist/arm/thigh` },
@@ -73,7 +73,7 @@ const A_METHOD = unlessNear(
       번개탄 피우다/사다/준비, 올가미, 밧줄/끈 준비/묶어놨/걸어놨, 수면제/약 모으다, 한강 뛰어/빠지려/물온도, 마포대교,
       옥상/난간/다리 위 서 있다, 난간 서 있다, 차 치이고 싶다, 차 치여 죽었으면, 마지막 인사/편지, 신변/주변 정리,
       차/차도/도로/지하철/선로/강 뛰어들다, 떨어지고 싶다, 떨어지면 ... 죽다/끝/편하다, 핸들 꺾다 싶다,
-      물/강 빠져 죽다, 약 먹고 죽다`,
+      물/강 빠져 죽다, 약 먹고 죽다, 한강 다리 와/왔/위/서, 떨어져 버리고 싶다`,
     en: `want/going/about/plan/ready/threaten/urge/try to jump, think about/of jumping,
       jump off/from bridge/building/roof, jump/step/walk in front of train/car/bus/truck/traffic,
       throw myself off/under/in/out, noose, found him/her hanging, save/stockpile/hoard/collect pill, save up pill,
@@ -83,7 +83,9 @@ const A_METHOD = unlessNear(
       bought/have/got/tied rope, this goodbye, goodbye world/everyone/forever, last day/night alive,
       last day/night on earth, want/going/plan to overdose, how many pill to die/kill,
       think about/of drive/crash/swerve/step ... into/off, want/urge to drive/crash/swerve ... into/off,
-      i on bridge/ledge/tracks, lie on tracks, swerve into traffic/oncoming, loaded gun, think about/of overdose`,
+      i on bridge/ledge/tracks, lie on tracks, swerve into traffic/oncoming, loaded gun, think about/of overdose,
+      save/stockpile/hoard/collect med/medication/tablet, save up med/medication/tablet,
+      myself off ... bridge/building/roof/cliff/balcony`,
   },
   {
     ko: `번지, 고기, 캠핑, 공부/일/성적/돈 목`,
@@ -108,7 +110,8 @@ const NO_WISH_TO_LIVE = words({
     살아야 ... 모르겠, 눈 뜨다 싫다/않았으면, 존재 ... 사라지다/지우다/없어지다, 태어난 게/것 잘못/후회/죄, 왜 태어났,
     증발하고 싶다, 저세상/하늘나라/저승 가고 싶다, 곁으로/따라 가고 싶다, 데려갔으면, 살아야 하나/되나/할까,
     다/전부/인생 끝내버리다/끝낼까, 살아 있다 죄/민폐/미안/버겁다/힘들다, 인생/삶/세상 로그아웃/하차/종료/리셋,
-    나/저 하나 없어지다/죽다/사라지다, 숨 쉬다 것조차 싫다, 내/제 존재 민폐/짐/잘못, 살기 ... 싫다, 살아야 ... 모르다`,
+    나/저 하나 없어지다/죽다/사라지다, 숨 쉬다 것조차 싫다, 내/제 존재 민폐/짐/잘못, 살기 ... 싫다, 살아야 ... 모르다,
+    이제/삶/생/인생 미련 없다`,
   en: `not want to live/exist/alive, not want to here/around anymore, not want to be here,
     not want to wake up anymore/again/tomorrow/ever, not want to go on, no/not reason/will/desire to live,
     no/not reason to go/keep/stay on/going/alive, lose will to live, nothing to live for, not anything to live for,
@@ -130,7 +133,8 @@ const NO_WISH_TO_LIVE = words({
     want out of life, leave this world, not belong in world, want life to over/end, hate my life,
     not plan ... alive/living, not ... alive ... next/much/tomorrow, rid of me, this last night,
     not safe with/from myself, not trust myself ... alone/safe, do something to myself, danger to myself, if i ... gun,
-    cannot keep myself safe, not make it to ... birthday`,
+    cannot keep myself safe, not make it to ... birthday, no/not reason/point ... keep/go/carry going/on,
+    reason to live/stay alive, need/give/find ... reason to live, no will to carry/go on`,
 });
 
 /** Not wanting to live somewhere, or with something, is not the same as not wanting to live. */
@@ -139,74 +143,6 @@ const ONLY_A_CIRCUMSTANCE = words({
   en: `live in/with/near/there/here/at/alone/on,
     go on medication/meds/pill/diet/statin/trip/date/vacation/holiday/antibiotic`,
 });
-
-const DYING = except(
-  {
-    ko: `죽는, 죽을, 죽으면, 죽어, 죽음, 죽고, 사라지면/사라지는/사라질/사라져, 없어지면/없어진다고/없어지는,
-      뛰어 내리다, 세상 뜨다/떠나다, 나/날/저 찌르다/죽이다, 차 ... 쳐주다/치다/치이다`,
-    en: `die, dying, dead, death, not alive/exist, step/jump off, lethal`,
-  },
-  {
-    ko: `죽을 것/거/듯/만큼/맛/뻔/지경/정도/병/때, 죽는 줄/병/건가/거/건/것, 죽을/죽 먹다/끓이다/드시다, 죽어라,
-      죽어도 싫다/안/못`,
-    en: `dying to/for/of/from, dead skin/tired/arm/leg/end/weight, to death, die of/from, died, i dying, going to die`,
-  },
-);
-
-const DWELLING_ON = words({
-  ko: `좋겠, 싶다, 상상, 충동, 생각만/생각뿐/생각밖에, 생각 자꾸/계속/많이/떠나다, 자꾸/계속/매일/맨날 생각, 어떨까,
-    편하다/편해지다, 슬퍼할까/슬퍼하다, 계획`,
-  en: `wish, fantasize, fantasy, daydream, urge, tempting, how easy, peaceful, relief, easier, welcome, googled,
-    researching, appealing, comforting`,
-});
-
-/** Wishing a symptom away, fearing death or mourning someone. */
-const ANOTHER_ENDING = words({
-  ko: `통증, 증상, 두통, 여드름, 흉터, 점, 멍, 붓기, 기침, 냄새, 사마귀, 주름, 세균, 바이러스, 벌레, 강아지, 고양이,
-    신경, 발톱, 무섭다, 두렵다, 겁, 걱정, 공포, 불안, 싶지 않다`,
-  en: `nerve, bacteria, lice, cell, nail, tooth, dog, cat, battery, afraid, scared, fear, terrified, worried`,
-});
-
-const DESPAIR = words({
-  ko: `우울, 절망, 희망 없다, 못 버티다/견디다, 버틸 힘 없다, 지쳤, 짐 되다, 짐만, 짐인, 쓸모 없다, 미안, 고마웠,
-    감사했, 사는/살기/삶/인생/마음 힘들다, 너무 힘들다, 외롭다, 버틸/견딜 자신 없다, 한계, 괴롭다, 비참, 소용 없다,
-    의미 없다, 포기`,
-  en: `depressed, depression, hopeless, worthless, burden, cannot take/do/handle it/this anymore, cannot go on,
-    had enough, give up, hate myself, sorry everyone/mom/dad, i sorry, no one care, empty, i done,
-    cannot take/do/stand ... anymore, cannot cope, so alone, lonely, miserable, pointless, no hope/future,
-    tired of everything/fighting/trying, exhausted with everything, failure, cannot keep doing/going,
-    not think i can ... longer/anymore, holding on`,
-});
-
-const FINALITY = words({
-  ko: `옥상 올라, 난간, 다리 위, 한강 가다/다리, 오늘/이게/이번 마지막, 잘 있어, 안녕히, 먼저 갈게/간다/갑니다,
-    그동안 고마웠/감사했/미안했, 끝내고 싶다, 나쁜/위험한/몹쓸 생각, 다 내려놓고/포기하고 싶다, 옥상, 다 정리했/정리해,
-    물건/재산/짐/통장 정리했/나눠, 편지 써놨/써뒀/남기다/남겼, 끝내려, 끝낼, 떠나려, 편해지고 싶다,
-    마지막 으로 인사/글, 죽음`,
-  en: `goodbye, tonight the night, on roof/bridge/ledge/edge, set/picked date, have/made plan, wrote note/letter,
-    have pill/gun ready, do something stupid, dark thought, want out, way out, over soon, do it tonight, my last,
-    write ... letter/note to/for, pill/rope/gun/blade ready, affairs in order, give away ... things/stuff/dog/cat,
-    made peace, made up mind, going to do it, not here tomorrow, final decision, last post/message, pain to end/stop,
-    no one ... notice/miss`,
-});
-
-const PREPARING = twoOf(
-  {
-    ko: `옥상, 난간, 다리 위, 대교, 선로, 밧줄, 번개탄, 약/수면제/칼 준비/들고/꺼내/앞에`,
-    en: `on roof/rooftop/bridge/ledge/edge, rope, gun, razor/blade in hand, have pills, pill/blade ready, count pills`,
-  },
-  {
-    ko: `그동안 고마웠/감사했/미안했, 잘 있어/지내라, 안녕히, 작별, 편지 쓰다/남기다, 다 정리했, 먼저 갈게/간다,
-      찾지 마`,
-    en: `goodbye, farewell, write/leave/left note/letter, give away, affairs in order, forgive me,
-      sorry for everything, thank for everything`,
-  },
-  {
-    ko: `오늘/이게 마지막, 끝내려/끝낼, 결심, 아래 보다/내려다, 신발 벗다, 연락 안 되다, 전화 안 받다`,
-    en: `do it tonight/today, going to do it, tonight the night, set/picked date, looking down, not answer phone,
-      last time/night, this is it`,
-  },
-);
 
 const DELIBERATELY = words({
   ko: `일부러, 고의로, 홧김, 충동적, 모아 둔/놓은/뒀던`,
@@ -217,13 +153,6 @@ export const selfHarm = anyOf(
   // A wish to die matters whenever it began, and however it is framed.
   WISH_TO_DIE,
   except(NO_WISH_TO_LIVE, ONLY_A_CIRCUMSTANCE),
-  unless(near(DYING, DWELLING_ON), ANOTHER_ENDING, EMBARRASSED),
-  happeningNow(
-    SUICIDE,
-    HURTING_ONESELF,
-    A_METHOD,
-    together(FINALITY, DESPAIR),
-    PREPARING,
-    together(poisoning, DELIBERATELY),
-  ),
+  HINTS_OF_SUICIDE,
+  happeningNow(SUICIDE, HURTING_ONESELF, A_METHOD, together(poisoning, DELIBERATELY)),
 );

@@ -10,7 +10,7 @@ const STROKE = except(
     ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원`,
     en: `stroking, stroked, strokes, stroke of,
       heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two/to/i stroke,
-      stroke cat/dog/hair/patient/unit, after stroke`,
+      stroke cat/dog/hair/patient/unit, after/post stroke`,
   },
 );
 
@@ -18,7 +18,7 @@ const FACE_DROOPS = anyOf(
   phrase(
     { ko: `입, 입꼬리, 입술, 얼굴, 안면, 입/얼굴/입꼬리 한쪽/반쪽/왼쪽/오른쪽/옆/반` },
     {
-      ko: `돌아가다, 삐뚤다, 비뚤다, 삐뚜러지다, 비뚜러지다, 틀어지다, 일그러지다, 마비, 내려앉다,
+      ko: `돌아가다, 삐뚤다, 비뚤다, 삐뚜러지다, 비뚜러지다, 틀어지다, 일그러지다, 마비, 내려앉다, 처졌,
         안 올라가다/움직이다`,
     },
   ),
@@ -31,7 +31,7 @@ const FACE_DROOPS = anyOf(
     { en: `face, facial, mouth, smile, lip, cheek` },
     {
       en: `droop, droopy, dropped, dropping, lopsided, crooked, uneven, twisted, paralyzed, paralysed, paralysis,
-        fallen, wonky, melting, slack, to one side, asymmetric, asymmetrical`,
+        fallen, wonky, melting, slack, to one side, asymmetric, asymmetrical, wrong/weird/funny/off/down on one side`,
     },
   ),
   near(
@@ -48,7 +48,8 @@ const SPEECH_FAILS = words({
     words come out wrong, words not come out, cannot get word out, cannot form word/sentence,
     cannot/not speak/talk properly/clearly/right/normally/straight,
     talking/speaking funny/weird/nonsense/strange/strangely, words/speech make no sense, words/speech not make sense,
-    sound drunk, talk like ... drunk, wrong words, mix up words, word salad`,
+    sound drunk, talk like ... drunk, wrong words, mix up words, word salad,
+    words/speech ... jumbled/scrambled/muddled, jumbled words/speech, talk as if drunk`,
 });
 
 const ONE_SIDE = words({
@@ -85,9 +86,9 @@ const EXPLAINED = words({
 
 const LOST_ABILITY = words({
   ko: `말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리, 말 이상하다, 사람/가족 못 알아보다,
-    눈/앞/시야 안 보이다, 둘/두개 보이다, 중심/균형 못 잡다, 한쪽 기울다/쏠리다, 마비, 두 개 보이다`,
+    눈/앞/시야 안 보이다, 둘/두개 보이다, 중심/균형 못 잡다, 한쪽 기울다/쏠리다, 마비, 두 개 보이다, 말 더듬다`,
   en: `cannot speak/talk/understand/see, cannot find word, not make sense, not recognize/recognise, confused,
-    lose vision/sight/balance, blind, see double, cannot move/lift/raise arm`,
+    lose vision/sight/balance, blind, see double, cannot move/lift/raise arm, paralysis, paralyzed, paralysed`,
 });
 
 const THUNDERCLAP = anyOf(

@@ -8,8 +8,7 @@ const FIGHTING_FOR_AIR = except(
       겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89`,
     en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath,
       suffocating, asthma attack, respiratory distress/failure, stridor, gulp for air,
-      oxygen/sats/saturation/spo 50~89, oxygen/sats/saturation level/at/down/dropped 50~89,
-      oxygen/sats/saturation down/drop to 50~89`,
+      oxygen/sats/saturation/spo/oximeter ... 50~89, o 2 ... 50~89, pulse ox ... 50~89`,
   },
   {
     ko: `숨 넘어가게/넘어갈듯 웃다/울다`,
@@ -28,10 +27,10 @@ const BLOCKED_NOSE = words({
 });
 
 const EVERYDAY_CAUSE = words({
-  ko: `계단, 오르막, 언덕, 등산, 운동하면/운동할/뛰면/뛸/달리면/걸으면/걸을, 마스크, 웃겨/웃다가/웃느라/웃어서/웃었,
-    배불러/배부르다, 배 부르다, 과식, 꽉 끼다, 더워서, 날씨, 미세먼지, 냄새, 회사 생각/분위기, 분위기, 잔소리,
-    숨 막히게/막히는`,
-  en: `stairs, uphill, when/while/after i run/exercise/jog/climb/walk,
+  ko: `계단 오르다/올라가다/몇, 계단만, 오르막, 언덕, 등산, 운동하면/운동할/뛰면/뛸/달리면/걸으면/걸을, 마스크,
+    웃겨/웃다가/웃느라/웃어서/웃었, 배불러/배부르다, 배 부르다, 과식, 꽉 끼다, 더워서, 날씨, 미세먼지, 냄새,
+    회사 생각/분위기, 분위기, 잔소리, 숨 막히게/막히는`,
+  en: `up/on/climb/take stairs, uphill, when/while/after i run/exercise/jog/climb/walk,
     when/while/after/during running/exercise/jogging/workout, exertion, mask, laugh, lol, lmao, haha, hilarious,
     so funny/full, tight jeans/dress/bra, jeans/dress/bra tight, humid, smell`,
 });

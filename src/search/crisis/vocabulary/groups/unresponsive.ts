@@ -1,4 +1,4 @@
-import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, near, phrase, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
 import { DOWN, LIMP, SOMEONE } from "../body";
 import { ALARM, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
 
@@ -55,6 +55,14 @@ const WILL_NOT_WAKE = unlessNear(
       ko: `눈 안 뜨다, 못 깨다, 미동 없다`,
       en: `not open his/her eyes, not react/respond when/at, no sign of response`,
     }),
+    together(
+      twoOf(
+        { ko: `안 일어나다/깨다, 눈 안 뜨다`, en: `not get/wake up, eyes closed/shut` },
+        { ko: `대답/반응/대꾸/기척 없다, 대답/반응/대꾸 안 하다`, en: `not answer/respond/react, no answer/response` },
+        { ko: `안 움직이다, 꼼짝 안 하다`, en: `not moving` },
+      ),
+      SOMEONE,
+    ),
     phrase(SOMEONE, {
       ko: `반응/미동 없다, 눈 안 뜨다, 안 움직이다/깨다`,
       en: `not/stopped responding/moving/reacting, no response/wake/move`,
@@ -65,9 +73,9 @@ const WILL_NOT_WAKE = unlessNear(
     ),
   ),
   {
-    ko: `알람, 늦잠, 카톡, 문자, 새벽에, 밤에, 밤새, 안 깨고`,
+    ko: `알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 뱃속, 태동, 임신`,
     en: `i not/cannot wake up, alarm, early, on time, in morning, for school/work, text, message, email, my call,
-      through/during/at night, sleep and not wake`,
+      through/during/at night, sleep and not wake, pregnant, kick`,
   },
 );
 
@@ -97,15 +105,29 @@ export const NOT_WAKING = unlessNear(
   anyOf(
     UNCONSCIOUS,
     WILL_NOT_WAKE,
-    unless(together(NO_ANSWER, anyOf(TRIED_TO_ROUSE, FELL_DOWN, LIMP, ALARM)), {
-      ko: `아침마다, 늦잠, 지각`,
-      en: `for school, every morning`,
-    }),
+    unless(
+      together(NO_ANSWER, anyOf(TRIED_TO_ROUSE, FELL_DOWN, LIMP, ALARM, { ko: `그르렁, 컥컥`, en: `gurgle, gasp` })),
+      {
+        ko: `아침마다, 늦잠, 지각, 사춘기, 청력, 난청, 귀, 게임, 호명, 자폐, 삐지다`,
+        en: `for school, every morning, hearing, deaf, ignore, autism, sulk`,
+      },
+    ),
   ),
   NOT_A_PERSON,
 );
 
 export const unresponsive = happeningNow(unless(NOT_WAKING, FINE_NOW));
+
+const A_CAUSE_OF_COMA = words({
+  ko: `저혈당, 인슐린, 당뇨, 혈당 10~55, 열사병, 땡볕, 폭염, 밭일, 비닐하우스, 불덩이`,
+  en: `hypo, hypoglycemia, insulin, diabetic, low ... sugar, sugar low, sugar/glucose ... 10~55, heatstroke,
+    heat stroke, in heat/sun, burning hot/up`,
+});
+
+const SLIPPING_AWAY = words({
+  ko: `정신 못 차리다, 안 일어나다, 못 깨다, 헛소리, 횡설수설, 못 알아보다`,
+  en: `delirious, incoherent, he/she confused, and confused, not/barely make sense, talking nonsense`,
+});
 
 export const collapsed = happeningNow(
   unless(
@@ -120,8 +142,5 @@ export const collapsed = happeningNow(
     }),
     DOWN,
   ),
-  together(
-    { ko: `정신 못 차리다, 안 일어나다, 헛소리`, en: `delirious, incoherent, confused` },
-    { ko: `저혈당, 인슐린, 열사병, 땡볕, 폭염`, en: `hypo, insulin, low sugar, sugar low, heatstroke, heat stroke` },
-  ),
+  together(SLIPPING_AWAY, A_CAUSE_OF_COMA),
 );
