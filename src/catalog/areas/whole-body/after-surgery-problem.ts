@@ -85,6 +85,12 @@ export const afterSurgeryProblem: SymptomEntry = {
         noUrineAllDay,
       ]),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+        redFlag(
+          "sight",
+          "눈 수술이나 필러 시술 뒤 시력이 떨어지거나 눈이 몹시 아파요",
+          "Failing sight or bad eye pain after eye surgery or a filler",
+          "waiting-for-help",
+        ),
         needsEr(
           "calf",
           "한쪽 종아리나 허벅지가 새로 붓고 아파요",
@@ -116,18 +122,12 @@ export const afterSurgeryProblem: SymptomEntry = {
           "Unbearable pain despite the prescribed painkiller",
           "waiting-for-help",
         ),
-        needsEr(
-          "sight",
-          "눈 수술이나 필러 시술 뒤 시력이 떨어지거나 눈이 몹시 아파요",
-          "Failing sight or bad eye pain after eye surgery or a filler",
-          "waiting-for-help",
-        ),
       ]),
       anyOf("healing", "회복 중에 이런 점이 있나요?", "Is any of this part of the recovery?", [
         needsDoctor(
           "infected",
-          "상처 주위가 점점 붉어지거나 고름, 냄새가 나요",
-          "Growing redness, pus or a bad smell at the wound",
+          "열이 나거나, 상처 주위가 점점 붉어지거나, 고름이나 냄새가 나요",
+          "A fever, or growing redness, pus or a bad smell at the wound",
         ),
         needsDoctor(
           "opening",

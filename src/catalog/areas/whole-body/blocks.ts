@@ -1,4 +1,4 @@
-import { answer, ask, needsDoctor, needsEr, no, notSure, redFlag, yes } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, no, notSure, onlyFor, redFlag, yes } from "../../authoring";
 
 // Findings
 
@@ -18,8 +18,8 @@ export const heatStrokeSigns = redFlag(
 
 export const ketoacidosisSigns = redFlag(
   "ketoacidosis",
-  "당뇨가 있거나 갈증과 소변이 부쩍 늘었는데, 계속 토하거나 숨을 깊고 빠르게 쉬거나 자꾸 처져요",
-  "Diabetes or new constant thirst and urination, with repeated vomiting, deep fast breathing or drowsiness",
+  "당뇨가 있는데(또는 며칠째 갈증과 소변이 부쩍 늘었는데) 계속 토하거나, 숨이 깊고 빠르거나, 자꾸 처져요",
+  "Diabetes (or days of unusual thirst and much more urine), with repeated vomiting, deep fast breathing or drowsiness",
   "high-blood-sugar",
 );
 
@@ -128,11 +128,17 @@ export const feverAfterProcedure = needsEr(
   "waiting-for-help",
 );
 
+export const rigorsWhenFrail = needsEr(
+  "frail-with-rigors",
+  "65세 이상이거나 당뇨가 있는데, 열이 나며 이가 부딪칠 만큼 떨려요",
+  "Fever with teeth-chattering shakes, at 65 or over or with diabetes",
+  "waiting-for-help",
+);
 export const cannotKeepFluids = needsEr(
   "no-fluids",
   "12시간 넘게 물도 못 마시거나 마시는 대로 다 토해요",
   "No drink has stayed down for over 12 hours",
-  "dehydration",
+  "waiting-for-help",
 );
 
 export const blackStool = needsEr(
@@ -153,7 +159,7 @@ export const drugRashWithFever = needsEr(
   "drug-rash",
   "새 약을 먹은 뒤 온몸 발진과 함께 열이 나요",
   "A widespread rash with fever after a new medicine",
-  "medicine-reaction",
+  "waiting-for-help",
 );
 
 export const thirstyChild = needsEr(
@@ -189,7 +195,7 @@ export const feverWithBadThroat = needsDoctor(
 
 export const feverWithUrinePain = needsDoctor(
   "urine",
-  "열이나 오한이 있고 소변 볼 때나 옆구리가 아파요",
+  "열이나 오한이 있고, 소변 볼 때 아프거나 옆구리가 아파요",
   "Fever or chills, with pain on passing urine or in the side of the back",
 );
 
@@ -224,6 +230,69 @@ export const overactiveThyroidSigns = needsDoctor(
 );
 
 // Questions
+
+export const feverInPregnancy = onlyFor(
+  ["maybePregnant", "earlyPregnancy", "latePregnancy"],
+  anyOf(
+    "pregnancy-fever",
+    "임신 중에는 열을 더 조심해야 해요. 해당하는 것이 있나요?",
+    "Fever matters more in pregnancy. Do any apply?",
+    [
+      redFlag(
+        "bleeding-or-fluid",
+        "임신 중에 질에서 피나 물이 흘러요",
+        "Vaginal bleeding or leaking fluid in pregnancy",
+        "pregnancy-warning",
+      ),
+      redFlag(
+        "movements-or-labour",
+        "태동이 줄었거나 배가 규칙적으로 뭉쳐요",
+        "The unborn baby is moving less, or the belly tightens regularly",
+        "pregnancy-warning",
+      ),
+      needsEr(
+        "pain",
+        "임신 중에 열이나 오한과 함께 배나 옆구리가 아파요",
+        "Fever or chills with belly or side pain, in pregnancy",
+        "pregnancy-warning",
+      ),
+      needsDoctor(
+        "fever",
+        "임신 중에 38 °C 이상이거나, 재 보진 못했지만 몸이 뜨거워요",
+        "38 °C (100.4 °F) or more in pregnancy, or feels hot with no thermometer",
+      ),
+    ],
+  ),
+);
+
+export const feverAfterBirth = onlyFor(
+  ["afterBirth"],
+  anyOf(
+    "after-birth-fever",
+    "출산 뒤에는 열을 더 조심해야 해요. 해당하는 것이 있나요?",
+    "Fever matters more after giving birth. Do any apply?",
+    [
+      redFlag(
+        "bleeding",
+        "출산 뒤 출혈이 갑자기 많아졌어요",
+        "Bleeding after birth has suddenly become heavy",
+        "waiting-for-help",
+      ),
+      needsEr(
+        "womb-or-wound",
+        "출산 뒤 아랫배나 상처가 점점 아프거나 오로에서 악취가 나요",
+        "Growing pain in the low belly or wound, or foul-smelling discharge, after birth",
+        "waiting-for-help",
+      ),
+      needsEr(
+        "fever",
+        "출산 6주 안에 38 °C 이상이거나, 재 보진 못했지만 몸이 뜨거워요",
+        "38 °C (100.4 °F) or more within 6 weeks of birth, or feels hot with no thermometer",
+        "waiting-for-help",
+      ),
+    ],
+  ),
+);
 
 export const temperature = ask(
   "temperature",

@@ -1,5 +1,6 @@
-import { anyOf, needsDoctor, needsEr, onlyFor, redFlag, weighs, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, onlyFor, redFlag, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
+import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { breathlessAtRest, chestInfectionInOldAge, painOnBreathing } from "../chest/blocks";
@@ -8,10 +9,11 @@ import { childFeverQuestions } from "../children/child-fever";
 import {
   began,
   fastSpreadingSkin,
+  feverAfterBirth,
   feverAfterOutdoors,
   feverAfterProcedure,
   feverAfterTravel,
-  feverAroundBirth,
+  feverInPregnancy,
   feverOnChemotherapy,
   feverWhenVulnerable,
   feverWithBadThroat,
@@ -22,6 +24,7 @@ import {
   feverWithUrinePain,
   kidneyInfectionSigns,
   lastUrine,
+  rigorsWhenFrail,
   suddenFluSigns,
   temperature,
 } from "./blocks";
@@ -83,9 +86,12 @@ export const chills: SymptomEntry = {
       who,
       veryIllChildSigns,
       ...childFeverQuestions,
+      pregnancy,
+      feverInPregnancy,
+      feverAfterBirth,
       onlyFor(
         ["adult", "older"],
-        anyOf("source", "오한과 함께 이런 곳이 아픈가요?", "Do the chills come with any of these?", [
+        anyOf("source", "오한과 함께 이런 문제도 있나요?", "Do the chills come with any of these?", [
           fastSpreadingSkin,
           breathlessAtRest,
           chestInfectionInOldAge,
@@ -100,14 +106,8 @@ export const chills: SymptomEntry = {
         anyOf("setting", "이런 경우의 오한인가요?", "Does any of these describe the chills?", [
           feverAfterTravel,
           feverAfterOutdoors,
-          feverAroundBirth,
           feverAfterProcedure,
-          needsEr(
-            "frail-with-rigors",
-            "65세 이상이거나 당뇨가 있는데, 열이 나며 이가 부딪칠 만큼 떨려요",
-            "Fever with teeth-chattering shakes, at 65 or over or with diabetes",
-            "waiting-for-help",
-          ),
+          rigorsWhenFrail,
           feverWhenVulnerable,
           needsDoctor(
             "rigors",

@@ -11,15 +11,18 @@ import {
   inhalerNotWorking,
   lowOxygen,
   lungDiseaseFlare,
+  noisyBreathIn,
   phlegm,
 } from "../chest/blocks";
 import {
+  barkingCough,
   childEarSigns,
   driedOutChild,
   drinkingLess,
   feverLateInCold,
   highFeverUnderSixMonths,
   veryIllChildSigns,
+  whoopingCough,
 } from "../children/blocks";
 import {
   cannotKeepFluids,
@@ -95,6 +98,15 @@ export const commonCold: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
+      onlyFor(
+        ["infant", "child"],
+        anyOf(
+          "child-sound",
+          "아이의 기침이나 숨소리가 이런가요?",
+          "Does the child's cough or breathing sound like any of these?",
+          [noisyBreathIn, barkingCough, whoopingCough],
+        ),
+      ),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
         feverOnChemotherapy,
         inhalerNotWorking,

@@ -75,7 +75,12 @@ export const dehydration: SymptomEntry = {
         UNDER_18,
         anyOf("child-fluids", "아이가 이런 상태인가요?", "Is the child like any of these?", [
           driedOutChild,
-          needsEr("sunken", "아이의 눈이나 숨구멍(대천문)이 쑥 꺼졌어요", "The child's eyes or soft spot are sunken"),
+          needsEr(
+            "sunken",
+            "아이의 눈이나 숨구멍(대천문)이 쑥 꺼졌어요",
+            "The child's eyes or soft spot are sunken",
+            "waiting-for-help",
+          ),
           vomitingEverySip,
           thirstyChild,
           bloodyDiarrhea,
@@ -90,11 +95,13 @@ export const dehydration: SymptomEntry = {
             "little-urine",
             "12시간 넘게 소변이 없고 입이 바짝 말랐어요",
             "No urine for over 12 hours, with a very dry mouth",
+            "waiting-for-help",
           ),
           needsEr(
             "faint",
             "물을 마셔도 일어설 때마다 쓰러질 것 같아요",
             "Close to fainting on every stand, even after drinking",
+            "waiting-for-help",
           ),
           needsEr(
             "high-sugar",
@@ -140,6 +147,7 @@ export const dehydration: SymptomEntry = {
           "Still losing fluid by sweat or diarrhoea, so a rehydration drink is needed",
         ),
         answer("better", "잘 마실 수 있고 나아지고 있어요", "Drinks stay down, and it is improving"),
+        answer("not-tried", "아직 충분히 마셔 보지 않았어요", "Drinking more has not been tried yet"),
       ]),
     ],
     erBranch: [worseningNow, lastUrine, temperature, fitToTravel, longTermIllness],

@@ -103,8 +103,8 @@ export const fatigue: SymptomEntry = {
         breathlessAtRest,
         needsEr(
           "pulse",
-          "기운이 없고 맥박이 1분에 40번 아래이거나 130번을 넘어요",
-          "Weak, with a resting pulse under 40 or over 130 a minute",
+          "기운이 없고, 쉴 때 맥박이 1분에 40번 아래이거나 130번을 넘어요 (청소년, 성인)",
+          "Weak, with a resting pulse under 40 or over 130 a minute (teenager or adult)",
           "waiting-for-help",
         ),
         needsEr(
@@ -154,7 +154,7 @@ export const fatigue: SymptomEntry = {
           "과로, 수면 부족, 감기 뒤에 생겼고 쉬면 나아져요",
           "It followed overwork, short sleep or a cold, and rest helps",
         ),
-        answer("recent", "며칠 안 됐고 일상생활은 할 수 있어요", "Only a few days, and daily life goes on"),
+        answer("recent", "2주가 안 됐고 일상생활은 할 수 있어요", "Under 2 weeks, and daily life goes on"),
       ]),
     ],
     erBranch: [worseningNow, pulseNow, lastUrine, fitToTravel, longTermIllness],

@@ -1,5 +1,6 @@
 import { anyOf, needsDoctor, onlyFor, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
+import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { breathlessAtRest, chestInfectionInOldAge, lowOxygen } from "../chest/blocks";
@@ -9,10 +10,11 @@ import {
   began,
   cannotKeepFluids,
   fastSpreadingSkin,
+  feverAfterBirth,
   feverAfterOutdoors,
   feverAfterProcedure,
   feverAfterTravel,
-  feverAroundBirth,
+  feverInPregnancy,
   feverOnChemotherapy,
   feverOverThreeDays,
   feverWhenVulnerable,
@@ -27,6 +29,7 @@ import {
   ketoacidosisSigns,
   kidneyInfectionSigns,
   lastUrine,
+  rigorsWhenFrail,
   suddenFluSigns,
   temperature,
 } from "./blocks";
@@ -86,6 +89,9 @@ export const fever: SymptomEntry = {
       who,
       veryIllChildSigns,
       ...childFeverQuestions,
+      pregnancy,
+      feverInPregnancy,
+      feverAfterBirth,
       onlyFor(
         ["adult", "older"],
         anyOf("urgent", "몸 상태가 이런가요?", "Is any of these happening too?", [
@@ -100,7 +106,7 @@ export const fever: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("source", "열과 함께 이런 곳이 아픈가요?", "Does the fever come with any of these?", [
+        anyOf("source", "열과 함께 이런 문제도 있나요?", "Does the fever come with any of these?", [
           breathlessAtRest,
           chestInfectionInOldAge,
           feverWithBellyPain,
@@ -115,8 +121,8 @@ export const fever: SymptomEntry = {
         anyOf("setting", "이런 경우의 열인가요?", "Does any of these describe the fever?", [
           feverAfterTravel,
           feverAfterOutdoors,
-          feverAroundBirth,
           feverAfterProcedure,
+          rigorsWhenFrail,
           feverWhenVulnerable,
           needsDoctor("high", "체온이 39.5 °C 이상이에요", "A temperature of 39.5 °C (103 °F) or more"),
           feverOverThreeDays,

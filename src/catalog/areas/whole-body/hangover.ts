@@ -4,7 +4,7 @@ import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
 import { chestPainAfterVomiting } from "../chest/blocks";
 import { alcoholWithdrawal } from "../mind/blocks";
-import { blackStool, cannotKeepFluids, ketoacidosisSigns, lastUrine } from "./blocks";
+import { blackStool, cannotKeepFluids, ketoacidosisSigns, lastUrine, lowSugarNotLifting } from "./blocks";
 
 const lastDrink = ask("last-drink", "마지막으로 술을 마신 때가 언제인가요?", "When was the last alcoholic drink?", [
   answer("hours", "12시간 이내", "In the last 12 hours"),
@@ -87,6 +87,13 @@ export const hangover: SymptomEntry = {
           "Sight has turned misty or dim since drinking",
           "poisoning",
         ),
+        redFlag(
+          "young-child",
+          "12세 이하 어린이가 술을 마시고 취했어요",
+          "A child of 12 or under is drunk",
+          "alcohol-poisoning",
+        ),
+        lowSugarNotLifting,
       ]),
       anyOf("urgent", "지금 이런 상태인가요?", "Is any of this true now?", [
         needsEr(
@@ -105,7 +112,7 @@ export const hangover: SymptomEntry = {
           "heartbeat",
           "심장이 30분 넘게 매우 빠르거나 불규칙하게 뛰어요",
           "A very fast or uneven heartbeat for over 30 minutes",
-          "palpitations",
+          "waiting-for-help",
         ),
         needsEr("spiked", "누군가 술에 약을 탄 것 같아요", "The drink may have been spiked", "after-assault"),
         blackStool,

@@ -7,6 +7,7 @@ import {
   no,
   notSure,
   onlyFor,
+  redFlag,
   yes,
   type SymptomEntry,
 } from "../../authoring";
@@ -77,15 +78,17 @@ export const highBloodPressure: SymptomEntry = {
         sign.suddenSightLoss,
         suddenLossOfBalance,
         cannotLieFlat,
-        needsEr(
+        redFlag(
           "head-signs",
-          "180/120 이상이고 심한 두통, 구토, 흐린 시야가 있어요",
+          "180/120 이상이고 머리가 심하게 아프거나, 토하거나, 눈앞이 흐려요",
           "180/120 or more, with a bad headache, vomiting or blurred vision",
+          "waiting-for-help",
         ),
-        needsEr(
+        redFlag(
           "body-signs",
           "180/120 이상이고 가슴이 아프거나, 숨이 차거나, 소변이 줄거나 붉어요",
           "180/120 or more, with chest pain, breathlessness, or scant or bloody urine",
+          "waiting-for-help",
         ),
         needsEr(
           "stimulant",
@@ -97,6 +100,12 @@ export const highBloodPressure: SymptomEntry = {
       onlyFor(
         ["latePregnancy", "afterBirth"],
         ask("pregnancy-reading", "혈압이 140/90 이상인가요?", "Is the reading 140/90 or more?", [
+          redFlag(
+            "severe",
+            "임신 중이거나 출산 뒤인데 160/110 이상이에요",
+            "As high as 160/110 or more, in pregnancy or after birth",
+            "pregnancy-warning",
+          ),
           yes(
             needsEr(
               "high",
@@ -120,10 +129,15 @@ export const highBloodPressure: SymptomEntry = {
         "5분 동안 앉아 쉰 뒤 다시 재면 얼마인가요? 둘 중 높은 쪽 기준이에요.",
         "What is it after 5 minutes of sitting quietly? Either number counts.",
         [
-          needsEr("extreme", "쉬고 다시 재도 220/130 이상이에요", "Still 220/130 or more after rest"),
+          needsEr(
+            "extreme",
+            "쉬고 다시 재도 220/130 이상이에요",
+            "Still 220/130 or more after rest",
+            "waiting-for-help",
+          ),
           needsDoctor("high", "쉬고 다시 재도 160/100 이상이에요", "Still 160/100 or more after rest"),
           needsDoctor("often-raised", "여러 날 재도 140/90 이상이에요", "140/90 or more on several different days"),
-          answer("once-raised", "오늘만 140/90을 조금 넘어요", "A little over 140/90, today only"),
+          answer("once-raised", "오늘만 140/90에서 159/99 사이예요", "Between 140/90 and 159/99, today only"),
           answer("settled", "140/90 아래로 내려왔어요", "It has come down below 140/90"),
           notSure(
             needsDoctor("unknown", "혈압을 다시 재서 확인해야 해요", "The blood pressure needs to be measured again"),

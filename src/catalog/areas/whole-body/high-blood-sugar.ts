@@ -91,7 +91,7 @@ export const highBloodSugar: SymptomEntry = {
           needsEr(
             "unwell-on-treatment",
             "1형 당뇨이거나 당을 소변으로 빼는 약을 먹는데, 메스껍고 몹시 기운이 없어요",
-            "Nauseous and very weak, with type 1 diabetes or on an SGLT2 tablet",
+            "Nauseous and very weak, with type 1 diabetes or on a tablet that passes sugar into the urine",
           ),
           cannotKeepFluids,
         ],

@@ -72,8 +72,8 @@ export const lowBloodSugar: SymptomEntry = {
       who,
       anyOf(
         "urgent",
-        "아직이라면 지금 주스나 사탕을 드세요. 이런 경우인가요?",
-        "Take juice or sweets now if not done yet. Does any of these apply?",
+        "삼킬 수 있다면 지금 주스를 드세요 (아기는 수유). 이런 경우인가요?",
+        "If able to swallow, take juice now (milk for a baby). Does any of these apply?",
         [
           sign.sepsisSigns,
           needsEr(

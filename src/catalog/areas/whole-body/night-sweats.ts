@@ -111,6 +111,11 @@ export const nightSweats: SymptomEntry = {
           "Flushes and sweats that spoil sleep or daily life",
         ),
         answer(
+          "recent",
+          "땀이 많지만 2주가 안 됐고 다른 증상은 없어요",
+          "Heavy sweats for under 2 weeks, and otherwise well",
+        ),
+        answer(
           "mild",
           "가끔 그렇거나, 방이 덥거나 감기, 음주 뒤에만 그래요",
           "Only now and then, or with a warm room, a cold or alcohol",

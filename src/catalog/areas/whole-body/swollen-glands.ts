@@ -3,7 +3,7 @@ import { fitToTravel, lastMeal, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { noisyBreathIn } from "../chest/blocks";
-import { longFeverWithRedEyes } from "../children/blocks";
+import { longFeverWithRedEyes, veryIllChildSigns } from "../children/blocks";
 import {
   began,
   cannotKeepFluids,
@@ -70,6 +70,7 @@ export const swollenGlands: SymptomEntry = {
         ),
       ]),
       who,
+      veryIllChildSigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
         feverOnChemotherapy,
         needsEr(

@@ -1,4 +1,4 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
@@ -111,6 +111,9 @@ export const weightLoss: SymptomEntry = {
           "recovering",
           "잠깐 앓거나 바쁜 동안 조금 줄었다가 멈췄어요",
           "A little during a short illness or busy spell, and it has stopped",
+        ),
+        notSure(
+          needsDoctor("unknown", "체중이 왜, 얼마나 줄었는지 확인이 필요해요", "The weight loss needs to be checked"),
         ),
       ]),
     ],
