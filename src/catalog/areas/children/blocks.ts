@@ -55,13 +55,14 @@ export const driedOutChild = needsEr(
   "dried-out",
   "8시간 넘게 소변이 없고, 입이 마르거나 울어도 눈물이 안 나요",
   "No urine for over 8 hours, with a dry mouth or no tears",
-  "dehydration",
+  "waiting-for-help",
 );
 
 export const vomitingEverySip = needsEr(
   "no-sips",
   "한 모금씩 먹여도 8시간 넘게 다 토해요",
   "Even small sips have come back up for over 8 hours",
+  "waiting-for-help",
 );
 
 export const lowerRightBellyPain = needsEr(
@@ -89,7 +90,7 @@ export const longFeverWithRedEyes = needsEr(
   "red-eyes-and-lips",
   "열이 5일 이상 나고 눈, 입술, 혀가 빨갛거나 손발이 부었어요",
   "Fever for 5 days or more, with red eyes, lips or tongue, or swollen hands and feet",
-  "child-fever",
+  "waiting-for-help",
 );
 
 export const rashFromWristsAndAnkles = needsEr(
@@ -103,7 +104,7 @@ export const feverAndWillNotWalk = needsEr(
   "limb-and-fever",
   "열이 나고, 걷지 않으려 하거나 한쪽 팔다리를 안 써요",
   "Fever, and refusing to walk or to use a limb",
-  "limping-child",
+  "waiting-for-help",
 );
 
 export const forcefulVomiting = needsEr(
@@ -119,6 +120,18 @@ export const drinkingLess = needsDoctor(
   "Drinking under half the usual amount, or passing clearly less urine",
 );
 
+export const barkingCough = needsDoctor(
+  "barking",
+  "개 짖는 듯한 컹컹 기침을 해요",
+  "A barking cough, like a seal",
+  "child-cough",
+);
+export const whoopingCough = needsDoctor(
+  "whoop",
+  "숨 쉴 틈 없이 몰아서 기침하고 끝에 '흡' 소리가 나요",
+  "Long fits of coughing that end in a whoop",
+  "child-cough",
+);
 export const childEarSigns = needsDoctor(
   "ear",
   "귀가 아프다고 하거나, 귀를 잡고 울거나, 귀에서 진물이 나요",

@@ -6,6 +6,7 @@ import { coughAfterChoking, inhalerNotWorking, lowOxygen, noisyBreathIn } from "
 import { feverOnChemotherapy, feverOverThreeDays, lastUrine, temperature } from "../whole-body/blocks";
 import {
   alertness,
+  barkingCough,
   childBreathing,
   childEarSigns,
   driedOutChild,
@@ -14,6 +15,7 @@ import {
   highFeverUnderSixMonths,
   swallowedBatteryOrMagnet,
   whichChild,
+  whoopingCough,
 } from "./blocks";
 
 const urgent = onlyFor(
@@ -48,13 +50,8 @@ const sound = onlyFor(
       "A wheeze from the chest on breathing out",
       "child-cough",
     ),
-    needsDoctor("barking", "개 짖는 듯한 컹컹 기침을 해요", "A barking cough, like a seal", "child-cough"),
-    needsDoctor(
-      "whoop",
-      "숨 쉴 틈 없이 몰아서 기침하고 끝에 '흡' 소리가 나요",
-      "Long fits of coughing that end in a whoop",
-      "child-cough",
-    ),
+    barkingCough,
+    whoopingCough,
     needsDoctor("blood", "기침에 피가 묻어 나와요", "Streaks of blood in the cough", "child-cough"),
     needsDoctor("lasting", "기침이 3주 넘게 계속돼요", "The cough has lasted over 3 weeks", "child-cough"),
   ]),

@@ -19,6 +19,7 @@ import {
   lowerRightBellyPain,
   paleAfterDiarrhea,
   screamingSpells,
+  swallowedPoison,
   whichChild,
 } from "./blocks";
 
@@ -89,10 +90,14 @@ export const childDiarrhea: SymptomEntry = {
         lowerRightBellyPain,
       ]),
       anyOf("fluids", "설사와 함께 이런 일이 있나요?", "With the diarrhoea, does any of these apply?", [
+        sign.childWorkingToBreathe,
+        sign.feverWithStiffNeck,
+        swallowedPoison,
         needsEr(
           "no-sips",
           "설사를 하면서 8시간 넘게 마시는 대로 다 토해요",
           "Diarrhoea, and every drink has come back up for over 8 hours",
+          "waiting-for-help",
         ),
         feverAfterTravel,
         drinkingLess,

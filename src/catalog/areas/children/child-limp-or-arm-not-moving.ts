@@ -80,13 +80,15 @@ export const childLimpOrArmNotMoving: SymptomEntry = {
           "fever",
           "열이 나면서 절뚝이거나 한쪽 팔다리를 안 써요",
           "Fever with a limp, or with a limb not being used",
+          "waiting-for-help",
         ),
-        needsEr("hot-joint", "관절이 빨갛고 뜨겁게 부었어요", "A red, hot, swollen joint"),
-        needsEr("no-weight", "전혀 딛거나 서지 못해요", "Will not stand or put any weight on the leg"),
+        needsEr("hot-joint", "관절이 빨갛고 뜨겁게 부었어요", "A red, hot, swollen joint", "waiting-for-help"),
+        needsEr("no-weight", "전혀 딛거나 서지 못해요", "Will not stand or put any weight on the leg", "fracture"),
         needsEr(
           "arm-hanging",
           "팔을 당기거나 넘어진 뒤 팔을 늘어뜨리고 쓰지 않아요",
           "An arm hangs unused after a pull or a fall",
+          "fracture",
         ),
         needsEr(
           "weak-legs",
@@ -98,6 +100,7 @@ export const childLimpOrArmNotMoving: SymptomEntry = {
           "baby",
           "아직 걷지 못하는 아기가 한쪽 팔다리를 안 움직여요",
           "A baby too young to walk is not moving one limb",
+          "waiting-for-help",
         ),
       ]),
       anyOf("pattern", "이런 점이 있나요?", "Is any of these true?", [
@@ -126,6 +129,13 @@ export const childLimpOrArmNotMoving: SymptomEntry = {
           "evenings",
           "저녁에만 두 다리가 아프고 낮에는 잘 뛰어놀아요",
           "Both legs ache in the evening only, with normal play by day",
+        ),
+        notSure(
+          needsDoctor(
+            "unclear",
+            "아이가 팔다리를 제대로 쓰는지 확인이 필요해요",
+            "It is not clear that the child is using the limb normally",
+          ),
         ),
       ]),
     ],

@@ -1,4 +1,15 @@
-import { anyOf, ask, needsDoctor, needsEr, no, onlyFor, redFlag, yes, type SymptomEntry } from "../../authoring";
+import {
+  anyOf,
+  ask,
+  needsDoctor,
+  needsEr,
+  no,
+  notSure,
+  onlyFor,
+  redFlag,
+  yes,
+  type SymptomEntry,
+} from "../../authoring";
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { began, feverOnChemotherapy, ketoacidosisSigns, lastUrine, temperature } from "../whole-body/blocks";
@@ -117,8 +128,22 @@ export const childVomiting: SymptomEntry = {
           "조금 게우는 정도를 넘어 두 번 이상 왈칵 토했나요?",
           "Has the baby really vomited twice or more, beyond spitting up a little milk?",
           [
-            yes(needsEr("young", "생후 3개월 미만 아기가 거듭 토해요", "Repeated vomiting in a baby under 3 months")),
+            yes(
+              needsEr(
+                "young",
+                "생후 3개월 미만 아기가 거듭 토해요",
+                "Repeated vomiting in a baby under 3 months",
+                "waiting-for-help",
+              ),
+            ),
             no,
+            notSure(
+              needsDoctor(
+                "unclear",
+                "생후 3개월 미만 아기가 게운 것인지 토한 것인지 확실하지 않아요",
+                "A baby under 3 months may be vomiting, not just spitting up",
+              ),
+            ),
           ],
         ),
       ),
@@ -132,7 +157,7 @@ export const childVomiting: SymptomEntry = {
         ),
         needsDoctor(
           "urine-or-ear",
-          "토하면서 소변 볼 때나 귀가 아프대요",
+          "토하면서 귀가 아프다고 하거나 소변 볼 때 아파해요",
           "Vomiting with earache, or pain on passing urine",
         ),
         needsDoctor(

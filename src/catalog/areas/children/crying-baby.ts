@@ -96,6 +96,7 @@ export const cryingBaby: SymptomEntry = {
           "inconsolable",
           "무엇을 해도 2시간 넘게 쉬지 않고 울어요",
           "Crying without a break for over 2 hours, whatever is tried",
+          "waiting-for-help",
         ),
         needsEr(
           "painful-spot",
@@ -105,7 +106,7 @@ export const cryingBaby: SymptomEntry = {
         ),
         needsEr(
           "hair",
-          "손가락, 발가락, 고추에 머리카락이 감겨 부었어요",
+          "손가락, 발가락, 성기에 머리카락이 감겨 부었어요",
           "A hair is wound round a swollen finger, toe or penis",
           "waiting-for-help",
         ),

@@ -69,8 +69,13 @@ export const newbornJaundice: SymptomEntry = {
       ),
       whoAmong(AGE.under3MonthsOftenWell, AGE.infant),
       anyOf("urgent", "황달이 이런가요?", "Does any of these describe the yellow colour?", [
-        needsEr("first-day", "태어난 지 24시간 안에 노래졌어요", "It appeared within 24 hours of birth"),
-        needsEr("palms", "손바닥이나 발바닥까지 노래요", "The palms or soles are yellow"),
+        needsEr(
+          "first-day",
+          "태어난 지 24시간 안에 노래졌어요",
+          "It appeared within 24 hours of birth",
+          "waiting-for-help",
+        ),
+        needsEr("palms", "손바닥이나 발바닥까지 노래요", "The palms or soles are yellow", "waiting-for-help"),
         needsEr(
           "not-feeding",
           "노랗고, 빠는 힘이 약하거나 두 번 넘게 연달아 먹지 않았어요",
@@ -104,6 +109,11 @@ export const newbornJaundice: SymptomEntry = {
         "Has a doctor or nurse seen the baby since the yellow appeared?",
         [
           needsDoctor("not-checked", "황달 검사를 아직 받지 않았어요", "The yellow colour has not been checked yet"),
+          needsDoctor(
+            "recheck",
+            "진료 뒤에 더 노래졌거나 다시 검사하라고 들었어요",
+            "Seen, but it has deepened since or a repeat test is due",
+          ),
           answer(
             "checked",
             "검사에서 괜찮다고 했고 더 노래지지 않았어요",

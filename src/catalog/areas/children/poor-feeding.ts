@@ -1,7 +1,7 @@
 import { anyOf, needsDoctor, needsEr, onlyFor, type SymptomEntry } from "../../authoring";
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
-import { lastUrine, temperature } from "../whole-body/blocks";
+import { ketoacidosisSigns, lastUrine, temperature } from "../whole-body/blocks";
 import {
   alertness,
   childBreathing,
@@ -82,12 +82,13 @@ export const poorFeeding: SymptomEntry = {
         swallowedBatteryOrMagnet,
         screamingSpells,
         sign.feverWithStiffNeck,
+        ketoacidosisSigns,
         driedOutChild,
         needsEr(
           "nothing",
           "8시간 넘게 아무것도 마시지 않으려 해요",
           "Has refused every drink for over 8 hours",
-          "dehydration",
+          "waiting-for-help",
         ),
       ]),
       onlyFor(
@@ -111,7 +112,7 @@ export const poorFeeding: SymptomEntry = {
             "Sweats and keeps stopping for breath during feeds",
             "very-ill-baby",
           ),
-          needsEr("yellow", "피부가 노랗고 잘 먹지 않아요", "Yellow skin with poor feeding", "newborn-jaundice"),
+          needsEr("yellow", "피부가 노랗고 잘 먹지 않아요", "Yellow skin with poor feeding", "very-ill-baby"),
           forcefulVomiting,
         ]),
       ),
