@@ -56,7 +56,7 @@ export const faintWithBellyPain = redFlag(
   "belly-pain",
   "쓰러질 듯하면서 배나 허리가 갑자기 심하게 아프거나, 임신일 수 있는데 배가 아프거나 하혈해요",
   "Faintness with sudden bad belly or back pain, or with pain or bleeding when possibly pregnant",
-  "internal-bleeding",
+  "waiting-for-help",
 );
 
 export const dementiaSuddenlyWorse = needsEr(

@@ -1,4 +1,4 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
@@ -88,17 +88,26 @@ export const confusion: SymptomEntry = {
           "gradual",
           "몇 주, 몇 달에 걸쳐 조금씩 흐려졌어요",
           "Thinking has slowly worsened over weeks or months",
+          "before-your-visit",
         ),
         afterNewMedicine,
         needsDoctor(
           "unexplained",
           "까닭 없이 머리가 멍한 상태가 이어져요",
           "Foggy thinking that goes on with no clear cause",
+          "before-your-visit",
         ),
         answer(
           "tired",
           "잠을 못 자 멍할 뿐이고 시간, 장소, 사람은 또렷이 알아요",
           "Only foggy from lack of sleep, and clear about time, place and people",
+        ),
+        notSure(
+          needsEr(
+            "unclear",
+            "정신이 흐린데 언제부터인지, 왜 그런지 알 수 없어요",
+            "Muddled thinking, with no known start or cause",
+          ),
         ),
       ]),
     ],

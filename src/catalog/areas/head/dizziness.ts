@@ -90,6 +90,12 @@ export const dizziness: SymptomEntry = {
         sign.fightingForBreath,
       ]),
       anyOf("urgent", "어지럼이 이런가요?", "Is the dizziness like any of these?", [
+        redFlag(
+          "bleeding",
+          "어지럽고, 검은 변을 봤거나 피를 많이 흘렸어요",
+          "Dizziness with black stool or heavy bleeding",
+          "internal-bleeding",
+        ),
         needsEr(
           "constant",
           "머리를 가만히 두어도 한 시간 넘게 쉬지 않고 빙빙 돌아요",
@@ -103,12 +109,6 @@ export const dizziness: SymptomEntry = {
           "waiting-for-help",
         ),
         needsEr(
-          "bleeding",
-          "어지럽고, 검은 변을 봤거나 피를 많이 흘렸어요",
-          "Dizziness with black stool or heavy bleeding",
-          "internal-bleeding",
-        ),
-        needsEr(
           "hearing",
           "어지러우면서 갑자기 한쪽 귀가 안 들려요",
           "Dizziness with sudden deafness in one ear",
@@ -116,8 +116,8 @@ export const dizziness: SymptomEntry = {
         ),
         needsEr(
           "after-blow",
-          "머리를 부딪친 뒤 어지럼이 심해져요",
-          "Dizziness that is worsening after a blow to the head",
+          "머리를 부딪친 뒤 어지러운데, 점점 심해지거나 토했거나 피를 묽게 하는 약을 먹어요",
+          "Dizzy after a blow to the head, and worsening, vomiting or on a blood thinner",
           "head-injury",
         ),
         lowSugarNotLifting,

@@ -53,8 +53,8 @@ export const facialDroop: SymptomEntry = {
         sign.strokeSigns,
         redFlag(
           "on-waking",
-          "오늘 일어나 보니 얼굴이 처져 있거나, 언제 시작됐는지 몰라요",
-          "Woke up today with a drooping face, or nobody knows when it began",
+          "얼굴이 처진 지 24시간이 안 됐거나, 언제 시작됐는지 몰라요",
+          "The droop appeared in the last 24 hours, or nobody knows when it began",
           "stroke",
         ),
         redFlag(

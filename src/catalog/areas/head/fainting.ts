@@ -1,10 +1,41 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, redFlag, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
+import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { fewerMovements } from "../belly/blocks";
 import { heartHistory, pulseNow } from "../chest/blocks";
 import { afterNewMedicine, cannotKeepFluids, heatStrokeSigns } from "../whole-body/blocks";
 import { faintAfterAllergen, faintWithBellyPain, nearFumes } from "./blocks";
+
+const aroundBirth = onlyFor(
+  ["maybePregnant", "earlyPregnancy", "latePregnancy", "afterBirth"],
+  anyOf(
+    "around-birth",
+    "임신 중이나 출산 뒤에 위험한 신호예요. 해당하는 것이 있나요?",
+    "These matter in pregnancy and after birth. Do any apply?",
+    [
+      redFlag(
+        "pain-or-bleeding",
+        "배나 어깨 끝이 아프거나 하혈해요",
+        "Pain in the belly or shoulder tip, or vaginal bleeding",
+        "pregnancy-warning",
+      ),
+      redFlag(
+        "headache-or-vision",
+        "두통이 심하거나 눈앞이 계속 흐려요",
+        "A bad headache, or vision that stays blurred",
+        "pregnancy-warning",
+      ),
+      fewerMovements,
+      needsEr(
+        "passed-out",
+        "임신 중(가능성 포함)이거나 출산 뒤인데 잠깐이라도 정신을 잃었어요",
+        "Passed out, even briefly, when pregnant, possibly pregnant or after birth",
+      ),
+    ],
+  ),
+);
 
 export const fainting: SymptomEntry = {
   id: "fainting",
@@ -63,6 +94,8 @@ export const fainting: SymptomEntry = {
         faintAfterAllergen,
       ]),
       who,
+      pregnancyFromTeens,
+      aroundBirth,
       anyOf("how", "쓰러질 때 이랬나요?", "Did the faint happen in any of these ways?", [
         redFlag(
           "heart",
@@ -112,14 +145,20 @@ export const fainting: SymptomEntry = {
         ),
         needsEr("repeated", "24시간 안에 두 번 이상 기절했어요", "Fainted twice or more in 24 hours"),
         needsEr(
-          "pregnant-or-diabetes",
-          "임신 중이거나 당뇨약을 쓰는데 기절했어요",
-          "Fainted while pregnant, or on diabetes medicine",
+          "diabetes",
+          "당뇨약이나 인슐린을 쓰는데 기절했어요",
+          "Fainted while on insulin or diabetes tablets",
+          "low-blood-sugar",
         ),
         cannotKeepFluids,
       ]),
       ask("kind", "가장 가까운 것은 무엇인가요?", "Which is closest?", [
         needsDoctor("recurring", "요즘 여러 번 기절했거나 기절할 뻔했어요", "Several faints or near-faints lately"),
+        needsDoctor(
+          "near-faint-at-risk",
+          "65세 이상이거나 심장병이 있는데 기절할 뻔했어요",
+          "Nearly fainted at 65 or over, or with heart disease",
+        ),
         afterNewMedicine,
         needsDoctor(
           "unexplained",
@@ -128,8 +167,8 @@ export const fainting: SymptomEntry = {
         ),
         answer(
           "simple",
-          "오래 서 있거나 더위, 통증, 피를 본 뒤였고 금방 완전히 회복했어요",
-          "It followed long standing, heat, pain or the sight of blood, with quick and full recovery",
+          "오래 서 있기, 갑자기 일어서기, 더위, 통증, 피를 본 것 때문이었고 금방 완전히 회복했어요",
+          "It followed long standing, getting up fast, heat, pain or the sight of blood, with quick and full recovery",
         ),
       ]),
     ],

@@ -71,8 +71,8 @@ export const headache: SymptomEntry = {
         nearFumes,
         needsEr(
           "after-blow",
-          "머리를 부딪친 뒤 두통이 점점 심해져요",
-          "A headache that is getting worse after a blow to the head",
+          "머리를 부딪친 뒤 두통이 있는데, 점점 심해지거나 토했거나 피를 묽게 하는 약을 먹어요",
+          "A headache after a blow to the head, and worsening, vomiting or on a blood thinner",
           "head-injury",
         ),
         needsEr(
@@ -85,6 +85,7 @@ export const headache: SymptomEntry = {
           "temple",
           "50세 이상이고, 관자놀이를 누르면 아프거나 씹을 때 턱이 아파요",
           "Aged 50 or over, with a tender temple or jaw pain when chewing",
+          "waiting-for-help",
         ),
         needsEr(
           "fever-after-trip",

@@ -133,6 +133,11 @@ export const numbnessTingling: SymptomEntry = {
           "저림이 일주일 넘게 되풀이되거나 저려서 잠을 깨요",
           "Numbness that has kept returning for over a week, or breaks sleep",
         ),
+        needsDoctor(
+          "unexplained",
+          "며칠 전부터 까닭 없이 저리다 말다 해요",
+          "Numbness that has come and gone for a few days, with no clear cause",
+        ),
         answer(
           "passing",
           "눌리거나 춥거나 긴장했을 때 잠깐 저리다 사라져요",

@@ -1,4 +1,4 @@
-import { anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
@@ -103,6 +103,13 @@ export const oneSidedWeakness: SymptomEntry = {
           "Weakness that is already diagnosed and unchanged",
           "nerve-symptoms",
         ),
+        needsDoctor(
+          "from-pain",
+          "팔이나 다리 하나가 아파서 힘을 못 줄 뿐이에요",
+          "One arm or leg is hard to use only because it hurts",
+          "before-your-visit",
+        ),
+        notSure(needsEr("unclear", "원인을 알 수 없는 한쪽 힘 빠짐이에요", "Weakness on one side with no known cause")),
       ]),
     ],
     erBranch: [strokeCheck, worseningNow, fitToTravel, bloodThinners, strokeHistory],

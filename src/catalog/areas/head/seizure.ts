@@ -1,9 +1,32 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { afterNewMedicine, dailyMedicines, temperature } from "../whole-body/blocks";
 import { strokeCheck } from "./blocks";
+
+const aroundBirth = redFlag(
+  "pregnant",
+  "임신 중이거나 출산 6주 안에 경련했어요",
+  "A seizure in pregnancy, or within 6 weeks of birth",
+  "seizure",
+);
+const maybePregnant = needsDoctor(
+  "maybe-pregnant",
+  "임신일 수 있는데 경련했어요",
+  "A seizure in someone who could be pregnant",
+);
+
+/** After a seizure, pregnancy is itself the finding, so no further question is needed. */
+const pregnancyAsFinding = {
+  ...pregnancyFromTeens,
+  answers: pregnancyFromTeens.answers.map((stage) => {
+    const { id, label, patient } = stage;
+    if (!patient) return stage;
+    return { ...(patient.pregnancy === "maybePregnant" ? maybePregnant : aroundBirth), id, label, patient };
+  }),
+};
 
 export const seizure: SymptomEntry = {
   id: "seizure",
@@ -74,13 +97,8 @@ export const seizure: SymptomEntry = {
         ),
       ]),
       who,
+      pregnancyAsFinding,
       anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
-        redFlag(
-          "pregnant",
-          "임신 중이거나 출산 6주 안에 경련했어요",
-          "A seizure in pregnancy, or within 6 weeks of birth",
-          "seizure",
-        ),
         redFlag("baby", "돌 전 아기가 경련했어요", "A seizure in a baby under 1", "seizure"),
         redFlag("fever", "열이 나면서 경련했어요", "A seizure with a fever", "seizure"),
         redFlag("diabetes", "당뇨가 있는데 경련했어요", "A seizure in someone with diabetes", "seizure"),

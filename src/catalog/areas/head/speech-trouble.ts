@@ -1,4 +1,4 @@
-import { anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
@@ -45,7 +45,7 @@ export const speechTrouble: SymptomEntry = {
   questionSet: {
     id: "speech-trouble",
     questions: [
-      anyOf("danger", "말하기 문제가 이렇게 나타났나요?", "Did the speech trouble come in any of these ways?", [
+      anyOf("danger", "말이 이상해지면서 이런 증상이 있나요?", "With the speech trouble, is there any of these?", [
         sign.swollenAirway,
         sign.strokeSigns,
         redFlag(
@@ -76,7 +76,7 @@ export const speechTrouble: SymptomEntry = {
         ),
         slowChangeAfterHeadBlow,
       ]),
-      ask("course", "말하기 문제가 어떻게 진행됐나요?", "How has the speech trouble gone?", [
+      ask("course", "말이 언제부터 어떻게 달라졌나요?", "How has the speech trouble gone?", [
         needsEr(
           "sudden-earlier",
           "하루보다 전에 갑자기 말이 이상해졌어요 (지금 괜찮아도)",
@@ -91,10 +91,11 @@ export const speechTrouble: SymptomEntry = {
         ),
         needsDoctor(
           "long-standing",
-          "오래된 말더듬이거나 아이의 말이 늦어요",
-          "A long-standing stammer, or a child slow to talk",
+          "말더듬처럼 오래전부터 그대로인 문제이거나 아이의 말이 늦어요",
+          "An old, unchanged problem such as a stammer, or a child slow to talk",
           "before-your-visit",
         ),
+        notSure(needsEr("unclear", "까닭을 알 수 없이 말이 이상해졌어요", "Speech trouble with no known cause")),
       ]),
     ],
     erBranch: [strokeCheck, worseningNow, fitToTravel, bloodThinners, strokeHistory],

@@ -8,10 +8,12 @@ import {
   afterNewMedicine,
   began,
   dailyMedicines,
+  feverOnChemotherapy,
   hotAndRigid,
   lockedJawAndSpasms,
   lowSugarNotLifting,
   overactiveThyroidSigns,
+  rigorsWhenFrail,
   temperature,
 } from "../whole-body/blocks";
 import { suddenLossOfBalance } from "./blocks";
@@ -90,6 +92,17 @@ export const tremor: SymptomEntry = {
           "A baby's rhythmic jerks do not stop when the limb is held",
           "seizure",
         ),
+      ]),
+      anyOf("unwell", "떨리면서 몸 상태가 이런가요?", "Does the shaking come with any of these?", [
+        feverOnChemotherapy,
+        rigorsWhenFrail,
+        needsDoctor(
+          "low-sugar-signs",
+          "당뇨약이나 인슐린을 쓰는데 떨리고 허기지거나 식은땀이 나요",
+          "Shaky and hungry or sweaty, on insulin or diabetes tablets",
+          "low-blood-sugar",
+        ),
+        needsDoctor("fever", "열이 나면서 온몸이 덜덜 떨려요", "Shaking all over with a fever", "fever"),
       ]),
       anyOf("pattern", "떨림이 이런 양상인가요?", "Does the shaking follow any of these patterns?", [
         needsDoctor(

@@ -118,6 +118,18 @@ export const unresponsive: SymptomEntry = {
         faintWithBellyPain,
       ]),
       ask("kind", "가장 가까운 것은 무엇인가요?", "Which is closest?", [
+        redFlag(
+          "heart",
+          "운동 도중이나 가슴이 두근거린 직후에 정신을 잃었어요",
+          "Passed out in the middle of exercise, or just after palpitations",
+          "waiting-for-help",
+        ),
+        needsEr(
+          "higher-risk",
+          "65세 이상이거나, 임신 중이거나, 심장병이나 당뇨가 있는데 기절했어요",
+          "Fainted when 65 or over, pregnant, or with heart disease or diabetes",
+          "fainting",
+        ),
         needsEr(
           "unexplained",
           "까닭 모르게 한동안 반응이 없었어요",
