@@ -27,8 +27,8 @@ export const chestPainAfterVomiting = redFlag(
 
 export const lowOxygen = redFlag(
   "low-oxygen",
-  "산소포화도가 92% 이하예요 (폐질환이 있다면 평소보다 떨어졌어요)",
-  "An oxygen reading of 92% or less (with lung disease, lower than usual)",
+  "산소포화도가 92% 이하예요 (폐질환으로 원래 낮다면 평소보다 뚜렷이 떨어졌어요)",
+  "An oxygen reading of 92% or less (if always low from lung disease, clearly lower than usual)",
   "breathing-trouble",
 );
 
@@ -120,7 +120,7 @@ export const racingPulse = needsEr(
   "racing-pulse",
   "쉬고 있는데도 맥박이 1분에 130번 넘게 계속 뛰어요 (청소년, 성인)",
   "The pulse stays over 130 a minute at rest (teenager or adult)",
-  "palpitations",
+  "waiting-for-help",
 );
 
 export const lungDiseaseFlare = needsDoctor(

@@ -1,5 +1,18 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, no, redFlag, yes, type SymptomEntry } from "../../authoring";
+import {
+  answer,
+  anyOf,
+  ask,
+  needsDoctor,
+  needsEr,
+  no,
+  notSure,
+  onlyFor,
+  redFlag,
+  yes,
+  type SymptomEntry,
+} from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
@@ -13,6 +26,13 @@ import {
   suddenOneSidedPain,
   tearingPain,
 } from "./blocks";
+
+const newPainAroundBirth = needsEr(
+  "around-birth",
+  "임신 중이거나 출산 뒤에 새로 생긴 가슴 통증이에요",
+  "New chest pain in pregnancy or after birth",
+  "waiting-for-help",
+);
 
 export const chestPain: SymptomEntry = {
   id: "chest-pain",
@@ -78,8 +98,8 @@ export const chestPain: SymptomEntry = {
         ),
         redFlag(
           "sweat-or-faint",
-          "가슴이 아프면서 식은땀이 나거나 기절했어요",
-          "Chest pain with a cold sweat, or with fainting",
+          "가슴이 아프면서 식은땀이 나거나, 메스껍거나, 기절했어요",
+          "Chest pain with a cold sweat, nausea or fainting",
           "heart-attack",
         ),
         tearingPain,
@@ -87,11 +107,13 @@ export const chestPain: SymptomEntry = {
         sign.shockSigns,
       ]),
       who,
+      pregnancy,
+      preEclampsiaSigns,
       anyOf("heart-or-lung", "가슴 통증과 함께 이런 일이 있나요?", "With the chest pain, does any of these apply?", [
         redFlag(
           "unstable",
-          "협심증 통증이 쉴 때도 오거나, 부쩍 잦아졌거나, 혀 밑 약이 안 들어요",
-          "Known angina that now comes at rest, much more often, or despite its spray or tablet",
+          "걸을 때 오던 가슴 통증(협심증)이 쉴 때도 오거나, 부쩍 잦아졌거나, 혀 밑 약이 안 들어요",
+          "Chest pain on walking (angina) now comes at rest, much more often, or despite its spray or tablet",
           "heart-attack",
         ),
         suddenOneSidedPain,
@@ -145,6 +167,15 @@ export const chestPain: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
+      onlyFor(
+        ["earlyPregnancy", "latePregnancy", "afterBirth"],
+        ask(
+          "around-birth",
+          "늘 겪던 속쓰림이나 근육통과는 다른 통증인가요?",
+          "Is this pain different from familiar heartburn or a sore muscle?",
+          [yes(newPainAroundBirth), no, notSure(newPainAroundBirth)],
+        ),
+      ),
       anyOf("pattern", "통증이 이런 양상인가요?", "Does the pain follow any of these patterns?", [
         needsDoctor(
           "on-effort",
@@ -169,6 +200,12 @@ export const chestPain: SymptomEntry = {
         ),
       ]),
       ask("kind", "통증에 가장 가까운 것은 무엇인가요?", "Which is closest to the pain?", [
+        redFlag(
+          "prolonged",
+          "누르거나 움직이는 것과 상관없는 낯선 가슴 통증이 15분 넘게 이어졌어요 (12시간 이내)",
+          "Over 15 minutes of unfamiliar chest pain that pressing or moving does not explain (now or in the last 12 hours)",
+          "heart-attack",
+        ),
         answer(
           "muscular",
           "운동이나 기침 뒤에 생겼고, 그 자리를 누르거나 몸을 틀 때만 아파요",
@@ -195,6 +232,7 @@ export const chestPain: SymptomEntry = {
           ),
         ),
         no,
+        notSure(),
       ]),
       pulseNow,
       fitToTravel,

@@ -104,7 +104,7 @@ export const choking: SymptomEntry = {
         ["under3Months", "infant"],
         ask(
           "baby-still-stuck",
-          "아기가 아직 켁켁거리거나 숨소리가 거친가요?",
+          "아기가 아직 캑캑거리거나 숨소리가 거친가요?",
           "Is the baby still gagging, or breathing noisily?",
           [
             yes(
@@ -123,7 +123,7 @@ export const choking: SymptomEntry = {
         ["child"],
         ask(
           "child-still-stuck",
-          "아이가 아직 켁켁거리거나 숨소리가 거친가요?",
+          "아이가 아직 캑캑거리거나 숨소리가 거친가요?",
           "Is the child still gagging, or breathing noisily?",
           [
             yes(
@@ -140,7 +140,7 @@ export const choking: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        ask("still-stuck", "아직 켁켁거리거나 숨소리가 거친가요?", "Is there still gagging, or noisy breathing?", [
+        ask("still-stuck", "아직 캑캑거리거나 숨소리가 거친가요?", "Is there still gagging, or noisy breathing?", [
           yes(
             redFlag(
               "stuck",
@@ -177,7 +177,7 @@ export const choking: SymptomEntry = {
             "food-stuck",
             "숨은 쉬지만 음식이 걸려 내려가지 않아요",
             "Breathing is fine, but food is stuck and will not go down",
-            "swallowing-trouble",
+            "waiting-for-help",
           ),
         ],
       ),

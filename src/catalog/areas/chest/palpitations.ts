@@ -1,9 +1,11 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { ectopicSigns } from "../belly/blocks";
 import { afterNewMedicine, dailyMedicines, overactiveThyroidSigns } from "../whole-body/blocks";
-import { breathlessWithSwollenLeg, heartHistory, pulseNow, racingPulse } from "./blocks";
+import { breathlessWithSwollenLeg, cannotLieFlat, heartHistory, pulseNow, racingPulse } from "./blocks";
 
 export const palpitations: SymptomEntry = {
   id: "palpitations",
@@ -70,24 +72,50 @@ export const palpitations: SymptomEntry = {
         ),
       ]),
       who,
+      pregnancy,
+      ectopicSigns,
+      onlyFor(
+        ["latePregnancy", "afterBirth"],
+        anyOf(
+          "around-birth",
+          "임신 중이나 출산 뒤에 위험한 신호예요. 해당하는 것이 있나요?",
+          "These matter in pregnancy and after birth. Do any apply?",
+          [
+            cannotLieFlat,
+            redFlag(
+              "bleeding",
+              "두근거리는데 임신 중에 하혈하거나 출산 뒤 출혈이 많아졌어요",
+              "Palpitations with bleeding in pregnancy, or with heavier bleeding after birth",
+              "pregnancy-warning",
+            ),
+            needsEr(
+              "fever",
+              "임신 중이거나 출산 뒤인데 열이 나고 심장이 빨리 뛰어요",
+              "Fever and a racing heart, in pregnancy or after birth",
+              "waiting-for-help",
+            ),
+          ],
+        ),
+      ),
       anyOf("urgent", "지금 이런 상태인가요?", "Is any of this true now?", [
         breathlessWithSwollenLeg,
+        redFlag(
+          "with-symptoms",
+          "지금 두근거리면서 숨이 차거나 어지럽거나 가슴이 아파요",
+          "Palpitations right now, with breathlessness, dizziness or chest pain",
+          "waiting-for-help",
+        ),
         racingPulse,
         needsEr(
           "still-going",
           "매우 빠르거나 제멋대로인 박동이 30분 넘게 멈추지 않아요",
           "A very fast or newly chaotic beat that has not stopped for 30 minutes",
+          "waiting-for-help",
         ),
         needsEr(
           "slow",
           "맥박이 1분에 40번도 안 되거나, 느리면서 어지러워요",
           "A pulse under 40 a minute, or a slow pulse with dizziness",
-          "waiting-for-help",
-        ),
-        needsEr(
-          "with-symptoms",
-          "지금 두근거리면서 숨이 차거나 어지럽거나 가슴이 아파요",
-          "Palpitations right now, with breathlessness, dizziness or chest pain",
           "waiting-for-help",
         ),
         needsEr(
@@ -113,8 +141,8 @@ export const palpitations: SymptomEntry = {
         needsDoctor("on-effort", "운동 중에 갑자기 박동이 이상해져요", "The beat suddenly goes wrong during exercise"),
         needsDoctor(
           "pregnant-or-pale",
-          "임신 중이거나, 창백하고 쉽게 지치면서 두근거려요",
-          "Palpitations in pregnancy, or with pallor and tiring easily",
+          "임신 중이나 출산 뒤에 두근거리거나, 창백하고 쉽게 지치면서 두근거려요",
+          "Palpitations in pregnancy or after birth, or when pale and easily tired",
         ),
         overactiveThyroidSigns,
         afterNewMedicine,

@@ -1,9 +1,10 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { veryIllChildSigns } from "../children/blocks";
-import { blackStool, ketoacidosisSigns, longTermIllness } from "../whole-body/blocks";
+import { ketoacidosisSigns, longTermIllness } from "../whole-body/blocks";
 import {
   breathlessAfterAllergen,
   breathlessAfterLyingUp,
@@ -85,6 +86,8 @@ export const shortnessOfBreath: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
+      pregnancy,
+      preEclampsiaSigns,
       anyOf("onset", "숨참이 이렇게 시작됐나요?", "Did it begin in any of these ways?", [
         breathlessAfterAllergen,
         suddenOneSidedPain,
@@ -111,6 +114,12 @@ export const shortnessOfBreath: SymptomEntry = {
       onlyFor(
         ["child", "adult", "older"],
         anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+          redFlag(
+            "black-stool",
+            "숨이 차고, 짜장처럼 검은 변이나 피가 많이 섞인 변을 봤어요",
+            "Breathless, with black, tarry stool or a lot of blood in the stool",
+            "internal-bleeding",
+          ),
           needsEr(
             "sudden",
             "까닭 없이 갑자기 숨이 차기 시작해 지금도 계속돼요",
@@ -137,7 +146,6 @@ export const shortnessOfBreath: SymptomEntry = {
             "Breathless, with growing limb weakness or trouble swallowing",
             "waiting-for-help",
           ),
-          blackStool,
         ]),
       ),
       ask("kind", "가장 가까운 것은 무엇인가요?", "Which is closest?", [

@@ -124,6 +124,11 @@ export const wheezing: SymptomEntry = {
         ),
         needsDoctor("infection", "쌕쌕거리면서 열이 나거나 가래가 늘었어요", "Wheezing with a fever or more phlegm"),
         needsDoctor(
+          "not-settled",
+          "평소보다 심하거나 흡입기를 써도 쌕쌕거림이 남아 있어요",
+          "The wheeze is worse than usual, or some is left after the inhaler",
+        ),
+        needsDoctor(
           "more-often",
           "밤에 깨거나 응급 흡입기를 일주일에 3번 이상 써요",
           "Wheeze breaks sleep, or the reliever is needed 3 or more times a week",
