@@ -1,4 +1,4 @@
-import { anyOf, needsDoctor, needsEr, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
@@ -85,6 +85,12 @@ export const anxiety: SymptomEntry = {
         "몸의 병도 불안처럼 느껴질 수 있어요. 이런 경우인가요?",
         "A physical illness can feel like anxiety. Does any of these apply?",
         [
+          redFlag(
+            "arm-or-jaw",
+            "까닭 없는 팔, 턱, 등 위쪽 통증이 새로 생겨 15분 넘게 가거나 식은땀이 나요",
+            "New, unexplained arm, jaw or upper-back pain, for over 15 minutes or with a cold sweat",
+            "heart-attack",
+          ),
           sign.strokeSigns,
           sign.swollenAirway,
           breathlessWithSwollenLeg,
@@ -105,7 +111,7 @@ export const anxiety: SymptomEntry = {
         lowSugarNotLifting,
         needsEr(
           "stimulant",
-          "각성제, 마약류, 다이어트약을 먹은 뒤 몹시 흥분돼요",
+          "각성제, 마약류, 다이어트약을 먹은 뒤 몹시 초조하고 진정이 안 돼요",
           "Very agitated after a stimulant, street drug or diet pill",
           "poisoning",
         ),

@@ -1,4 +1,4 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
@@ -114,6 +114,13 @@ export const hallucinations: SymptomEntry = {
           "near-sleep",
           "잠들거나 깰 때만 잠깐 있고, 실제가 아닌 걸 알아요",
           "Only for a moment on falling asleep or waking, and known not to be real",
+        ),
+        notSure(
+          needsDoctor(
+            "unclear",
+            "환각이나 망상인지 진료로 확인이 필요해요",
+            "Possible voices, visions or strange beliefs need to be checked",
+          ),
         ),
       ]),
     ],

@@ -102,7 +102,7 @@ export const insomnia: SymptomEntry = {
         weighs(
           10,
           "wants-advice",
-          "잠버릇을 바꿔 봐도 며칠째 잠들기 어려워요",
+          "수면 습관을 바꿔 봐도 며칠째 잠들기 어려워요",
           "Several bad nights despite better sleep habits",
         ),
       ]),
