@@ -1,10 +1,12 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, weighs, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, redFlag, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, lastMeal, worseningNow } from "../../blocks/followUps";
 import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   bellyWhere,
+  bladderBlocked,
   blockedBowel,
   childBellySigns,
   ectopicSigns,
@@ -84,7 +86,36 @@ export const abdominalPain: SymptomEntry = {
       pregnancyFromTeens,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("urgent", "어떻게 아픈가요?", "Is the pain like any of these?", [
+      anyOf("setting", "이런 경우에 해당하나요?", "Does any of these apply?", [
+        sign.sepsisSigns,
+        feverOnChemotherapy,
+        redFlag(
+          "injury",
+          "배를 세게 부딪치거나 교통사고가 난 뒤 배가 계속 아파요",
+          "Lasting belly pain after a hard blow or a crash",
+          "chest-or-belly-injury",
+        ),
+        needsEr(
+          "sudden-one-side",
+          "한쪽 아랫배가 갑자기 심하게 아프고 메스꺼워요",
+          "Sudden, strong pain low on one side, with nausea",
+          "waiting-for-help",
+        ),
+        needsEr(
+          "hernia",
+          "사타구니나 배꼽에 단단하고 아픈 혹이 나와 들어가지 않아요",
+          "A hard, painful bulge in the groin or navel that will not go back",
+          "waiting-for-help",
+        ),
+        needsEr(
+          "older-and-steady",
+          "65세 이상이거나 부정맥이 있는데 심한 복통이 한 시간 넘게 이어져요",
+          "Over an hour of strong belly pain, at 65 or over or with an irregular heartbeat",
+          "waiting-for-help",
+        ),
+        bladderBlocked,
+      ]),
+      anyOf("urgent", "통증이 이런가요?", "Is the pain like any of these?", [
         suddenTesticlePain,
         lowerRightPain,
         steadyUpperPain,
@@ -98,12 +129,14 @@ export const abdominalPain: SymptomEntry = {
         needsEr(
           "fever-or-yellow",
           "배가 아프면서 39 °C 이상 열이 나거나, 몸이 덜덜 떨리거나, 눈이 노래요",
-          "Belly pain with a fever of 39 °C (102.2 °F), shaking chills or yellow eyes",
+          "Belly pain with a fever of 39 °C (102.2 °F) or more, shaking chills or yellow eyes",
+          "waiting-for-help",
         ),
         needsEr(
           "disabling",
           "배가 너무 아파 허리를 펴거나 가만히 있을 수 없어요",
           "Too much belly pain to stand straight or keep still",
+          "waiting-for-help",
         ),
       ]),
       anyOf("other", "그 밖에 해당하는 것이 있나요?", "Does anything else here apply?", [
@@ -134,8 +167,8 @@ export const abdominalPain: SymptomEntry = {
         ),
         needsDoctor(
           "higher-risk",
-          "임신 가능성, 면역 저하, 최근의 배 수술이나 부상이 있어요",
-          "A possible pregnancy, weak immunity, or a recent belly operation or injury",
+          "임신 중이거나(가능성 포함), 면역이 약하거나, 최근 배를 수술하거나 다쳤어요",
+          "Pregnant or possibly pregnant, weak immunity, or a recent belly operation or injury",
         ),
         losingWeight,
       ]),

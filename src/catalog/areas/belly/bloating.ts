@@ -1,13 +1,16 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
   bladderBlocked,
   blockedBowel,
   childBellySigns,
+  ectopicSigns,
   hiddenHeartAttack,
   lastStool,
+  latePregnancyBellySigns,
   losingWeight,
   lowerRightPain,
   pastBellySurgery,
@@ -55,7 +58,7 @@ export const bloating: SymptomEntry = {
   questionSet: {
     id: "bloating",
     questions: [
-      anyOf("danger", "배가 부르면서 이런 증상이 있나요?", "With the bloating, is there any of these?", [
+      anyOf("danger", "배가 빵빵하면서 이런 증상이 있나요?", "With the bloating, is there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         tearingPain,
@@ -65,6 +68,9 @@ export const bloating: SymptomEntry = {
       ]),
       who,
       childBellySigns,
+      pregnancy,
+      ectopicSigns,
+      latePregnancyBellySigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         blockedBowel,
         lowerRightPain,
@@ -74,11 +80,11 @@ export const bloating: SymptomEntry = {
           "liver",
           "간 질환이 있는데 배가 부풀면서 열이 나거나 아파요",
           "Liver disease with a swollen belly and fever or pain",
-          "belly-pain",
+          "waiting-for-help",
         ),
         bladderBlocked,
       ]),
-      anyOf("pattern", "배부름이 이런 양상인가요?", "Does the bloating follow any of these patterns?", [
+      anyOf("pattern", "배가 빵빵한 증상이 이런 양상인가요?", "Does the bloating follow any of these patterns?", [
         needsDoctor(
           "growing",
           "배가 날마다 더 불러 오거나 다리도 부어요",

@@ -23,12 +23,7 @@ export const bleedingAndFaint = redFlag(
   "internal-bleeding",
 );
 
-export const ketoacidosisSigns = redFlag(
-  "ketoacidosis",
-  "당뇨가 있거나 요즘 갈증과 소변이 부쩍 늘었는데, 토하거나 숨을 깊고 빠르게 쉬어요",
-  "Diabetes, or new thirst with much more urine, together with vomiting or deep, fast breathing",
-  "high-blood-sugar",
-);
+export { ketoacidosisSigns } from "../whole-body/blocks";
 
 export const suddenTesticlePain = redFlag(
   "testicle",
@@ -48,35 +43,35 @@ export const blockedBowel = needsEr(
   "blocked",
   "배가 부풀고 토하며 대변도 방귀도 안 나와요",
   "A swollen belly with vomiting, and no stool or gas passing",
-  "belly-pain",
+  "waiting-for-help",
 );
 
 export const lowerRightPain = needsEr(
   "lower-right",
   "오른쪽 아랫배가 계속 아프거나, 걷거나 기침하면 배가 울려요",
   "Steady pain low on the right of the belly, or belly pain that is worse on walking or coughing",
-  "belly-pain",
+  "waiting-for-help",
 );
 
 export const steadyUpperPain = needsEr(
   "upper-belly",
   "윗배의 강한 통증이 2시간 넘게 이어지거나 등, 어깨로 뻗쳐요",
   "Strong upper-belly pain that has not let up for 2 hours, or goes through to the back or shoulder",
-  "belly-pain",
+  "waiting-for-help",
 );
 
 export const driedOut = needsEr(
   "dried-out",
   "12시간 넘게(아이는 8시간) 소변이 없거나, 눈이 퀭하고 기운이 없어요",
   "No urine for 12 hours (8 in a child), or listless with sunken eyes",
-  "dehydration",
+  "waiting-for-help",
 );
 
 export const childBloodyDiarrhea = needsEr(
   "child-bloody-diarrhea",
   "아이가 피 섞인 설사를 해요",
   "A child with bloody diarrhoea",
-  "child-vomiting-diarrhea",
+  "waiting-for-help",
 );
 
 export const onExertion = needsEr(
@@ -175,14 +170,14 @@ export const latePregnancyBellySigns = onlyFor(
       ),
       redFlag(
         "tightening",
-        "배가 규칙적으로 뭉치거나 쉬지 않고 아파요",
-        "Regular tightenings, or belly pain that never lets up",
+        "임신 중에 배가 규칙적으로 뭉치거나, 복통이 쉬지 않고 이어져요",
+        "Regular tightenings in pregnancy, or belly pain that never lets up",
         "pregnancy-warning",
       ),
       redFlag(
         "pre-eclampsia",
-        "갈비뼈 바로 아래가 아프거나, 두통이 있거나, 눈앞이 흐려요",
-        "Pain just under the ribs, a headache or blurred vision",
+        "갈비뼈 바로 아래가 계속 아프거나, 두통이 가라앉지 않거나, 눈앞이 흐려요",
+        "Steady pain just under the ribs, a headache that will not ease, or blurred vision",
         "pregnancy-warning",
       ),
       fewerMovements,
@@ -196,6 +191,7 @@ export const bellyWhere = ask("where", "배 어디가 가장 불편한가요?", 
   answer("lower", "왼쪽이나 가운데 아랫배", "Low on the left, or low in the middle"),
   answer("all-over", "배꼽 주위나 배 전체", "Around the navel, or all over"),
   answer("nowhere", "배는 괜찮아요", "The belly feels fine"),
+  notSure(),
 ]);
 
 export const vomitLook = ask("vomit-look", "토했다면 어떤 것이 나왔나요?", "If there was vomiting, what came up?", [

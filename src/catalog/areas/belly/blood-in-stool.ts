@@ -82,7 +82,7 @@ export const bloodInStool: SymptomEntry = {
           "fever-or-pain",
           "피 섞인 설사와 함께 고열이나 강한 복통이 있어요",
           "Bloody diarrhoea with a high fever or strong belly pain",
-          "belly-pain",
+          "waiting-for-help",
         ),
         needsEr(
           "thinners",
@@ -103,6 +103,11 @@ export const bloodInStool: SymptomEntry = {
           "higher-risk",
           "40세 이상이거나 가족 중에 대장암이 있는데 피가 비쳐요",
           "Bleeding at 40 or over, or with bowel cancer in the family",
+        ),
+        needsDoctor(
+          "on-thinner",
+          "피를 묽게 하는 약을 먹는데 피가 조금이라도 비쳐요",
+          "Any bleeding while on a blood thinner",
         ),
         needsDoctor(
           "no-cause",

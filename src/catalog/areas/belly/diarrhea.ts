@@ -14,6 +14,7 @@ import {
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy, lastUrine, rigorsWhenFrail } from "../whole-body/blocks";
 import {
   bleedingAndFaint,
   childBellySigns,
@@ -96,6 +97,8 @@ export const diarrhea: SymptomEntry = {
       who,
       childBellySigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        sign.vomitedBlood,
+        feverOnChemotherapy,
         childBloodyDiarrhea,
         needsEr(
           "pale-or-bruised",
@@ -111,11 +114,13 @@ export const diarrhea: SymptomEntry = {
           "internal-bleeding",
         ),
         lowerRightPain,
+      ]),
+      anyOf("exposure", "열이 난다면, 이런 경우인가요?", "If there is a fever, does any of these describe it?", [
         needsEr(
           "tropics",
           "말라리아가 있는 지역에 다녀온 뒤 열이 나고 몸이 덜덜 떨려요",
           "Fever and shaking chills after travel to a place with malaria",
-          "fever",
+          "waiting-for-help",
         ),
         needsEr(
           "raw-seafood",
@@ -123,6 +128,7 @@ export const diarrhea: SymptomEntry = {
           "Fever after raw seafood in someone with liver disease",
           "waiting-for-help",
         ),
+        rigorsWhenFrail,
       ]),
       anyOf("pattern", "설사가 이런 양상인가요?", "Does the diarrhoea follow any of these patterns?", [
         needsDoctor("blood", "변에 피나 고름이 섞여요", "Blood or pus in the stool"),
@@ -162,7 +168,7 @@ export const diarrhea: SymptomEntry = {
         ]),
       ),
     ],
-    erBranch: [worseningNow, vomitLook, fitToTravel, howOften, othersIll],
+    erBranch: [worseningNow, vomitLook, fitToTravel, howOften, lastUrine],
     doctorBranch: [howOften, othersIll],
   },
 };

@@ -4,6 +4,7 @@ import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import {
+  childBellySigns,
   foodSticks,
   hiddenHeartAttack,
   losingWeight,
@@ -72,6 +73,7 @@ export const heartburn: SymptomEntry = {
         tearingPain,
       ]),
       who,
+      childBellySigns,
       pregnancy,
       preEclampsiaSigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [

@@ -15,6 +15,7 @@ import {
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { bleedingAndFaint, lastStool, losingWeight, tarryStool } from "./blocks";
 
 const lump = ask("lump", "항문 밖으로 나온 덩어리가 있나요?", "Is there a lump outside the anus?", [
@@ -76,12 +77,13 @@ export const hemorrhoids: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         tarryStool,
         needsEr(
           "abscess",
           "항문 옆이 붓고 아프면서 38 °C 이상 열이 나요",
           "A painful swelling by the anus with a fever of 38 °C (100.4 °F) or more",
-          "skin-infection",
+          "waiting-for-help",
         ),
         needsEr(
           "trapped",

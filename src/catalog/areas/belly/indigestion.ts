@@ -7,6 +7,7 @@ import {
   bellyWhere,
   blockedBowel,
   childBellySigns,
+  ectopicSigns,
   foodSticks,
   hiddenHeartAttack,
   ketoacidosisSigns,
@@ -16,6 +17,7 @@ import {
   steadyUpperPain,
   stomachIrritants,
   tarryStool,
+  tearingPain,
   vomitLook,
 } from "./blocks";
 
@@ -70,11 +72,13 @@ export const indigestion: SymptomEntry = {
         sign.shockSigns,
         sign.vomitedBlood,
         sign.suddenSevereBellyPain,
+        tearingPain,
         ketoacidosisSigns,
       ]),
       who,
       childBellySigns,
       pregnancy,
+      ectopicSigns,
       preEclampsiaSigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         onExertion,

@@ -13,6 +13,7 @@ import {
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { bellyWhere } from "./blocks";
 
 export const jaundice: SymptomEntry = {
@@ -63,14 +64,16 @@ export const jaundice: SymptomEntry = {
           "Took more paracetamol (acetaminophen) than the label allows, or ate wild mushrooms",
           "poisoning",
         ),
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
-        needsEr("fever", "황달과 함께 열이나 오한이 있어요", "Yellowing with fever or chills"),
+        needsEr("fever", "황달과 함께 열이나 오한이 있어요", "Yellowing with fever or chills", "waiting-for-help"),
         needsEr(
           "pain",
           "황달과 함께 윗배가 아프거나 계속 토해요",
           "Yellowing with upper-belly pain or repeated vomiting",
+          "waiting-for-help",
         ),
         needsEr(
           "bleeding",
@@ -82,6 +85,7 @@ export const jaundice: SymptomEntry = {
           "swelling",
           "배가 빠르게 불러 오거나, 창백하고 숨이 차요",
           "The belly is swelling fast, or pale and breathless",
+          "waiting-for-help",
         ),
         needsEr(
           "pregnant",
@@ -93,7 +97,7 @@ export const jaundice: SymptomEntry = {
           "newborn",
           "신생아가 생후 하루 안에 노래졌거나, 손발바닥까지 노랗거나, 잘 안 먹어요",
           "A newborn who turned yellow on the first day, has yellow palms or soles, or feeds poorly",
-          "newborn-jaundice",
+          "waiting-for-help",
         ),
       ]),
       ask("what-is-yellow", "어디가 노란가요?", "What looks yellow?", [

@@ -12,20 +12,24 @@ import {
   type SymptomEntry,
 } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { feverOnChemotherapy } from "../whole-body/blocks";
+import { feverOnChemotherapy, lastUrine, rigorsWhenFrail } from "../whole-body/blocks";
 import {
   bellyWhere,
   blockedBowel,
   childBellySigns,
   driedOut,
+  ectopicSigns,
+  hiddenHeartAttack,
   ketoacidosisSigns,
-  lastStool,
+  latePregnancyBellySigns,
   lowerRightPain,
   othersIll,
   steadyUpperPain,
   suddenTesticlePain,
+  tarryStool,
 } from "./blocks";
 
 const howOften = ask("how-often", "지난 24시간 동안 몇 번 토했나요?", "How many vomits in the last 24 hours?", [
@@ -33,6 +37,19 @@ const howOften = ask("how-often", "지난 24시간 동안 몇 번 토했나요?"
   answer("several", "3~5번", "3 to 5"),
   answer("few", "2번 이하", "2 or fewer"),
 ]);
+
+const earlyPregnancySigns = {
+  ...ectopicSigns,
+  answers: [
+    redFlag(
+      "bleeding-or-headache",
+      "임신 중이거나 임신일 수 있는데, 하혈하거나 두통이 심해요",
+      "Vaginal bleeding or a bad headache, when pregnant or possibly pregnant",
+      "pregnancy-warning",
+    ),
+    ...ectopicSigns.answers.filter(({ id }) => id !== "pain-and-bleeding"),
+  ],
+};
 
 export const nauseaVomiting: SymptomEntry = {
   id: "nausea-vomiting",
@@ -92,7 +109,25 @@ export const nauseaVomiting: SymptomEntry = {
       ),
       who,
       childBellySigns,
+      pregnancyFromTeens,
+      earlyPregnancySigns,
+      latePregnancyBellySigns,
+      onlyFor(
+        ["older"],
+        anyOf(
+          "older",
+          "65세 이상은 큰 병이 메스꺼움으로만 나타나기도 해요. 해당하는 것이 있나요?",
+          "At 65 or over, serious illness can show as nausea. Do any apply?",
+          [hiddenHeartAttack, sign.sepsisSigns, tarryStool, rigorsWhenFrail],
+        ),
+      ),
       anyOf("cause", "이런 상황에서 시작됐나요?", "Did it begin in any of these ways?", [
+        redFlag(
+          "allergen",
+          "음식, 약, 벌 쏘임 직후에 토하면서 두드러기가 나거나 숨이 차요",
+          "Vomiting with hives or breathlessness, soon after a food, medicine or sting",
+          "anaphylaxis",
+        ),
         ketoacidosisSigns,
         redFlag(
           "poison",
@@ -106,12 +141,6 @@ export const nauseaVomiting: SymptomEntry = {
           "Suddenly too unsteady to walk, slurring words or seeing double",
           "stroke",
         ),
-        redFlag(
-          "pregnant-pain",
-          "임신 중이거나 임신일 수 있는데, 날카로운 복통, 하혈, 심한 두통이 있어요",
-          "Sharp belly pain, bleeding or a bad headache, when pregnant or possibly pregnant",
-          "pregnancy-warning",
-        ),
         suddenTesticlePain,
         feverOnChemotherapy,
         needsEr("head-injury", "머리를 부딪친 뒤에 토해요", "Vomiting after a blow to the head", "head-injury"),
@@ -122,6 +151,7 @@ export const nauseaVomiting: SymptomEntry = {
           "no-fluids",
           "24시간(아이는 8시간) 동안 물 한 모금도 못 넘겼어요",
           "Not even sips have stayed down for 24 hours (8 in a child)",
+          "waiting-for-help",
         ),
         lowerRightPain,
         steadyUpperPain,
@@ -147,7 +177,7 @@ export const nauseaVomiting: SymptomEntry = {
               "projectile",
               "아기가 먹을 때마다 분수처럼 토해요",
               "The baby vomits with force after every feed",
-              "child-vomiting-diarrhea",
+              "waiting-for-help",
             ),
           ),
           no,
@@ -162,8 +192,8 @@ export const nauseaVomiting: SymptomEntry = {
         needsDoctor("less-urine", "소변이 평소의 절반도 안 돼요", "Less than half the usual urine", "dehydration"),
         needsDoctor(
           "fever",
-          "39 °C 이상 열이 나거나, 열과 함께 목이나 소변 볼 때가 아파요",
-          "A fever of 39 °C (102.2 °F), or fever with a sore throat or painful urination",
+          "39 °C 이상 열이 나거나, 열이 나면서 목이 아프거나 소변 볼 때 아파요",
+          "A fever of 39 °C (102.2 °F) or more, or fever with a sore throat or painful urination",
         ),
         needsDoctor(
           "diarrhea",
@@ -178,7 +208,7 @@ export const nauseaVomiting: SymptomEntry = {
         needsDoctor(
           "higher-risk",
           "당뇨, 콩팥병, 면역 저하가 있거나 65세 이상인데 여러 번 토했어요",
-          "Diabetes, kidney disease or weak immunity, or repeated vomiting at 65 or over",
+          "Vomited several times, with diabetes, kidney disease, weak immunity or age 65 or over",
         ),
         needsDoctor(
           "pregnant",
@@ -195,7 +225,7 @@ export const nauseaVomiting: SymptomEntry = {
         ]),
       ),
     ],
-    erBranch: [worseningNow, fitToTravel, howOften, bellyWhere, lastStool],
+    erBranch: [worseningNow, fitToTravel, howOften, bellyWhere, lastUrine],
     doctorBranch: [howOften, othersIll],
   },
 };

@@ -1,4 +1,4 @@
-import { anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, lastMeal, worseningNow } from "../../blocks/followUps";
 import { who } from "../../blocks/who";
 import { bellyWhere, stomachIrritants } from "./blocks";
@@ -80,6 +80,9 @@ export const vomitingBlood: SymptomEntry = {
           "코피나 입안의 피를 삼킨 뒤에 토했어요",
           "Vomited after swallowing blood from the nose or mouth",
           "vomiting",
+        ),
+        notSure(
+          needsEr("unclear", "토한 피의 양이나 원인을 알 수 없어요", "Blood in the vomit, of unknown amount or cause"),
         ),
       ]),
     ],
