@@ -61,7 +61,7 @@ export const hivExposure = needsEr(
   "hiv",
   "72시간 안에 HIV에 노출됐을 수 있어요",
   "Possible exposure to HIV in the last 72 hours",
-  "before-your-visit",
+  "waiting-for-help",
 );
 
 export const lastUrine = ask("last-urine", "마지막으로 소변을 본 때가 언제인가요?", "When was urine last passed?", [

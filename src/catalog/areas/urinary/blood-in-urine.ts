@@ -3,6 +3,7 @@ import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { tearingPain } from "../belly/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   feverAtHigherRisk,
   illWithKidneySigns,
@@ -54,10 +55,11 @@ export const bloodInUrine: SymptomEntry = {
         tearingPain,
         sign.sepsisSigns,
         sign.nonFadingRash,
+        feverOnChemotherapy,
         redFlag(
           "pregnant",
-          "임신 20주가 넘었고 피가 질에서 나온 것일 수 있어요",
-          "Over 20 weeks pregnant, and the blood may be from the vagina",
+          "임신 중이고 피가 질에서 나온 것일 수 있어요",
+          "Pregnant, and the blood may be from the vagina",
           "pregnancy-warning",
         ),
       ]),
@@ -82,7 +84,7 @@ export const bloodInUrine: SymptomEntry = {
           "muscles",
           "심한 운동이나 더위 뒤에 근육이 몹시 아프고 소변이 콜라색이에요",
           "Cola-coloured urine with very sore muscles after hard exercise or heat",
-          "dehydration",
+          "waiting-for-help",
         ),
         kidneysFailing,
       ]),

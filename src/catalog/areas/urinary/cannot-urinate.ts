@@ -108,6 +108,13 @@ export const cannotUrinate: SymptomEntry = {
           "물을 적게 마셔 줄었다가 지금은 잘 나와요",
           "It was scant after too little water, and flows well now",
         ),
+        notSure(
+          needsDoctor(
+            "unclear",
+            "소변이 제대로 나오는지 확인이 필요해요",
+            "It is not clear that the bladder is emptying",
+          ),
+        ),
       ]),
     ],
     erBranch: [

@@ -1,9 +1,16 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
-import { preEclampsiaSigns, pregnancyFromTeens } from "../../blocks/pregnancy";
+import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
-import { ectopicSigns, lowerRightPain, steadyUpperPain, suddenTesticlePain, tearingPain } from "../belly/blocks";
+import {
+  ectopicSigns,
+  latePregnancyBellySigns,
+  lowerRightPain,
+  steadyUpperPain,
+  suddenTesticlePain,
+  tearingPain,
+} from "../belly/blocks";
 import {
   feverAtHigherRisk,
   illWithKidneySigns,
@@ -74,7 +81,7 @@ export const flankPain: SymptomEntry = {
       whoAmong(AGE.child, AGE.adult, AGE.older),
       pregnancyFromTeens,
       ectopicSigns,
-      preEclampsiaSigns,
+      latePregnancyBellySigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         stoneLikePain,
         needsEr(
@@ -111,6 +118,11 @@ export const flankPain: SymptomEntry = {
       ]),
       ask("movement", "언제 아픈가요?", "When does it hurt?", [
         needsDoctor("at-rest", "가만히 있어도 옆구리가 계속 아파요", "The flank keeps hurting even at rest"),
+        needsDoctor(
+          "comes-and-goes",
+          "자세와 상관없이 옆구리가 아팠다 말았다 해요",
+          "Flank pain that comes and goes, whatever the position",
+        ),
         needsDoctor(
           "lasting",
           "옆구리가 3일 넘게 아프고 나아지지 않아요",

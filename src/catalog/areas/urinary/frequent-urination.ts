@@ -14,6 +14,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { bladderBlocked, ketoacidosisSigns } from "../belly/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   bloodyOrCloudyUrine,
   feverAtHigherRisk,
@@ -85,6 +86,7 @@ export const frequentUrination: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         needsEr(
           "child-thirst",
           "아이가 물을 부쩍 많이 마시고 살이 빠지거나 기운이 없어요",
@@ -114,6 +116,7 @@ export const frequentUrination: SymptomEntry = {
           "Pain on passing urine, fever or low belly pain",
         ),
         bloodyOrCloudyUrine,
+        needsDoctor("urgency", "요즘 갑자기 소변이 참기 힘들게 급해요", "A new, sudden urge that is hard to hold"),
         needsDoctor(
           "weak-stream",
           "소변 줄기가 약하거나 보고 나도 남은 느낌이에요",

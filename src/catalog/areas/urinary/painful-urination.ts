@@ -1,8 +1,10 @@
 import { answer, anyOf, ask, needsDoctor, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { bladderBlocked, suddenTesticlePain } from "../belly/blocks";
+import { bladderBlocked, ectopicSigns, latePregnancyBellySigns, suddenTesticlePain } from "../belly/blocks";
+import { feverOnChemotherapy, rigorsWhenFrail } from "../whole-body/blocks";
 import {
   bloodyOrCloudyUrine,
   feverAtHigherRisk,
@@ -60,9 +62,14 @@ export const painfulUrination: SymptomEntry = {
         sign.suddenSevereBellyPain,
       ]),
       who,
+      pregnancy,
+      ectopicSigns,
+      latePregnancyBellySigns,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         illWithKidneySigns,
         feverAtHigherRisk,
+        rigorsWhenFrail,
         stoneLikePain,
         bladderBlocked,
       ]),

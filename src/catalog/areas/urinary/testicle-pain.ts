@@ -111,6 +111,7 @@ export const testiclePain: SymptomEntry = {
         ),
         answer("steady", "오늘 시작됐고 더 심해지지는 않아요", "Today, and it is not growing"),
         answer("earlier", "어제나 그 전", "Yesterday or earlier"),
+        notSure(),
       ]),
       fitToTravel,
       ask("side", "어느 쪽인가요?", "Which side is it?", [
