@@ -1,3 +1,4 @@
+import { StaffAnswers } from "../../components/check/StaffAnswers";
 import { StaffSummary } from "../../components/check/StaffSummary";
 import { TaxiCard } from "../../components/check/TaxiCard";
 import { Section } from "../../components/ui/layout";
@@ -29,7 +30,8 @@ export function ShowToStaffScreen({ navigation, route }: ScreenProps<"ShowToStaf
   return (
     <Screen title={t("staff.title")} scrollKey={facilityId}>
       {destination && <TaxiCard name={destination.name} addressText={facility?.addressText} />}
-      <StaffSummary check={check} answered={answered} />
+      <StaffSummary check={check} />
+      <StaffAnswers answered={answered} />
       {others.length > 0 && (
         <Section title={t("staff.choosePlace")}>
           {others.map(({ facilityId, name }) => (

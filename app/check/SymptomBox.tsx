@@ -7,9 +7,12 @@ import { Stack } from "../../components/ui/layout";
 import { Row } from "../../components/ui/Row";
 import { TextField } from "../../components/ui/TextField";
 import { MAX_TEXT_LENGTH, MIN_TEXT_LENGTH } from "../../src/contracts/suggestSymptoms";
+import { useAppDispatch, useAppSelector } from "../../src/hooks/useStore";
 import { useT } from "../../src/i18n/useT";
+import { mentionsSelfHarm } from "../../src/search/crisis";
 import { screenText } from "../../src/search/screening";
 import { deviceSuggestions } from "../../src/search/suggestions";
+import { textTyped } from "../../src/store/typedText";
 import { useAppNavigation } from "../navigation/routes";
 import { useStartCheck } from "../navigation/useStartCheck";
 
@@ -17,12 +20,13 @@ export function SymptomBox({ onTyping }: { onTyping: () => void }) {
   const t = useT();
   const navigation = useAppNavigation();
   const startCheck = useStartCheck();
-  const [text, setText] = useState("");
+  const dispatch = useAppDispatch();
+  const text = useAppSelector((state) => state.typedText);
   const [refused, setRefused] = useState(false);
   const { crisis, length, suggestions } = useLiveReading(text);
 
   function change(typed: string) {
-    setText(typed);
+    dispatch(textTyped(typed));
     setRefused(false);
     onTyping();
   }
@@ -31,8 +35,10 @@ export function SymptomBox({ onTyping }: { onTyping: () => void }) {
   function unlessCrisis(goOn: () => void) {
     const { crisis } = screenText(text);
     Keyboard.dismiss();
-    if (crisis) navigation.navigate("Emergency", { crisis, text });
-    else goOn();
+    if (!crisis) return goOn();
+    navigation.navigate("Emergency", { crisis, text });
+    // Such words are not left on Home for the next person who picks up the phone.
+    if (mentionsSelfHarm(text)) dispatch(textTyped(""));
   }
 
   function submit() {

@@ -58,7 +58,7 @@ export function RootNavigator() {
             />
             <Stack.Screen name="Text119" getComponent={() => Text119Screen} />
             <Stack.Screen name="Guides" getComponent={() => GuidesScreen} />
-            <Stack.Screen name="Guide" getComponent={() => GuideScreen} getId={({ params }) => params.guideId} />
+            <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
             <Stack.Screen name="GuideSteps" getComponent={() => GuideStepsScreen} />
             <Stack.Screen name="CprCoach" getComponent={() => CprCoachScreen} />
             <Stack.Screen name="FacilityDetail" getComponent={() => FacilityDetailScreen} />

@@ -2,20 +2,16 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { Page, type PageProps } from "../../components/ui/Page";
 import { PageHeader } from "../../components/ui/PageHeader";
-import { SaveFailedStrip } from "../../components/history/SaveFailedStrip";
 import { EMERGENCY_NUMBER } from "../../src/emergency/numbers";
-import { useAppDispatch, useAppSelector } from "../../src/hooks/useStore";
-import { saveRetried } from "../../src/store/persistence/requests";
 import { useAppNavigation } from "./routes";
+import { SaveFailure } from "./SaveFailure";
 import { useDial } from "./useDial";
 
 /** A page with what every screen shares: its title, the way back, 119, and word of a failed save. */
 export function Screen({ title, label, ...page }: PageProps & { title: string; label?: string }) {
   const navigation = useAppNavigation();
   const dial = useDial();
-  const dispatch = useAppDispatch();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const saveFailed = useAppSelector((state) => state.storageStatus.saveFailed);
   const header = (
     <>
       <PageHeader
@@ -24,7 +20,7 @@ export function Screen({ title, label, ...page }: PageProps & { title: string; l
         onBack={isTab ? undefined : navigation.goBack}
         onCall={() => dial(EMERGENCY_NUMBER)}
       />
-      {saveFailed && <SaveFailedStrip onRetry={() => dispatch(saveRetried())} />}
+      <SaveFailure />
     </>
   );
   return <Page header={header} aboveTabBar={isTab} {...page} />;

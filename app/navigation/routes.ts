@@ -31,7 +31,7 @@ export type StackRoutes = {
 
   Guides: undefined;
   Guide: { guideId: string; patient?: Patient };
-  GuideSteps: { guideId: string };
+  GuideSteps: { guideId: string; age: GuideAge };
   CprCoach: { age?: GuideAge } | undefined;
 
   FacilityDetail: { facilityId: string; checkId?: string };

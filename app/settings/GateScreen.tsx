@@ -7,6 +7,7 @@ import { EMERGENCY_NUMBER } from "../../src/emergency/numbers";
 import { useSettings } from "../../src/hooks/useSettings";
 import { useT } from "../../src/i18n/useT";
 import { DISCLAIMER_VERSION } from "../../src/store/settings";
+import { SaveFailure } from "../navigation/SaveFailure";
 import { useDial } from "../navigation/useDial";
 
 export function GateScreen() {
@@ -24,6 +25,7 @@ export function GateScreen() {
         />
       }
     >
+      <SaveFailure />
       <LanguageSwitch onChange={(language) => change({ language })} />
       <DisclaimerNotices onCall={() => dial(EMERGENCY_NUMBER)} />
     </Page>

@@ -5,8 +5,16 @@ import { facilitySlices } from "./facilitySlices";
 import { everythingErased } from "./persistence/requests";
 import { settingsSlice } from "./settings";
 import { readEnded, storageStatusSlice } from "./storageStatus";
+import { typedTextSlice } from "./typedText";
 
-const slices = combineSlices(settingsSlice, checksSlice, draftsSlice, storageStatusSlice, ...facilitySlices);
+const slices = combineSlices(
+  settingsSlice,
+  checksSlice,
+  draftsSlice,
+  typedTextSlice,
+  storageStatusSlice,
+  ...facilitySlices,
+);
 
 export type RootState = ReturnType<typeof slices>;
 

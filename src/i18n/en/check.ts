@@ -24,7 +24,7 @@ export const check = {
   questions: {
     number: "Question %{number}",
     progress: "Progress",
-    pickFirst: "Pick the first one that applies.",
+    pickFirst: "Pick the first one that applies, or “None of these” at the end.",
   },
   careLevel: {
     call: {
@@ -76,6 +76,8 @@ export const check = {
     time: "Checked at (Korea time)",
     findings: "Main findings",
     answers: "Answers",
+    denied: "Asked about, and not present",
+    deniedSign: "No: %{sign}",
     driver: "For a taxi driver",
     takeMe: "Please take me here.",
     choosePlace: "Show a taxi driver where to go",

@@ -26,7 +26,7 @@ export const check: typeof english = {
   questions: {
     number: "질문 %{number}",
     progress: "진행 상황",
-    pickFirst: "위에서부터 읽고, 처음 해당하는 것을 고르세요.",
+    pickFirst: "처음 해당하는 것을 고르세요. 없으면 맨 아래 ‘해당 없음’을 누르세요.",
   },
   careLevel: {
     call: {
@@ -77,6 +77,8 @@ export const check: typeof english = {
     time: "확인한 시각",
     findings: "주요 증상",
     answers: "답변",
+    denied: "없다고 답한 증상",
+    deniedSign: "[없음] %{sign}",
     driver: "택시 기사님께",
     takeMe: "이곳으로 가 주세요.",
     choosePlace: "택시 기사님께 보여 줄 곳",
