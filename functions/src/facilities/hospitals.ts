@@ -13,14 +13,8 @@ function keepProvince(source: Source, names: string[]) {
   const rosters = Object.entries(DEPARTMENT_CODES).map(([department, QD]) => {
     async function load() {
       const filters = names.map((Q0) => ({ Q0, QD }));
-      return new Set(
-        await source.readList({
-          operation: "hospitals",
-          filters,
-          read: (row) => idOf("hospital", row),
-          mayBeEmpty: true,
-        }),
-      );
+      // Every province has every department, so here too no rows is a failure.
+      return new Set(await source.readList({ operation: "hospitals", filters, read: (row) => idOf("hospital", row) }));
     }
     return { department, ids: keep(load, DAILY, source.now) };
   });

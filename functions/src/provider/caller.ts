@@ -19,6 +19,9 @@ const REST_MS: Partial<Record<Remedy, number>> = {
   person: minutesToMilliseconds(5),
 };
 
+/** A province needs 17 hospital lists. In an outage, a short rest stops each from spending its own retries. */
+const OUTAGE = { failuresInARow: 10, restMs: 3_000 };
+
 /** Calls one operation for single pages, within the provider's limits. Throws only `ProviderFailure`. */
 export function createCaller({ url, key, now }: Connection, operation: OperationName) {
   const { path, timeoutMs } = OPERATIONS[operation];
@@ -26,6 +29,7 @@ export function createCaller({ url, key, now }: Connection, operation: Operation
   // The portal shows the key both plain and percent-encoded, and rejects one that is encoded twice.
   const serviceKey = unescape(key.trim());
   let rest: { until: number; failure: ProviderFailure } | undefined;
+  let failuresInARow = 0;
 
   async function call(query: Query) {
     if (rest && now() < rest.until) throw rest.failure;
@@ -33,11 +37,14 @@ export function createCaller({ url, key, now }: Connection, operation: Operation
       const search = new URLSearchParams({ serviceKey, ...query, _type: "json" });
       const signal = AbortSignal.timeout(timeoutMs);
       const response = await fetch(`${url.replace(/\/$/, "")}/${path}?${search}`, { signal });
-      return readPage(response.status, await response.text());
+      const page = readPage(response.status, await response.text());
+      failuresInARow = 0;
+      return page;
     } catch (error) {
       const failure = error instanceof ProviderFailure ? error : new ProviderFailure("unreachable", "retry");
-      const restMs = REST_MS[failure.remedy];
-      if (restMs) rest = { until: now() + restMs, failure };
+      const isOutage = ++failuresInARow >= OUTAGE.failuresInARow;
+      const until = now() + (REST_MS[failure.remedy] ?? (isOutage ? OUTAGE.restMs : 0));
+      if (until > (rest?.until ?? 0)) rest = { until, failure };
       throw failure;
     }
   }

@@ -1,14 +1,11 @@
 import { memoize } from "es-toolkit/function";
-import { range, sumBy } from "es-toolkit/math";
 import { isNotNil } from "es-toolkit/predicate";
 import type { Logger } from "../logger";
 import { isRow, type Row } from "../rows/fields";
 import { createCaller, type Connection } from "./caller";
 import { ProviderFailure } from "./failure";
-import { OPERATIONS, type Filter, type OperationName } from "./operations";
-
-/** If the provider shrank its pages this far, one list would cost a fifth of the day's quota. */
-const MAX_PAGES = 200;
+import type { Filter, OperationName } from "./operations";
+import { allPages } from "./paging";
 
 export type ListQuery<Item> = {
   operation: OperationName;
@@ -32,14 +29,7 @@ export function createProviderClient(connection: Connection, logger: Logger) {
       return { totalCount, rowCount: items.length, kept: items.filter(isRow).map(read).filter(isNotNil) };
     }
 
-    // The provider may return fewer rows than were asked for, so the first page sets the size of the rest.
-    const first = await page(1, OPERATIONS[operation].pageSize);
-    const pageCount = first.rowCount > 0 ? Math.ceil(first.totalCount / first.rowCount) : 1;
-    if (pageCount > MAX_PAGES) throw new ProviderFailure("pages-too-small", "person");
-    const others = await Promise.all(range(2, pageCount + 1).map((pageNo) => page(pageNo, first.rowCount)));
-    const pages = [first, ...others];
-    if (sumBy(pages, ({ rowCount }) => rowCount) < first.totalCount) throw new ProviderFailure("incomplete", "later");
-    return pages.flatMap(({ kept }) => kept);
+    return (await allPages(operation, page)).flatMap(({ kept }) => kept);
   }
 
   /** The whole list or a failure, never a part of it. */

@@ -16,11 +16,10 @@ type Counts = Record<
 /** So many of each kind of place, within reach of a centre. */
 export type Town = { centre: Site; reachM: number; counts: Counts };
 
-export const GANGNAM_STATION = { lat: 37.4979, lng: 127.0276 };
+export const GANGNAM_STATION: Site = { lat: 37.4979, lng: 127.0276, province: "서울특별시", district: "강남구" };
 
 const UNDESIGNATED = "G009";
 const TOWER_FLOORS = 32;
-const gangnam = { ...GANGNAM_STATION, province: "서울특별시", district: "강남구" };
 
 /** Half of a merged province's districts keep its former name, since the real service may use either. */
 export function centreOf({ lat, lng, sidoKo, nameKo, formerNames }: District, index: number): Site {
@@ -30,7 +29,7 @@ export function centreOf({ lat, lng, sidoKo, nameKo, formerNames }: District, in
 
 const SAMPLE_TOWNS: Town[] = [
   {
-    centre: gangnam,
+    centre: GANGNAM_STATION,
     reachM: 2_800,
     counts: {
       ers: 4,
@@ -69,11 +68,11 @@ export function sampleData(towns = SAMPLE_TOWNS): Dataset {
     );
 
   const nightPharmacy = {
-    ...make.pharmacy({ ...gangnam, lat: 37.4991, lng: 127.0288 }),
+    ...make.pharmacy({ ...GANGNAM_STATION, lat: 37.4991, lng: 127.0288 }),
     dutyName: "예시 심야약국",
     ...hoursFields(DUTY_DAYS, everyDay("2200-0200")),
   };
-  const tower = { ...gangnam, lat: 37.4952, lng: 127.0331 };
+  const tower = { ...GANGNAM_STATION, lat: 37.4952, lng: 127.0331 };
   const towerAeds = range(1, TOWER_FLOORS + 1).flatMap((floor) =>
     ["동쪽", "서쪽"].map((side) => ({
       ...make.aed(tower),
