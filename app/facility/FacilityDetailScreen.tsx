@@ -8,7 +8,6 @@ import { HoursCard } from "../../components/facility/HoursCard";
 import { HoursPills } from "../../components/facility/HoursPills";
 import { NoticesCard } from "../../components/facility/NoticesCard";
 import { PlaceHeading } from "../../components/facility/PlaceHeading";
-import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Columns, Inline } from "../../components/ui/layout";
@@ -81,15 +80,7 @@ function FacilityDetail({ facility, checkId }: { facility: Facility; checkId?: s
           <HoursPills facility={facility} now={now} />
         </Inline>
       </Card>
-      {freshness.kind === "unavailable" ? (
-        <Banner
-          icon="cloud-offline"
-          title={t("places.offline", { time })}
-          action={{ label: t("common.retry"), onPress: retry }}
-        />
-      ) : (
-        <FreshnessBanner freshness={freshness} now={now} onRetry={retry} />
-      )}
+      <FreshnessBanner freshness={freshness} now={now} onRetry={retry} />
       {type === "aed" && (
         <Card tone="warning" icon="flash" title={t("facility.placement")}>
           <Text variant="heading">{facility.placementNote ?? t("facility.noPlacement")}</Text>

@@ -4,9 +4,10 @@ import { FreshnessBanner } from "../../components/facility/FreshnessBanner";
 import { PlaceList } from "../../components/facility/PlaceList";
 import { FacilityMap } from "../../components/map/FacilityMap";
 import { FilterBar } from "../../components/map/FilterBar";
-import { MapLayout, MapToolbar } from "../../components/map/MapLayout";
+import { MapLayout } from "../../components/map/MapLayout";
 import { MapSummary } from "../../components/map/MapSummary";
 import { Banner } from "../../components/ui/Banner";
+import { Beside } from "../../components/ui/Beside";
 import { Button } from "../../components/ui/Button";
 import { Margins, Stack } from "../../components/ui/layout";
 import { Skeleton } from "../../components/ui/Skeleton";
@@ -64,19 +65,16 @@ export function PlaceFinder({ origin, filters: tapped, view, onFilter, onView }:
   );
 
   const otherView = view === "map" ? "list" : "map";
+  const viewToggle = (
+    <Button variant="secondary" icon={otherView} label={t(`map.show.${otherView}`)} onPress={() => onView(otherView)} />
+  );
   const header = (
     <>
-      <MapToolbar
-        origin={<OriginControl origin={origin} />}
-        toggle={
-          <Button
-            variant="secondary"
-            icon={otherView}
-            label={t(`map.show.${otherView}`)}
-            onPress={() => onView(otherView)}
-          />
-        }
-      />
+      <Margins>
+        <Beside trailing={viewToggle}>
+          <OriginControl origin={origin} />
+        </Beside>
+      </Margins>
       <FilterBar filters={tapped} unit={unit} onChange={onFilter} />
       <Margins>
         <Stack>

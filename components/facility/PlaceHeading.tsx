@@ -4,7 +4,9 @@ import type { FacilityType } from "../../src/facilities/facility";
 import { readableName } from "../../src/i18n/facilityText";
 import { useLanguage, useT } from "../../src/i18n/useT";
 import { color, space, tones } from "../../src/ui/tokens";
+import { Beside } from "../ui/Beside";
 import { Icon } from "../ui/Icon";
+import { Stack } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { FACILITY_LOOK } from "./facilityLook";
 
@@ -16,8 +18,8 @@ export function PlaceHeading({ name, type, distance, large, trailing }: Props) {
   const romanised = readableName(name, useLanguage());
   const { icon, tone } = FACILITY_LOOK[type];
   return (
-    <View style={styles.heading}>
-      <View style={styles.words}>
+    <Beside trailing={trailing}>
+      <Stack gap="xxs">
         <Text variant={large ? "prompt" : "strong"}>{name}</Text>
         {romanised !== undefined && (
           <Text variant="detail" color={color.muted}>
@@ -28,14 +30,11 @@ export function PlaceHeading({ name, type, distance, large, trailing }: Props) {
           <Icon name={icon} color={tones[tone].text} size="sm" />
           <Text variant="detail">{[t(`facilityType.${type}`), distance].filter(Boolean).join(" · ")}</Text>
         </View>
-      </View>
-      {trailing}
-    </View>
+      </Stack>
+    </Beside>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", gap: space.sm },
-  words: { flex: 1, gap: space.xxs },
   kind: { flexDirection: "row", alignItems: "center", gap: space.xs },
 });

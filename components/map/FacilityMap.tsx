@@ -4,7 +4,6 @@ import { clustersAt, spreadM, zoomOf, type Cluster } from "../../src/facilities/
 import { METRES_PER_KM } from "../../src/facilities/distance";
 import type { Point } from "../../src/facilities/facility";
 import type { Place } from "../../src/facilities/places";
-import { isInView } from "./viewport";
 import { originText } from "../../src/i18n/facilityText";
 import { useLanguage, useT } from "../../src/i18n/useT";
 import type { KnownOrigin } from "../../src/regions/origin";
@@ -15,6 +14,7 @@ import { IconButton } from "../ui/IconButton";
 import { markerFor } from "./markers";
 import { OriginPin } from "./Pins";
 import { useCamera } from "./useCamera";
+import { isInView, pointsApart } from "./viewport";
 
 /** Places this close together are in one building, and no zoom would part them. */
 const ONE_BUILDING_M = 40;
@@ -41,13 +41,14 @@ export const FacilityMap = memo(function FacilityMap(props: Props) {
   const language = useLanguage();
   const radiusM = radiusKm * METRES_PER_KM;
   const { target, view, isPanned, onMoved, moveTo } = useCamera(centre, radiusM);
-  const zoom = zoomOf(Math.min(useWindowDimensions().width, size.page), view.lngSpan);
+  const width = Math.min(useWindowDimensions().width, size.page);
+  const zoom = zoomOf(width, view.lngSpan);
   const clusters = useMemo(() => clustersAt(places, zoom), [places, zoom]);
 
   function open(cluster: Cluster) {
     const spread = spreadM(cluster);
-    if (spread > ONE_BUILDING_M) moveTo(cluster, spread * ZOOM_MARGIN);
-    else onOpen(cluster.places.map(({ facility }) => facility.id));
+    if (spread > ONE_BUILDING_M) moveTo(cluster[0].facility, spread * ZOOM_MARGIN);
+    else onOpen(cluster.map(({ facility }) => facility.id));
   }
 
   function recentre() {
@@ -55,20 +56,17 @@ export const FacilityMap = memo(function FacilityMap(props: Props) {
     moveTo(origin.point, radiusM);
   }
 
-  const { lat, lng } = origin.point;
-  const markers: MapMarker[] = [
-    {
-      lat,
-      lng,
-      key: origin.status,
-      label: originText(t, origin),
-      pin: <OriginPin isOwn={origin.status === "own"} />,
-      onPress: recentre,
-    },
-    ...clusters
-      .filter((cluster) => isInView(view, cluster))
-      .map((cluster) => ({ ...markerFor(cluster, language, now), onPress: () => open(cluster) })),
-  ];
+  const inView = clusters.filter(([{ facility }]) => isInView(view, facility));
+  const onOrigin = inView.find(([{ facility }]) => pointsApart(view, width, facility, origin.point) < size.touch);
+  const markers: MapMarker[] = inView.map((cluster) => ({
+    ...markerFor(cluster, cluster === onOrigin ? origin.status : null, language, now),
+    onPress: () => open(cluster),
+  }));
+  if (!onOrigin) {
+    const { lat, lng } = origin.point;
+    const pin = <OriginPin kind={origin.status} />;
+    markers.push({ lat, lng, key: origin.status, label: originText(t, origin), pin, onPress: recentre });
+  }
 
   return (
     <View testID="map" style={styles.map}>

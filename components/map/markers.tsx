@@ -9,10 +9,16 @@ import { translators } from "../../src/i18n/translate";
 import type { MapMarker } from "../../src/services/mapView";
 import { PlacePin, type PinLook } from "./Pins";
 
-function lookOf(places: Place[]): PinLook {
+function lookOf(places: Place[], covers: PinLook["covers"]): PinLook {
   const types = uniq(places.map(({ facility }) => facility.type));
   const type = types.length === 1 ? (types[0] ?? null) : null;
-  return { type, count: places.length, open: places.some(isOpen), hidesEr: type === null && types.includes("er") };
+  return {
+    type,
+    count: places.length,
+    open: places.some(isOpen),
+    hidesEr: type === null && types.includes("er"),
+    covers,
+  };
 }
 
 function placeLabel({ facility: { name, type, hours } }: Place, language: Language, now: Date): string {
@@ -35,14 +41,19 @@ function clusterLabel({ type, count, hidesEr }: PinLook, language: Language): st
   return t(hidesEr ? "map.clusterWithEr" : "places.count", { count });
 }
 
-export function markerFor({ lat, lng, places }: Cluster, language: Language, now: Date): Omit<MapMarker, "onPress"> {
-  const [first] = places;
-  const look = lookOf(places);
+export function markerFor(
+  cluster: Cluster,
+  covers: PinLook["covers"],
+  language: Language,
+  now: Date,
+): Omit<MapMarker, "onPress"> {
+  const { id, lat, lng } = cluster[0].facility;
+  const look = lookOf(cluster, covers);
   return {
     lat,
     lng,
-    key: [first?.facility.id, ...Object.values(look)].join(),
-    label: first && look.count === 1 ? placeLabel(first, language, now) : clusterLabel(look, language),
+    key: [id, ...Object.values(look)].join(),
+    label: look.count === 1 ? placeLabel(cluster[0], language, now) : clusterLabel(look, language),
     pin: <PlacePin {...look} />,
   };
 }

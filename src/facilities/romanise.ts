@@ -44,6 +44,8 @@ const SIGNBOARD_WORDS: Record<string, string> = {
   도서관: "Library",
   소방서: "Fire Station",
   경찰서: "Police Station",
+  지역: "Area",
+  무역: "Trade",
   호텔: "Hotel",
   빌딩: "Building",
 };
@@ -55,6 +57,7 @@ const ENDINGS: Record<string, string> = {
   안과: "Eye",
   치과: "Dental",
   의원: "Clinic",
+  역: "Station",
 };
 
 const KNOWN_WORD = new RegExp(

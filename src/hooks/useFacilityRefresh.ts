@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import type { Facility } from "../facilities/facility";
-import { freshnessOf } from "../facilities/feeds";
+import type { Freshness } from "../facilities/feeds";
 import type { Search } from "../facilities/search";
 import { hasExpired, selectPool } from "../store/facilityLists";
 import { useFeeds } from "./useFeeds";
@@ -21,5 +21,8 @@ export function useFacilityRefresh(facility: Facility, now: Date, inView: boolea
     [isNeeded, type, isDentist],
   );
   const { feeds, retry } = useFeeds(searches, facility, now, inView);
-  return { freshness: freshnessOf(feeds, [{ facility }]), retry };
+  const failed = feeds.find(({ status }) => status === "failed");
+  const asOfMs = cachedAtMs ?? Date.parse(facility.fetchedAt);
+  const freshness: Freshness = failed ? { kind: "cached", asOfMs, retrying: failed.busy } : { kind: "live" };
+  return { freshness, retry };
 }

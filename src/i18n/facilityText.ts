@@ -1,5 +1,7 @@
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
 import { round } from "es-toolkit/math";
 import type { Language } from "../catalog/localized";
 import { distanceM, METRES_PER_KM } from "../facilities/distance";
@@ -75,6 +77,14 @@ export function dayHoursText(t: Translate, spans: Span[]): string {
   return lines.join("\n") || t("hours.dayOff");
 }
 
+/** By the phone's own clock, with no more of the date than it takes. */
+export function pastTimeText(t: Translate, thenMs: number, now: Date, language: Language): string {
+  const daysAgo = differenceInCalendarDays(now, thenMs);
+  if (daysAgo > 1) return formatMoment(new Date(thenMs).toISOString(), language);
+  const time = format(thenMs, "HH:mm");
+  return daysAgo === 1 ? t("places.yesterday", { time }) : time;
+}
+
 export function bedsText(t: Translate, free: number | null, total: number | undefined): string {
   if (free === null) return t("beds.notReported");
   if (free === 0) return t("beds.full");
@@ -88,6 +98,7 @@ export function bedsAgeText(t: Translate, updatedAt: string | null, now: Date, l
 
 function updatedText(t: Translate, updatedAt: string, now: Date, language: Language): string {
   const minutes = differenceInMinutes(now, updatedAt);
-  if (minutes >= minutesInHour) return t("beds.updatedAt", { time: formatMoment(updatedAt, language) });
+  if (minutes >= minutesInHour)
+    return t("beds.updatedAt", { time: pastTimeText(t, Date.parse(updatedAt), now, language) });
   return minutes < 1 ? t("beds.updatedNow") : t("beds.updatedMinutesAgo", { minutes });
 }

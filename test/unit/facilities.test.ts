@@ -83,13 +83,13 @@ describe("clusters", () => {
 
   test("a thousand places make a few pins, and each is under exactly one", () => {
     const clusters = clustersAt(aeds(1000, 0.005), zoomOf(360, 0.07));
-    const ids = clusters.flatMap(({ places }) => places.map(({ facility }) => facility.id));
+    const ids = clusters.flatMap((places) => places.map(({ facility }) => facility.id));
     expect(clusters.length).toBeLessThan(10);
     expect([ids.length, new Set(ids).size]).toEqual([1000, 1000]);
   });
 
   test("close up, neighbours part and 64 AEDs on one point stay one pin", () => {
     expect(clustersAt(aeds(5, 0.1), zoomOf(360, 0.0001))).toHaveLength(5);
-    expect(clustersAt(aeds(64, 0), zoomOf(360, 0.0001)).map(({ places }) => places.length)).toEqual([64]);
+    expect(clustersAt(aeds(64, 0), zoomOf(360, 0.0001)).map((places) => places.length)).toEqual([64]);
   });
 });
