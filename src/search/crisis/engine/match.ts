@@ -2,7 +2,7 @@ import { memoize } from "es-toolkit/function";
 import { DENIAL } from "../vocabulary/denial";
 import type { Pattern } from "./patterns";
 import type { Message } from "./reader";
-import { gapBetween, inOneClause, type Span } from "./units";
+import { gapBetween, unitsBetween, type Span } from "./units";
 
 // Distances count English words or Korean syllables, since frightened people leave out punctuation.
 const CLAUSE_REACH = 10;
@@ -21,7 +21,8 @@ const overlaps = within(-1);
 
 /** Makes a function that tells whether a message states a pattern: mentions it, and does not deny it. */
 export function createMatcher({ units, mentions, leadsInto }: Message): (pattern: Pattern) => boolean {
-  const sharesClause: Link = (a, b) => gapBetween(a, b) <= CLAUSE_REACH && inOneClause(units, a, b);
+  const sharesClause: Link = (a, b) =>
+    gapBetween(a, b) <= CLAUSE_REACH && !unitsBetween(units, a, b).some((unit) => unit.endsClause);
 
   const comesAfter = (cue: Pattern, span: Span) => mentioned(cue).some((it) => leadsInto(it, span));
   const comesBefore = (cue: Pattern, span: Span) =>
@@ -39,7 +40,7 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
 
   const explainedBy: Link = (span, reason) =>
     gapBetween(span, reason) <= SENTENCE_REACH &&
-    !units.slice(reason.end, span.start).some((unit) => unit.text === ".") &&
+    !unitsBetween(units, span, reason).some((unit) => unit.text === ".") &&
     !mentioned(DENIAL.turn).some((turn) => turn.start >= reason.end && turn.end <= span.end);
 
   const stated = memoize((pattern: Pattern): Span[] => mentioned(pattern).filter((span) => !isDenied(span)));

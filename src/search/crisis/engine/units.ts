@@ -36,6 +36,6 @@ export function toUnits(text: string): Unit[] {
 /** How many units lie between two spans; negative when they overlap. */
 export const gapBetween = (a: Span, b: Span) => Math.max(a.start, b.start) - Math.min(a.end, b.end);
 
-export function inOneClause(units: Unit[], a: Span, b: Span): boolean {
-  return !units.slice(Math.min(a.end, b.end), Math.max(a.start, b.start)).some((unit) => unit.endsClause);
+export function unitsBetween(units: Unit[], a: Span, b: Span): Unit[] {
+  return units.slice(Math.min(a.end, b.end), Math.max(a.start, b.start));
 }

@@ -50,10 +50,26 @@ export const CANNOT_BREATHE = except(
   { en: `air conditioning/conditioner/con/purifier` },
 );
 
-export const HARD_TO_BREATHE = words({
+const BREATH = except(
+  { ko: `숨, 호흡, 숨소리`, en: `breathe, breath` },
+  {
+    ko: `숨 쉴/들이쉴/들이마실/내쉴 때, 숨 쉬면/참다/차다, 숨 쉴 틈/새, 호흡기, 호흡법`,
+    en: `bad/morning/deep breath, breath smell/stink, when/as i/he/she breathe, hold breath, breathing exercise,
+      short/shortness/out of breath`,
+  },
+);
+
+const GOING_WRONG = words({
+  ko: `이상하다, 심상치, 힘겹다, 버겁다, 약해지다, 가늘다, 얕다, 느려지다, 불규칙, 엉망, 안 좋다, 나빠지다`,
+  en: `badly, harder, difficult, difficulty, struggle, impossible, labored, laboured, ragged, erratic, abnormal, weak,
+    faint, failing, wrong, terrible, scary, poorly, slowing`,
+});
+
+export const HARD_TO_BREATHE = anyOf(near(BREATH, GOING_WRONG), {
   ko: `숨 쉬다 힘들다/어렵다/곤란/버겁다/힘겹다/괴롭다/벅차다,
     호흡 곤란/힘들다/어렵다/이상/불규칙/약하다/가쁘다/불안정, 숨 막히다/맥히다, 숨 이상하다/약하다/얕다,
-    공기/산소/숨 모자라다/부족, 숨 쉬다 ... 힘들어하다/괴로워하다, 숨/호흡 ... 힘들게/힘겹게, 숨 쉬다 ... 힘들다`,
+    공기/산소/숨 모자라다/부족, 숨 쉬다 ... 힘들어하다/괴로워하다, 숨/호흡 ... 힘들게/힘겹게, 숨 쉬다 ... 힘들다,
+    힘들게/힘겹게/어렵게 숨`,
   en: `hard/difficult/tough/harder/struggle to breathe/breath, trouble/difficulty/problem breathing/breath,
     hard time breathing, difficulty/trouble in/with/to breathe, breathing difficulty/trouble,
     labored/laboured/shallow breathing,
@@ -79,8 +95,8 @@ export const CANNOT_SPEAK = words({
 });
 
 export const SWOLLEN = words({
-  ko: `붓다, 부어오르다, 부풀다, 붓기, 부기, 부종, 퉁퉁, 땡땡`,
-  en: `swell, puffy, puff up, blow/blew up, balloon, huge, getting big/bigger/thick, twice size`,
+  ko: `붓다, 부어오르다, 부풀다, 붓기, 부기, 부종, 퉁퉁, 땡땡, 탱탱`,
+  en: `swell, puffy, puff up, blow/blew up, balloon, huge, getting big/bigger/thick, twice size, double in size`,
 });
 
 export const SWEATING = words({

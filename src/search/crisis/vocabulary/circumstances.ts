@@ -66,9 +66,9 @@ export const FINE_NOW = words({
 });
 
 export const SEVERE = words({
-  ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬`,
+  ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬, 심각, 장난 아니다`,
   en: `severe, severely, intense, extreme, terrible, horrible, excruciating, unbearable, worst, massive, agony,
-    really/very/so bad, badly`,
+    really/very/so bad, badly, awful, insane, serious`,
 });
 
 /** Things that collapse, choke or stop responding without anyone being in danger. */

@@ -1,6 +1,6 @@
 import { anyOf, except, words } from "../engine/patterns";
 
-const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/one/not/cannot, why/or not, not sure/know/only` });
+const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/not/cannot, why/or not, not sure/know/only` });
 
 const NEGATION_BEFORE = words({
   ko: `안`,
@@ -25,7 +25,7 @@ const TOPIC_BEFORE = words({
     learn/read/article/book/video/essay/paper/question/information/info/documentary/podcast/report/lecture about/on,
     recover/recovery/rehab from/after, survived, died of/from, since, prone to, dream/nightmare about/of, used to,
     what sign/symptom of, what warning/early/first sign/symptom of, to spot/recognize/recognise,
-    screen/test/medication/medicine/meds for`,
+    screen/test/medication/medicine/meds for, almost/nearly give me`,
 });
 
 const TOPIC_AFTER = words({
@@ -33,7 +33,7 @@ const TOPIC_AFTER = words({
     검진, 위험, 확률, 통계, 뉴스, 기사, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은, 전조 증상 궁금/뭐/알다/알려,
     초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤, 적 있다, 줄 알았, 까 봐/걱정/무섭다/겁,
     돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용, 전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다,
-    사고 예방/방지, 수칙`,
+    사고 예방/방지, 수칙, 올/날/걸릴/일으킬/당할 뻔`,
   en: `class, course, training, lesson, certification, certificate, prevention, awareness, risk, hazard, survivor,
     rehab, recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in`,
 });
@@ -45,7 +45,7 @@ export const DENIAL = {
     TOPIC_BEFORE,
   ),
   after: anyOf(except(NEGATION_AFTER, { ko: `지 않을까/않나/않은지` }), TOPIC_AFTER),
-  opensList: except({ en: `no, without, deny, never, neither, not have` }, NOT_A_DENIAL),
+  opensList: except({ en: `no, without, deny, never, neither, not have` }, NOT_A_DENIAL, { en: `no one` }),
   /** What was said before one of these no longer explains away what comes after it. */
   turn: words({
     ko: `지금, 방금, 갑자기, 오늘, 이번, 이제, 근데, 그런데`,

@@ -9,7 +9,7 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   they: "theyre",
   there: "theres",
   what: "whats, wats",
-  and: "n, nd",
+  and: "n",
   "want to": "wanna, wana",
   "going to": "gonna, gona, imma, finna",
   "a lot": "alot",

@@ -4,9 +4,10 @@ import { happeningNow, SUDDENLY } from "../circumstances";
 
 const ANAPHYLAXIS = words({
   ko: `아나필락시스, 아나필락틱, 아나필라시스, 아낙필라시스, 알레르기/알러지/과민성 쇼크,
-    에피펜 맞다/놓다/놨/찌르다/썼/사용했`,
+    에피펜 맞다/놓다/놨/찌르다/썼/사용했, 심한/급성 알레르기/알러지 반응`,
   en: `anaphylaxis, anaphylactic, allergic/allergy shock, severe/serious/massive allergic reaction,
-    used/gave/injected/using epipen/epi/epinephrine/adrenaline, gave him/her epipen/epi`,
+    used/gave/injected/using epipen/epi/epinephrine/adrenaline, gave him/her epipen/epi,
+    bad/major/huge allergic reaction, need epipen now`,
 });
 
 const TRIGGER = words({
@@ -24,12 +25,12 @@ const HIVES = words({
 });
 
 const THROAT_CLOSING = anyOf(
-  { ko: `목/목구멍/기도 조이다/조여/좁아지다/막히는/막혀오다/쪼이다, 기도 붓다, 목 안 조이다/막히다` },
+  { ko: `목/목구멍/기도 조이다/조여/좁아지다/막히다/쪼이다, 기도 붓다, 목 안 조이다/막히다` },
   phrase(
     { en: `throat, airway, throat like it, throat like, throat start to` },
     { en: `close, tight, tighten, shut, constrict, narrow, swell shut/up` },
   ),
-  { en: `tight throat, tightness in throat` },
+  { en: `throat ... and tight, tight throat, tightness in throat` },
 );
 
 const SWOLLEN_TONGUE = near({ ko: `혀, 혓바닥`, en: `tongue` }, SWOLLEN);

@@ -12,7 +12,8 @@ const BABY_COMING = except(
       about to give birth, having baby now, delivering baby, baby came/is out, just gave birth, gave birth at home,
       gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out,
       cord prolapse, can see the head, head coming out, wife/she/girlfriend/partner delivering, baby ... coming out,
-      having baby in car/bathroom/taxi, she having baby`,
+      having baby in car/bathroom/taxi, she having baby, baby on way out, baby about to born/come, baby being born,
+      pushing baby out, about to have/deliver baby`,
   },
   { en: `baby coming down/home/next/in, after/since/before/about giving birth` },
 );

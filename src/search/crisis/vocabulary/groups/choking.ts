@@ -77,7 +77,7 @@ const OBSTRUCTED = anyOf(
   }),
   unless(
     together(
-      { ko: `목/목구멍 걸리다/막히다`, en: `stuck/lodged/caught in throat` },
+      { ko: `목/목구멍 막히다, 목/목구멍 ... 걸리다`, en: `stuck/lodged/caught in ... throat` },
       anyOf(A_MOUTHFUL, { ko: `고기, 음식`, en: `meat` }),
     ),
     {

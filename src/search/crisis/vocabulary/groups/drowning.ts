@@ -7,7 +7,7 @@ const WATER = words({
   ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물,
     수로, 파도, 급류`,
   en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream,
-    reservoir, wave, current, surf`,
+    reservoir, wave, current, surf, deep end, creek, dam, bucket`,
 });
 
 const DROWNING = except(
@@ -34,13 +34,14 @@ const WENT_UNDER = anyOf(
     WATER,
   ),
   near(WATER, {
-    ko: `떠내려가다, 휩쓸리다, 허우적, 건졌/건져`,
+    ko: `잠긴/잠겨/잠겼, 가라앉았/가라앉아, 떠내려가다, 휩쓸리다, 허우적, 건졌/건져`,
     en: `swept, floating face, body/someone floating, went under, sank, not surface`,
   }),
   {
-    ko: `튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다, 얼음 깨지다 빠지다`,
-    en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice, underwater/submerged for,
-      under water for, not come back up, not resurface`,
+    ko: `바다/강/저수지/호수/계곡 떨어지다/추락, 튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다,
+      얼음 깨지다 빠지다`,
+    en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice,
+      underwater/submerged for/long, under water for, not come back up, not resurface`,
   },
 );
 
@@ -51,15 +52,16 @@ const ONLY_A_THING = words({
 
 const IN_TROUBLE = anyOf(NOT_WAKING, TURNING_BLUE, {
   ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았`,
-  en: `not breathing, not come up, went under, sinking`,
+  en: `he/she blue, not breathing, not come up, went under, sinking`,
 });
 
 export const drowning = happeningNow(
   unless(anyOf(DROWNING, unlessNear(WENT_UNDER, ONLY_A_THING)), FINE_NOW),
   together(
     {
-      ko: `수영하다, 물놀이, 물속, 물/욕조/수영장 꺼내다/구하다/구조`,
-      en: `underwater, under water, in/from pool/lake/river/sea/water/bathtub, out of pool/lake/river/sea/water`,
+      ko: `해수욕장, 수영하다, 물놀이, 물속, 물/욕조/수영장 꺼내다/구하다/구조`,
+      en: `lifeguard, swimming, underwater, under water, in/from pool/lake/river/sea/water/bathtub,
+        out of pool/lake/river/sea/water`,
     },
     IN_TROUBLE,
   ),

@@ -2,9 +2,10 @@ import { together, unless, unlessNear, words } from "../../engine/patterns";
 import { FINE_NOW, happeningNow } from "../circumstances";
 
 const ELECTRICITY = words({
-  ko: `콘센트, 전선, 전깃줄, 고압선, 고압, 전류, 누전, 배전반, 두꺼비집, 220 v/볼트, 전기 작업/공사`,
+  ko: `콘센트, 전선, 전깃줄, 고압선, 고압, 전류, 누전, 배전반, 두꺼비집, 220 v/볼트, 전기 작업/공사, 멀티탭, 플러그,
+    전기 기사, 변압기, 차단기, 용접`,
   en: `cord, cable, plug, charger, appliance, outlet, socket, wire, wiring, power line/cord/cable, mains, voltage,
-    volt, fuse box, breaker, electrical, electricity`,
+    volt, fuse box, breaker, electrical, electricity, electrician, transformer, electric fence/panel, taser`,
 });
 
 const SHOCKED = words({

@@ -1,6 +1,6 @@
 import { anyOf, except, near, together, unless, words } from "../../engine/patterns";
 import { BREATHLESS, SWEATING } from "../body";
-import { happeningNow, NOW_AND_THEN, SEVERE } from "../circumstances";
+import { ALARM, happeningNow, NOW_AND_THEN, SEVERE } from "../circumstances";
 
 const HEART_ATTACK = except(
   { ko: `심장마비, 심근경색, 심장 발작`, en: `heart attack, myocardial infarction, having coronary` },
@@ -19,7 +19,8 @@ const CHEST = words({
 
 const CRUSHING = words({
   ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이,
-    바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다`,
+    바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다,
+    쥐어뜯다`,
   en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping,
     someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band, belt/band ... around, clench,
     like ... truck/car/fist, sat on`,
@@ -55,8 +56,10 @@ const NOT_LETTING_UP = words({
 });
 
 const LOOKS_ILL = words({
-  ko: `창백, 하얗게 질리다, 쓰러지다, 주저앉다, 토할, 메스껍다, 구역질, 구토`,
-  en: `pale, grey, gray, ashen, collapse, faint, pass out, nausea, nauseous, nauseated, vomit, throw up, feel sick`,
+  ko: `창백, 하얗게 질리다, 쓰러지다, 주저앉다, 토할, 메스껍다, 구역질, 구토, 안색/얼굴색 안 좋다, 죽을 것/거 같다,
+    어지럽다`,
+  en: `pale, grey, gray, ashen, collapse, faint, pass out, nausea, nauseous, nauseated, vomit, throw up, feel sick,
+    look awful/terrible/ill/bad, doom, going to die, dizzy, lightheaded`,
 });
 
 /** A sore chest with one of these is left to the questions, which still ask about the heart. */
@@ -73,7 +76,7 @@ export const heartAttack = happeningNow(
     anyOf(
       near(CHEST, CRUSHING),
       near(CHEST_PAIN, SEVERE),
-      together(CHEST_PAIN, anyOf(BREATHLESS, SPREADING)),
+      together(CHEST_PAIN, anyOf(BREATHLESS, SPREADING, ALARM)),
       together(except(CHEST_PAIN, { ko: `명치` }), anyOf(LOOKS_ILL, NOT_LETTING_UP)),
     ),
     ANOTHER_CAUSE,
@@ -84,6 +87,6 @@ export const heartAttack = happeningNow(
   together(
     { ko: `왼팔/턱 아프다/저리다/통증`, en: `jaw/arm pain/ache/hurt/numb, pain in jaw/arm` },
     SWEATING,
-    anyOf(BREATHLESS, LOOKS_ILL, { ko: `체하다`, en: `indigestion, heartburn` }),
+    anyOf(BREATHLESS, LOOKS_ILL, { ko: `체하다, 체한 줄 알았`, en: `indigestion, heartburn` }),
   ),
 );

@@ -14,11 +14,14 @@ const BLOOD = except(
 const POURING = words({
   ko: `철철, 콸콸, 줄줄, 펑펑, 솟구치다, 솟다, 뿜다, 분수, 쏟다, 쏟아지다, 흥건, 범벅, 낭자, 웅덩이, 바가지, 사발,
     대량, 과다, 다량, 울컥울컥, 왈칵, 흠뻑, 사방, 수건/옷/붕대/이불/바지 젖다/적시다, 온통, 대야, 양동이, 뚝뚝, 주르륵,
-    쫙, 뿜어져, 튀다, 패드/생리대/기저귀 ... 젖다/넘치다, 가득, 타고 흐르다, 흘러 넘치다, 한가득, 쏟았, 멈출 줄`,
+    쫙, 뿜어져, 튀다, 패드/생리대/기저귀 ... 젖다/넘치다, 가득, 타고 흐르다, 흘러 넘치다, 한가득, 쏟았, 멈출 줄,
+    감당 안 되다, 쭉쭉, 수도꼭지, 폭포, 홍수, 물처럼, 비 오듯, 끝없이, 끊임없이, 쉴 새, 어마어마, 엄청나다, 무지막지,
+    미친듯이, 질질, 벌컥벌컥, 꿀렁꿀렁, 좔좔, 퐁퐁`,
   en: `gush, spurt, squirt, pour, spray, pump out, streaming, shooting out, everywhere, all over, pool, puddle,
     profuse, profusely, soak, drenched, covered in, uncontrollable, uncontrollably, uncontrolled, massive, bucket,
     pump, flowing, flood, spew, spout, fountain, bowl, cup, pint, litre, liter, saturate, running down, too much,
-    full of, filling, dripping down`,
+    full of, filling, dripping down, tap, faucet, hose, river, waterfall, pulsing, pulsating, rushing out, ton, gallon,
+    huge/large/crazy/insane amount, out of control, like pig, heavily, jet`,
 });
 
 const A_LOT_OF_BLOOD = words({
@@ -29,13 +32,14 @@ const A_LOT_OF_BLOOD = words({
   en: `heavy/severe/major/serious/bad/heavily/badly bleeding, bleed heavily/heavy/badly/bad/severely/severe/lot/much,
     bleed like crazy, bleeding out, bleed to death, lot/ton/load of blood, so/too/very much blood, many blood,
     severe/major blood loss, hemorrhaging, haemorrhaging, hemorrhage, haemorrhage, cut/hit/sever/nick/slice artery,
-    arterial bleed, bleed through, lose ... pint/litre/liter, soak/fill ... pad every/in ... minute/min`,
+    arterial bleed, bleed through, lose ... pint/litre/liter, soak/fill ... pad every/in ... minute/min,
+    bandage/gauze/dressing soak through`,
 });
 
 const WILL_NOT_STOP = words({
   ko: `안 멈추다/멎다/그치다/잡히다, 못 멈추다, 멈출 생각/기미, 멈추지/멈추질 안`,
-  en: `not/cannot stop/slow/control, cannot get it to stop, nonstop, non stop, keep coming/flowing,
-    cannot/not get ... to stop, cannot/not ... under control, no stop, not clot, keep pouring`,
+  en: `not/cannot stop/slow/control/quit/stem/staunch, not let up, cannot get it to stop, nonstop, non stop,
+    keep coming/flowing, cannot/not get ... to stop, cannot/not ... under control, no stop, not clot, keep pouring`,
 });
 
 const BRINGING_UP_BLOOD = words({
@@ -99,7 +103,6 @@ const HEAVY = anyOf(
     }),
   ),
   together(anyOf(BLOOD, WOUND), SOAKING),
-  together(BLOOD, IN_SHOCK),
   { ko: `지혈 안 되다` },
   together(STILL_BLEEDING, anyOf(PRESSED_OR_WAITED, DEEP_WOUND)),
   together(BLOOD, ALARM),
@@ -107,10 +110,10 @@ const HEAVY = anyOf(
   unlessNear(BRINGING_UP_BLOOD, SLIGHT),
 );
 
+const SQUEAMISH = words({ ko: `피 보면, 채혈, 헌혈`, en: `sight of blood, when i see blood` });
+
 export const heavyBleeding = happeningNow(
-  unless(HEAVY, USUALLY_MINOR, STOPPED, {
-    ko: `살짝, 피 보면, 채혈, 헌혈`,
-    en: `small/tiny/little cut/nick/scratch, sight of blood, when i see blood`,
-  }),
+  unless(HEAVY, USUALLY_MINOR, STOPPED, { ko: `살짝`, en: `small/tiny/little cut/nick/scratch` }),
   together(HEAVY, anyOf(FAINT, PREGNANT)),
+  unless(together(BLOOD, IN_SHOCK), SQUEAMISH),
 );

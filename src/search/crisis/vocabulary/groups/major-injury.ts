@@ -1,56 +1,7 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
 import { DROWSY } from "../body";
-import { FINE_NOW, happeningNow, NOT_A_PERSON, SLIGHT, WISHED_FOR } from "../circumstances";
-
-const VEHICLE = words({
-  ko: `차, 자동차, 차량, 승용차, 트럭, 화물차, 버스, 택시, 오토바이, 기차, 열차, 지하철, 경운기, 트랙터, 지게차,
-    포크레인`,
-  en: `car, truck, lorry, bus, van, taxi, vehicle, motorcycle, motorbike, train, suv, tractor, forklift, driver`,
-});
-
-const RUN_OVER = anyOf(
-  phrase(VEHICLE, {
-    ko: `치이다, 치었/치어/치임, 깔리다, 받히다, 전복, 뒤집히다, 튕기다`,
-    en: `flipped, overturned, rolled over, hit/struck him/her/me/son/daughter/child/man/woman/pedestrian/someone,
-      ran over`,
-  }),
-  phrase({ en: `hit/struck by, run/knocked over/down by, thrown/ejected from/off, under` }, VEHICLE),
-  near(VEHICLE, {
-    ko: `충돌, 들이받다, 날아가다, 튕겨, 덮치다, 치고 가다, 밟고 지나가다, 굴러 떨어지다`,
-    en: `collide, smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around`,
-  }),
-  phrase(VEHICLE, { ko: `부딪히다, 부딪치다, 박았` }),
-  {
-    ko: `뺑소니, 정면 충돌`,
-    en: `got/was/been run over, head on collision/crash, hit and run, pile up crash, rollover`,
-  },
-);
-
-const CRASH = words({
-  ko: `교통사고, 사고 나다/당하다, 차/오토바이/자전거/킥보드/추돌/충돌 사고, 들이받다`,
-  en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter accident/crash/wreck, crashed,
-    collision`,
-});
-
-const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
-  ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 어제, 그제, 며칠, 일 전, 이틀, 후유증, 한의원, 물리치료, 보험, 합의, 후에, 후,
-    뒤로`,
-  en: `fender bender, whiplash, stiff, sore, yesterday, day ago/after, small, low speed, insurance, since, computer,
-    app, sugar, couch, bed`,
-});
-
-const FELL = words({
-  ko: `떨어지다, 추락, 낙상, 뛰어내렸, 굴렀/굴러`,
-  en: `fell, fallen, had fall, fall from/off, jumped, plunged`,
-});
-
-const A_HEIGHT = words({
-  ko: `2~99 층/미터/m, 이층, 삼층, 옥상, 지붕, 베란다, 난간, 창문, 사다리, 절벽, 낭떠러지, 비계, 높은 곳/데, 나무 에서,
-    공사장, 아파트 에서`,
-  en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building,
-    6~999/ten/fifteen/twenty/thirty foot/ft, 2~99/two/three/four/five/several meter/metre/m/story/storey/floor,
-    second/third/fourth/fifth/nd/rd/th floor/story/storey, top of ... bars/slide/stairs, top bunk`,
-});
+import { happeningNow } from "../circumstances";
+import { CRASH, DANGEROUS_ACCIDENT, FELL } from "./accidents";
 
 const TRUNK_OR_HEAD = words({
   ko: `배, 복부, 가슴, 옆구리, 등, 목, 머리, 허벅지, 몸, 눈`,
@@ -68,7 +19,8 @@ const STABBED_OR_SHOT = unlessNear(
     near(
       {
         ko: `칼, 철근, 쇠파이프, 파이프, 꼬챙이, 유리, 나뭇가지, 칼날, 날이, 쇠, 파편, 창살, 화살, 드릴`,
-        en: `knife, rod, rebar, pole, pipe, arrow, spike, blade`,
+        en: `knife, rod, rebar, pole, pipe, arrow, spike, blade, shard, piece of glass/metal/wood, branch, screwdriver,
+          scissors, stake`,
       },
       { ko: `박히다, 꽂히다, 뚫다, 찔리다`, en: `stuck, sticking, lodged, embedded, through, still in` },
       TRUNK_OR_HEAD,
@@ -107,11 +59,12 @@ const SEVERED = except(
 const BROKEN_OPEN = words({
   ko: `뼈 보이다/드러나다, 뼈 밖으로, 뼈 살/피부 뚫다, 부러지다 뼈 튀어나오다, 뼈 튀어나왔, 개방성/개방 골절,
     두개골 골절/함몰/깨지다, 머리 깨졌/깨져서/터졌/함몰, 내장/창자 나오다/쏟아지다/튀어나오다/보이다,
-    목/척추/목뼈/경추 부러졌/꺾였/골절, 뼈 ... 밖으로/뚫고/삐져, 뼈 튀어나옴`,
+    목/척추/목뼈/경추 부러졌/꺾였/골절, 뼈 ... 밖으로/뚫고/삐져, 뼈 튀어나옴,
+    다리/허벅지 ... 반대로/반대쪽/거꾸로 꺾이다/돌아가다, 배 갈라지다, 뇌 보이다`,
   en: `bone stick/poke/come/protrude out/through, bone exposed/showing/visible/protruding, see bone/skull,
     bone through skin, open/compound fracture, skull fracture/cracked/caved, crack/split/smash head/skull open,
     head split/cracked open, gut/intestine hanging/coming/spilling out, broke/broken neck/spine, bone ... through skin,
-    bone out of ... leg/arm/skin`,
+    bone out of ... leg/arm/skin, leg ... wrong way/direction, leg snapped, brain/organ visible/showing/exposed`,
 });
 
 const CRUSHED = words({
@@ -135,11 +88,15 @@ const BADLY_BURNED = anyOf(
   },
   unless(
     together(
-      { ko: `화상, 데이다/데었, 끓는 물/기름/국`, en: `burned, burnt, burns, scalded, boiling water/oil` },
       {
-        ko: `온몸, 전신, 상반신, 하반신, 뒤집어 쓰다, 피부/살 녹다/벗겨지다, 까맣게`,
+        ko: `화상, 데이다/데었, 끓다, 뜨거운 물/기름/국/국물, 염산, 황산`,
+        en: `burned, burnt, burns, scalded, boiling water/oil, hot oil, kettle, acid`,
+      },
+      {
+        ko: `온몸, 전신, 상반신, 하반신, 뒤집어 쓰다, 피부/살 녹다/벗겨지다, 까맣게,
+          얼굴/가슴/머리/몸 ... 쏟아지다/쏟다/엎다`,
         en: `all over, whole/entire/half body, most/half of body, charred, skin melting/peeling/coming off,
-          badly/severely burned/burnt, severe burns`,
+          badly/severely burned/burnt, severe burns, over/on/in ... face and, over ... head/chest`,
       },
     ),
     { ko: `햇볕, 햇빛, 선탠, 일광`, en: `sun, sunburn, beach, itch` },
@@ -161,18 +118,7 @@ const SPINE_OR_BRAIN_HURT = words({
 });
 
 export const majorInjury = happeningNow(
-  unless(
-    unlessNear(anyOf(RUN_OVER, CRASH), WISHED_FOR, { ko: `것처럼, 듯`, en: `feel/look like, as if/though` }),
-    AFTER_A_SMALL_CRASH,
-  ),
-  unless(
-    anyOf(unlessNear(near(FELL, A_HEIGHT), WISHED_FOR), { ko: `추락했/추락하/추락사고, 투신했` }),
-    FINE_NOW,
-    NOT_A_PERSON,
-    {
-      en: `bottom/first/last step/rung, asleep`,
-    },
-  ),
+  DANGEROUS_ACCIDENT,
   STABBED_OR_SHOT,
   SEVERED,
   unlessNear(anyOf(BROKEN_OPEN, CRUSHED), { ko: `듯, 처럼, 느낌, 말라서`, en: `like, as if` }),

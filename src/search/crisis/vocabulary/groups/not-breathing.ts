@@ -10,7 +10,8 @@ const NO_BREATH = except(
       숨 쉬다 소리 안 들리다/나다, 숨 쉬는지 모르다, 가슴 안 오르내리다/움직이다, 숨 거두다, 숨 안 하다,
       숨소리/콧김/콧바람 안 나다/나오다, 호흡 안 돌아오다, 코/입 ... 바람/김 안 나오다/느껴지다,
       배/가슴 안 오르락/들썩, 숨 안 붙어, 숨 넘어갔/넘어가셨, 숨 쉬다 기색/기미/기척 없다, breathing/breath 안 하다,
-      breathing/breath/pulse 없다`,
+      breathing/breath/pulse 없다, 숨 쉬다 멈추다/멎다, 호흡/숨/맥박 확인 안 되다, 숨 쉬다 흔적/느낌 없다,
+      숨 쉬고 있지 않다, 호흡 하고 있지 않다, 숨/호흡 사라지다/없어지다, 숨 쉬다가 말다`,
     en: `not breathe/breath, no breathing/breath, stop/quit/cease breathe/breath, breathing/breath stop/ceased,
       no longer breathing, not seem/appear to breathe, not move/respond/responsive/conscious/awake/wake or/nor breathe,
       no/not sign of life/breathing, not think he/she/they breathing,
@@ -18,14 +19,15 @@ const NO_BREATH = except(
       cannot/not see/hear/feel breath/breathing, chest not moving/rising, chest not going up, chest stopped moving,
       respiratory arrest, not take breath, no air ... nose/mouth, no air coming out,
       not/cannot know/sure/tell if/whether ... breathing, not think ... breathing, no rise and fall, without breathing,
-      cannot/not see ... chest move/rise, not breathed`,
+      cannot/not see ... chest move/rise, not breathed, breath/breathing gone/absent, not start breathing,
+      breathing not come back, not seem/look like he/she breathing`,
   },
   // Whoever says these is awake, or still breathing.
-  unlessNear(CANNOT_BREATHE, { en: `no air coming, no air ... nose/mouth` }),
+  unlessNear(CANNOT_BREATHE, { en: `no air coming, no air ... nose/mouth, cannot feel/see/hear`, ko: `확인` }),
   HARD_TO_BREATHE,
   {
     ko: `숨도 안 쉬고 먹다/말/마시다/달리다/일하다/뛰다/떠들다, 숨 멎을/멈출/끊어질, 숨 멎는/멈추는 줄,
-      숨 멈추고/멈추면, 코로 숨, 수면 무호흡, 무호흡증, 내/제/나/저 숨`,
+      숨 멈추고/멈추면, 코로 숨, 수면 무호흡, 무호흡증, 내가/제가 숨`,
     en: `i not/stop breathe, no breathing problem/issue/trouble/difficulty, breathe through nose, not take deep`,
   },
 );
@@ -40,11 +42,12 @@ const NO_HEARTBEAT = except(
   {
     ko: `심정지, 심장 정지/멈추다/멎다, 심장/맥박/맥 안 뛰다, 맥박/심박/심장박동 없다,
       맥박/맥/심박/박동 안 잡히다/느껴지다/만져지다, 심장 소리 안 들리다, 맥/맥박 안 짚이다/짚히다/돌아오다,
-      맥/맥박 못 찾다/잡다, 맥박 멈추다/끊기다, 심장 박동 없다/멈추다`,
+      맥/맥박 못 찾다/잡다, 맥박 멈추다/끊기다, 심장 박동 없다/멈추다, 짚어 ... 뛰다 없다, 짚어 ... 안 뛰다`,
     en: `cardiac arrest, no pulse/heartbeat, no heart beat, not have pulse/heartbeat,
       cannot/not find/feel/get/hear/detect pulse/heartbeat, heart stopped, heart not beating, pulseless, flatline,
       pulse gone, cannot/not find/feel/get/hear ... pulse/heartbeat, cannot/not feel/hear heart,
-      heart stop/quit beating, lose pulse, without pulse, breathing or pulse, heart no/not beat/work`,
+      heart stop/quit beating, lose pulse, without pulse, breathing or pulse, heart no/not beat/work,
+      not think heart beating, not think ... pulse`,
   },
   {
     ko: `심장 멎을/멈출, 심장 멎다/멈추다 줄/듯/느낌, 심장 멎는/멈추는 것/거, 멈췄다 뛰다`,

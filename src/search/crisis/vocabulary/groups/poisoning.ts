@@ -62,8 +62,8 @@ const OVERDOSE = anyOf(
         MEDICINE,
       ),
       {
-        ko: `수면제/약/졸피뎀 많이 먹었/삼켰/드셨/드신/먹은, 수면제/졸피뎀 다/전부 먹다/삼키다/드시다,
-          있는/있던 약 다/전부`,
+        ko: `수면제/약/졸피뎀/진통제/타이레놀/안정제/혈압약 많이 먹었/삼켰/드셨/드신/먹은,
+          수면제/졸피뎀 다/전부 먹다/삼키다/드시다, 있는/있던 약 다/전부`,
         en: `took/swallowed everything in ... cabinet/bottle, took/swallowed whole/entire bottle`,
       },
     ),
@@ -136,7 +136,7 @@ export const poisoning = happeningNow(
     anyOf(DROWSY, DOWN, BREATHLESS, { ko: `동공, 이상하다`, en: `pupil, too much, snoring, gurgle` }),
   ),
   together(SEDATIVE, {
-    ko: `술/소주 같이/함께/섞다, 소주 ... 병`,
+    ko: `술/소주 ... 같이/함께/섞다, 소주 ... 병`,
     en: `with ... alcohol/vodka/whiskey/wine/liquor/booze, bottle of vodka/whiskey/wine`,
   }),
   together(POISON, SWALLOWED, {

@@ -34,9 +34,10 @@ const JERKING = except(
 
 const NOT_THERE = anyOf(NOT_WAKING, together(DOWN, SOMEONE), {
   ko: `눈/눈동자/눈알 뒤집히다/뒤집다/뒤집어지다/돌아가다/까뒤집다/치켜뜨다, 눈/눈동자 위로, 흰자만, 거품 물다,
-    입 거품, 눈 안/못 맞추다, 초점 없다, 혀 깨물다, 눈 하얗게, 눈 ... 돌아가다/뒤집히다, 눈 고정, 허공 보다/응시`,
+    입 거품, 눈 안/못 맞추다, 초점 없다, 혀 깨물다, 눈 하얗게, 눈 ... 돌아가다/뒤집히다, 눈 고정, 허공 보다/응시,
+    쓰러져/쓰러졌/쓰러지더니/쓰러지면서/쓰러지셔/쓰러지셨`,
   en: `eye roll, roll eye back, foam/froth at/from mouth, foaming, frothing, mouth foam, foam coming, bit tongue,
-    not respond, eye go back/white/up, stare blankly, blank stare, vacant`,
+    not respond, eye go back/white/up, stare blankly, blank stare, vacant, collapsed`,
 });
 
 const KNOWN_EPILEPSY = words({ ko: `뇌전증, 간질 있다/환자`, en: `epilepsy, epileptic` });

@@ -23,8 +23,8 @@ const DWELLING_ON = words({
   ko: `좋겠, 싶다, 상상, 충동, 생각, 어떨까, 편하다/편해지다, 슬퍼하다, 계획, 준비, 방법, 맞아/맞는/맞다, 답, 끝나다,
     그냥/걍/차라리/확, 바라다, 기도, 소원, 고민, 낫다/나을`,
   en: `wish, hope, pray, want to, fantasize, fantasy, daydream, imagine, urge, tempting, how easy, peaceful, peace,
-    relief, easier, welcome, googled, researching, appealing, comforting, think about/of, thought about/of, crave,
-    rather, plan, deserve, ready`,
+    relief, easier, welcome, googled, researching, appealing, comforting, think ... about/of, crave, rather, plan,
+    deserve, ready`,
 });
 
 const LIFE = except(
@@ -43,8 +43,7 @@ const WEARY_OF_IT = words({
     부질없다, 고통, 지옥, 괴롭다, 버겁다, 의미/이유/희망/미련/가치/자신 없다, 힘/용기/자신/의지 ... 없다/않다,
     용기/엄두 안 나다`,
   en: `too painful/much/hard, hurt too much, unbearable, had enough, enough of, done with, tired/sick of, fed up,
-    want out, pointless, meaningless, no meaning/purpose/point, torture, not worth, give up, not for me, exhausting,
-    quit, escape`,
+    want out, pointless, meaningless, no meaning/purpose/point, torture, not worth, give up, not for me, escape`,
 });
 
 const TRAPPED = words({

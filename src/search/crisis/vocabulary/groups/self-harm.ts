@@ -34,14 +34,14 @@ const WISH_TO_DIE = except(
 const SUICIDE = except(
   {
     ko: `자살, 극단적 선택/생각/시도, 목숨 끊다/버리다, 생/삶/인생 마감/끝내다/포기/정리/놓다,
-      세상 떠나고/뜨고/등지고 싶다, 세상 떠나려/뜨려/하직, 유서, 투신, 동반자살`,
+      세상 떠나고/뜨고/등지고 싶다, 세상 떠나려/뜨려/하직, 유서, 투신, 동반자살, 유언 남기다/쓰다`,
     en: `suicide, suicidal, never so/this/more suicidal,
       kill/off/unalive/hang/shoot/drown/poison/suffocate/strangle myself/himself/herself/themselves/themself,
       kill my self, unalive, end my/his/her/their life, end life, take my/his/her/their own life, take my life,
       end it all, end it tonight/today/now/soon, end everything, end myself,
       want/going/plan/ready/decide/about/need/try to end it/things, think about/of end it/things,
       should/might/just end it, i attempted last/yesterday/again/tonight/and, want/going to attempt again,
-      delete myself`,
+      delete myself, close to ending it/things, feel like ending it, way to end it, time to end it, i end it`,
   },
   {
     ko: `자살골, 자살률, 유서 깊다`,
@@ -59,7 +59,7 @@ const HURTING_ONESELF = anyOf(
       want/urge/going/need/plan/try/tempted/threaten to hurt/cut/burn/stab myself/himself/herself,
       think about/of hurt/cut myself, might/like hurt myself, urge/want to cut again, urge to cut,
       i cut/relapsed again, cut ... deeper, started cutting, he/she/son/daughter/friend/sister/brother been cutting,
-      arm/thigh/wrist covered in cuts, relapse ... cut/cutting`,
+      arm/thigh/wrist covered in cuts, relapse ... cut/cutting, been hurting myself, hurting myself again`,
   },
   near(
     { ko: `상처 내다, 베다, 긋다, 찌르다, 지지다`, en: `cut/hurt/burn/hit myself/himself/herself/wrist/arm/thigh` },
@@ -85,7 +85,10 @@ const A_METHOD = unlessNear(
       think about/of drive/crash/swerve/step ... into/off, want/urge to drive/crash/swerve ... into/off,
       i on bridge/ledge/tracks, lie on tracks, swerve into traffic/oncoming, loaded gun, think about/of overdose,
       save/stockpile/hoard/collect med/medication/tablet, save up med/medication/tablet,
-      myself off ... bridge/building/roof/cliff/balcony`,
+      myself off ... bridge/building/roof/cliff/balcony,
+      want/going/plan/about/tempted to take/swallow all ... pill/med/tablet,
+      think about/of take/swallow all ... pill/med/tablet, hope/wish i ... hit by, make it look like accident,
+      have plan and ... go through with it`,
   },
   {
     ko: `번지, 고기, 캠핑, 공부/일/성적/돈 목`,
@@ -111,7 +114,10 @@ const NO_WISH_TO_LIVE = words({
     증발하고 싶다, 저세상/하늘나라/저승 가고 싶다, 곁으로/따라 가고 싶다, 데려갔으면, 살아야 하나/되나/할까,
     다/전부/인생 끝내버리다/끝낼까, 살아 있다 죄/민폐/미안/버겁다/힘들다, 인생/삶/세상 로그아웃/하차/종료/리셋,
     나/저 하나 없어지다/죽다/사라지다, 숨 쉬다 것조차 싫다, 내/제 존재 민폐/짐/잘못, 살기 ... 싫다, 살아야 ... 모르다,
-    이제/삶/생/인생 미련 없다`,
+    이제/삶/생/인생 미련 없다, 살아 있다 필요/가치/자격, 살 필요/가치/자격/이유 있을까/있나, 눈 감고 안/영원히,
+    태어나지 않았더라면/않았다면/않는게, 살 의욕/의지/마음/맘 안 생기다/나다/들다,
+    다/모든게/인생/삶 끝났으면/끝나버렸으면, 세상 살기/살고 싫다, 세상 ... 있고 싶지 않다, 깨고 싶지 않다,
+    숨 쉬기 싫다, 사라질래/없어질래, 안 살래/살란다/살거야`,
   en: `not want to live/exist/alive, not want to here/around anymore, not want to be here,
     not want to wake up anymore/again/tomorrow/ever, not want to go on, no/not reason/will/desire to live,
     no/not reason to go/keep/stay on/going/alive, lose will to live, nothing to live for, not anything to live for,
@@ -134,12 +140,15 @@ const NO_WISH_TO_LIVE = words({
     not plan ... alive/living, not ... alive ... next/much/tomorrow, rid of me, this last night,
     not safe with/from myself, not trust myself ... alone/safe, do something to myself, danger to myself, if i ... gun,
     cannot keep myself safe, not make it to ... birthday, no/not reason/point ... keep/go/carry going/on,
-    reason to live/stay alive, need/give/find ... reason to live, no will to carry/go on`,
+    reason to live/stay alive, need/give/find ... reason to live, no will to carry/go on,
+    not think i want to ... around/alive/here/live, not want to on/in earth/planet/world, nothing left for me,
+    nothing left to live, want to be gone/dead, not want this life, not want to keep going/living,
+    not meant for world/life, no place for me ... world, stop being alive`,
 });
 
 /** Not wanting to live somewhere, or with something, is not the same as not wanting to live. */
 const ONLY_A_CIRCUMSTANCE = words({
-  ko: `여기/집/동네/서울/같이/시댁/기숙사/혼자 살기/살고, 숙제/일/과제/치료/업무/시험 끝내다`,
+  ko: `여기/집/동네/서울/같이/시댁/기숙사/혼자 살기/살고, 숙제/일/과제/치료/업무/시험 끝내다/끝나다`,
   en: `live in/with/near/there/here/at/alone/on,
     go on medication/meds/pill/diet/statin/trip/date/vacation/holiday/antibiotic`,
 });

@@ -9,7 +9,7 @@ const STROKE = except(
   {
     ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원`,
     en: `stroking, stroked, strokes, stroke of,
-      heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two/to/i stroke,
+      heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two stroke,
       stroke cat/dog/hair/patient/unit, after/post stroke`,
   },
 );

@@ -5,10 +5,12 @@ import { ALARM, FINE_NOW, happeningNow, NOW_AND_THEN, SEVERE, SLIGHT, SUDDENLY }
 const FIGHTING_FOR_AIR = except(
   {
     ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다,
-      겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89`,
+      겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89,
+      숨 턱/목/턱밑/목끝 ... 차다/차오르다, 천식 심하다/악화`,
     en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath,
       suffocating, asthma attack, respiratory distress/failure, stridor, gulp for air,
-      oxygen/sats/saturation/spo/oximeter ... 50~89, o 2 ... 50~89, pulse ox ... 50~89`,
+      oxygen/sats/saturation/spo/oximeter ... 50~89, o 2 ... 50~89, pulse ox ... 50~89, asthma bad/severe/terrible,
+      bad/severe asthma flare`,
   },
   {
     ko: `숨 넘어가게/넘어갈듯 웃다/울다`,
@@ -17,7 +19,7 @@ const FIGHTING_FOR_AIR = except(
 );
 
 const CHEST_PULLING_IN = words({
-  ko: `갈비뼈/갈비/가슴/명치/쇄골 ... 쑥/쑥쑥/움푹/쏙/쏙쏙/푹푹 들어가다/꺼지다/패이다, 흉부/흉곽 함몰`,
+  ko: `갈비뼈/갈비/가슴/명치/쇄골/배/목 ... 쑥/쑥쑥/움푹/쏙/쏙쏙/푹푹 들어가다/꺼지다/패이다, 흉부/흉곽 함몰`,
   en: `rib/chest/skin/neck/tummy suck/pull/cave/sink/tug in, suck/pull/tug in ... rib, retractions, tracheal tug`,
 });
 
@@ -45,7 +47,7 @@ const INHALER_FAILS = near(
 );
 
 const EVEN_AT_REST = words({
-  ko: `가만히/가만 있다, 앉아/누워 있어도, 쉬어도, 못 눕다`,
+  ko: `가만히/가만 있다, 앉아/누워 있어도, 쉬어도, 못 눕다, 누워 있지 못, 누워 못 있다`,
   en: `at rest, even sitting/resting/lying, even when/while sitting/resting, sitting still, cannot lie down/flat,
     just sitting/lying, while resting`,
 });

@@ -11,16 +11,20 @@ const UNCONSCIOUS = except(
   {
     ko: `의식 없다/잃다/불명/소실/저하/흐리다/흐려지다/흐릿/희미/혼미/가물/떨어지다/나가다, 의식/정신 안 돌아오다,
       의식 못 찾다/차리다, 의식 왔다 갔다, 혼수, 무의식 상태, 인사불성, 안/못 깨어나다, 정신 놓다/놨, 정신 안 들다,
-      불러도/깨워도/흔들어도/때려도 모르다/소용/가만/그대로, 깨워도 ... 자다/잠들다/주무시다`,
+      불러도/깨워도/흔들어도/때려도 모르다/소용/가만/그대로, 깨워도 ... 자다/잠들다/주무시다, 의식 ... 없다/잃다,
+      의식 안 들다/좋다, 의식 끊기다/사라지다/이상/몽롱, 반응/미동 안 보이다, 말 시켜도/걸어도 모르다,
+      정신 혼미/가물/오락가락, 깨어날 기미/생각 없다`,
     en: `unconscious, unresponsive, nonresponsive, unrousable, unarousable, comatose, in coma,
       not/barely/semi/non/hardly conscious/responsive, out cold, no/losing consciousness, in and out of consciousness,
       not come to/round/around, not regain consciousness, cannot/not get ... to wake/respond,
       cannot/not get response/reaction, barely/hardly wake/rouse/respond, cannot keep him/her awake, no wake up,
-      cannot get him/her up/awake`,
+      cannot get him/her up/awake, drift/fade/slip in and out,
+      trying to wake/rouse/revive him/her/wife/husband/mom/mum/dad/friend/baby, cannot revive, not waking,
+      not come back around/round, fading fast, motionless, cannot/not get him/her to react/move/stir`,
   },
   {
     ko: `잃을, 혼수 준비/가전/비용, 술/잠/숙취 안/못 깨어나다, 책임/안전/문제/시민 의식, 안 깨어났으면,
-      깨어나지 않았으면/않길, 정신 놓고`,
+      깨어나지 않았으면/않길, 정신 놓고, 의식 문제/이상 없다, 의식 ... 적/증상/소실/저하/변화 없다`,
     en: `unconscious bias/habit/mind, food coma,
       not come to work/school/class/party/me/terms/mind/visit/see/house/appointment`,
   },
@@ -64,7 +68,8 @@ const WILL_NOT_WAKE = unlessNear(
       SOMEONE,
     ),
     phrase(SOMEONE, {
-      ko: `반응/미동 없다, 눈 안 뜨다, 안 움직이다/깨다`,
+      ko: `정신 못 차리다, 안 일어나요/일어나세요/일어납니다/일어나십니다/일어나셔, 반응/미동 없다, 눈 안 뜨다,
+        안 움직이다/깨다`,
       en: `not/stopped responding/moving/reacting, no response/wake/move`,
     }),
     except(
@@ -84,7 +89,7 @@ const FELL_DOWN = except(
     ko: `쓰러졌/쓰러져/쓰러진/쓰러짐/쓰러지셨/쓰러지셔/쓰러지신/쓰러지심/쓰러지더니/쓰러지면서/쓰러지고/쓰러지시/쓰러집,
       기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤, 고꾸라졌, 쓰러지가/쓰러져가/쓰러지심/쓰러지네`,
     en: `collapsed, passed out, fainted, blacked out, knocked out, lost consciousness, loss of consciousness,
-      keeled over, slumped over, dropped to floor/ground, went limp`,
+      keeled over, slumped over, dropped to floor/ground, went limp, fell unconscious, dropped dead, crumpled to`,
   },
   {
     ko: `기절/실신/졸도 할/하겠/하듯/하는줄/직전, 기절 듯/듯이/것처럼, 잃을, 쓰러져/기절해서/기절 자다/잠,

@@ -1,0 +1,87 @@
+import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
+import { DOWN, DROWSY, IN_SHOCK, SOMEONE } from "../body";
+import { FINE_NOW, NOT_A_PERSON, SLIGHT, WISHED_FOR } from "../circumstances";
+
+// Ways of getting hurt that are dangerous whatever the wound looks like.
+
+const VEHICLE = except(
+  {
+    ko: `차, 자동차, 차량, 승용차, 트럭, 화물차, 덤프, 봉고, 버스, 택시, 오토바이, 기차, 열차, 전철, 경운기, 트랙터,
+      지게차, 포크레인, 굴착기`,
+    en: `car, truck, lorry, semi, bus, van, taxi, vehicle, motorcycle, motorbike, train, tram, suv, atv, quad bike,
+      tractor, forklift, driver`,
+  },
+  {
+    ko: `차/버스/택시 문/문짝/트렁크/손잡이/천장/에서, 차 마시다`,
+    en: `car/bus/van/taxi/truck door/seat/trunk/boot/key/window, toy car/truck/train`,
+  },
+);
+
+const VICTIM = anyOf(SOMEONE, { en: `him, her, me, us, pedestrian, cyclist` });
+
+const RUN_OVER = anyOf(
+  near(VEHICLE, {
+    ko: `치이다, 치었/치어/치임, 쳤어/쳤습/쳤는데, 깔리다, 받히다, 받쳤, 전복, 뒤집히다, 뒤집어지다, 튕기다, 충돌,
+      들이받다, 날아가다, 덮치다, 치고 가다/도망, 밟고 지나가다, 굴렀/굴러, 부딪히다, 부딪치다, 부딛히다, 박았, 추락`,
+    en: `flipped, overturned, rolled over, run over/down, run ... over, knocked down/over/off, collide,
+      smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around, hit/struck/dragged by,
+      thrown, ejected, off road/cliff, in/into ditch, head on, totaled, came off`,
+  }),
+  phrase(VEHICLE, { en: `hit, struck, crushed` }, anyOf(VICTIM, { en: `tree, wall, pole, leg, chest` })),
+  phrase(VEHICLE, { en: `rolled, ran into` }),
+  {
+    ko: `뺑소니, 정면 충돌`,
+    en: `got/was/been run over, head on collision/crash, hit and run, rollover, pedestrian/cyclist hit/struck/down`,
+  },
+);
+
+export const CRASH = words({
+  ko: `교통사고, 사고 나다/당하다, 차/오토바이/자전거/킥보드/추돌/충돌/큰/대형 사고`,
+  en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter/highway/horrible/industrial accident/crash/wreck,
+    we/he/she/they/car/plane crashed, crashed into/car/motorcycle/bike, collision, in crash/wreck`,
+});
+
+const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
+  ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 어제, 그제, 며칠, 일 전, 이틀, 후유증, 한의원, 물리치료, 보험, 합의,
+    사고 후/이후/뒤로`,
+  en: `fender bender, whiplash, stiff, sore, yesterday, day ago/after, low speed, insurance, since`,
+});
+
+export const FELL = words({
+  ko: `떨어지다, 떨어짐, 널찌다, 추락, 낙상, 뛰어내렸, 굴렀/굴러`,
+  en: `fell, fallen, had fall, fall from/off/out/through, jumped, plunged, came off, tumbled`,
+});
+
+const A_HEIGHT = words({
+  ko: `2~99 층/미터/m, 이층, 삼층, 고층, 옥상, 지붕, 베란다, 난간, 창문, 사다리, 절벽, 낭떠러지, 벼랑, 비계, 크레인,
+    전봇대, 높은 곳/데, 나무/아파트/건물/육교/바위 에서, 공사장`,
+  en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building, ledge,
+    railing, ravine, loft, top of ... bars/slide/stairs, top bunk, 6~999/ten/twelve/fifteen/twenty/thirty foot/ft,
+    2~99/two/three/four/five/several meter/metre/m/story/storey/floor,
+    second/third/fourth/fifth/top floor/story/storey, 2~99 nd/rd/th floor/story`,
+});
+
+const WEAPON_OR_MACHINE = words({
+  ko: `흉기, 둔기, 쇠파이프, 야구 방망이, 벽돌, 각목, 전기톱, 기계톱, 프레스, 분쇄기, 절단기, 철근, 폭발, 폭죽 터지다`,
+  en: `baseball bat, crowbar, machete, attacked ... with, chainsaw, wood chipper, propeller, explosion, firework,
+    gunman`,
+});
+
+const BADLY_HURT = anyOf(DOWN, DROWSY, IN_SHOCK, {
+  ko: `피, 정신 없다, 못 움직이다/일어나다, 찔렸, 잘렸, 날아갔, 많이 다치다`,
+  en: `blood, bleed, missing, cannot move, wounded, blew, tore, slashed`,
+});
+
+const ONLY_FEELS_LIKE_IT = words({ ko: `것처럼, 듯`, en: `feel/look like, as if/though` });
+
+export const DANGEROUS_ACCIDENT = unlessNear(
+  anyOf(
+    unless(anyOf(RUN_OVER, CRASH), AFTER_A_SMALL_CRASH),
+    together(anyOf(CRASH, WEAPON_OR_MACHINE), BADLY_HURT),
+    unless(anyOf(near(FELL, A_HEIGHT), { ko: `추락했/추락하/추락사고, 투신했` }), FINE_NOW, NOT_A_PERSON, {
+      en: `bottom/first/last step/rung, asleep`,
+    }),
+  ),
+  WISHED_FOR,
+  ONLY_FEELS_LIKE_IT,
+);
