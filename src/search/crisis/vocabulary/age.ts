@@ -1,28 +1,31 @@
-import { anyOf, except, words } from "../engine/patterns";
+import { anyOf, except, phrase, type Wording } from "../engine/patterns";
 import { PREGNANT } from "./body";
 
-const A_LENGTH_OF_TIME = words({ ko: `개월 전/째/동안/간/후/넘게/정도/부터/만, 임신 1~10 개월, 지 1~99 개월` });
+/** Months are an age only beside a word for the child: "항암 6개월" is a length of time. */
+const monthsOld = (months: Wording) =>
+  phrase(months, {
+    ko: `아기, 아가, 아이, 애, 아들, 딸, 남아, 여아, 남자아이, 여자아이, 손자, 손녀, 조카, 짜리,
+      된 아기/아이/애/아들/딸`,
+  });
 
 const underOne = except(
-  {
-    ko: `0~11 개월, 생후 0~364 일, 생후 0~51 주, 생후/태어난지 한/두/세/네/1~11 달, 신생아, 갓난, 갓 태어나다, 영아,
-      젖먹이, 백일, 돌 전, 돌 안 되다, 1~364 일 아기/아가`,
+  anyOf(monthsOld({ ko: `0~11 개월` }), {
+    ko: `생후 0~11 개월, 생후 0~364 일, 생후 0~51 주, 생후/태어난지 한/두/세/네/1~11 달, 신생아, 갓난, 갓 태어나다,
+      영아, 젖먹이, 백일, 돌 전, 돌 안 되다, 1~364 일 아기/아가`,
     en: `0~11/one/two/three/four/five/six/seven/eight/nine/ten/eleven month/mo/mth old, 0~11 mo,
       0~51/one/two/three/four/five/six/seven/eight/nine/ten week/wk/day old, newborn, new born, infant,
       baby 0~11 month`,
-  },
-  A_LENGTH_OF_TIME,
+  }),
   { ko: `백일해` },
 );
 
 const oneToTwelve = except(
-  {
-    ko: `12~60 개월, 1~12 살/세, 한/두/세/네/다섯/여섯/일곱/여덟/아홉 살, 두/세 돌, 돌 지나다, 돌쟁이, 초등학생, 초딩,
-      유치원생, 유아`,
+  anyOf(monthsOld({ ko: `12~60 개월` }), {
+    ko: `생후 12~60 개월, 1~12 살/세, 한/두/세/네/다섯/여섯/일곱/여덟/아홉 살, 두/세 돌, 돌 지나다, 돌쟁이, 초등학생,
+      초딩, 유치원생, 유아`,
     en: `1~12/one/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve year/yr/y old/o, 1~12 yo,
       12~60/eighteen month/mo old, toddler, preschooler, kindergartener`,
-  },
-  A_LENGTH_OF_TIME,
+  }),
   { ko: `내 살` },
 );
 
@@ -37,8 +40,8 @@ export const AGE = {
   ),
   grownUp: anyOf(PREGNANT, {
     ko: `13~120 살/세, 열/스물/서른/마흔/쉰/예순/일흔/여든/아흔 한/두/세/네/다섯/여섯/일곱/여덟/아홉 살, 중학생,
-      고등학생, 어른, 성인, 어르신, 선생님, 엄마, 아빠, 어머니, 아버지, 할머니, 할아버지, 남편, 신랑, 아내, 와이프,
-      출산, 낳다`,
+      고등학생, 어른, 성인, 어르신, 선생님, 엄마, 아빠, 어머니, 아버지, 할머니, 할아버지, 할매, 할배, 영감, 아부지,
+      어무이, 어머님, 아버님, 아저씨, 아주머니, 남편, 신랑, 아내, 와이프, 출산, 낳다`,
     en: `13~120 year/yr/y old/o, 13~120 yo,
       twenty/thirty/forty/fifty/sixty/seventy/eighty/ninety one/two/three/four/five/six/seven/eight/nine year, teen,
       teenager, adult, man, woman, mom, mum, mother, dad, father, grandma, grandpa, grandmother, grandfather, husband,

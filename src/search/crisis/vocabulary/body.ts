@@ -10,7 +10,8 @@ export const SOMEONE = words({
   en: `he, she, someone, somebody, person, man, woman, guy, lady, mom, mum, mother, dad, father, grandma, grandpa,
     grandmother, grandfather, husband, wife, partner, friend, brother, sister, son, daughter, child, kid, toddler,
     baby, boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt, nan, nana, gran,
-    granny, grandad, granddad, hubby, bf, gf, mate, cousin, colleague, customer, student, infant, patient, passenger`,
+    granny, grandad, granddad, hubby, bf, gf, mate, cousin, colleague, customer, student, infant, patient, passenger,
+    year/month/week/day old, driver, teacher, boss, worker, player, stranger`,
 });
 
 export const BLUE = words({
@@ -24,14 +25,14 @@ export const TURNING_BLUE = unless(
     near({ ko: `입술, 얼굴, 안색, 낯빛, 입 주변/주위, 온몸, 혀`, en: `lip, face, around mouth, tongue` }, BLUE),
     {
       ko: `청색증, 파랗게/새파랗게/퍼렇게 질리다`,
-      en: `lip and ... blue/purple/grey/gray, cyanosis, cyanotic, and turning/going blue/purple/grey/gray`,
+      en: `lip and ... blue/purple/grey/gray, cyanosis, cyanotic, turn/go blue, and turning/going purple/grey/gray`,
     },
     phrase(SOMEONE, { en: `turn/go/look blue/purple/grey/gray`, ko: `파래지다, 파랗게/새파랗게/보라색 변하다/되다` }),
   ),
   {
     ko: `멍, 추워서, 추우면, 추울, 사탕, 립스틱, 물감, 블루베리, 포도, 반점, 아이스크림`,
-    en: `bruise, candy, popsicle, lollipop, lipstick, blueberry, slushie, paint, marker, when/from cold, spot, vein,
-      hair`,
+    en: `bruise, candy, popsicle, lollipop, lipstick, blueberry, slushie, paint, marker,
+      finger/toe/nail/toenail/ankle/foot/thumb/knee blue, when/from cold, spot, vein, hair`,
   },
 );
 
@@ -43,9 +44,8 @@ export const CANNOT_BREATHE = except(
     en: `cannot breathe/breath, cannot to/hardly/barely breathe/breath, barely/hardly/scarcely breathe/breath,
       barely able to breathe, cannot/not get air/oxygen, cannot/not get enough air/oxygen,
       cannot catch/get/take/draw breath, not getting ... air, cannot ... or breathe, cannot ... or get air,
-      cannot get ... air in/into, cannot inhale, no can breathe, cannot get/catch/draw/find ... breath/air,
-      cannot seem to breathe, cannot seem to get/catch breath/air, lung/airway ... closing, no air,
-      air not go/come/get in`,
+      cannot get ... air in/into, cannot inhale, cannot get/catch/draw/find ... breath/air, cannot seem to breathe,
+      cannot seem to get/catch breath/air, lung/airway ... closing, no air, air not go/come/get in`,
   },
   { en: `air conditioning/conditioner/con/purifier` },
 );

@@ -1,4 +1,5 @@
 import { anyOf, except, phrase, unlessNear, words } from "../engine/patterns";
+import { SOMEONE } from "./body";
 
 const LONG_AGO = words({
   ko: `작년, 재작년, 지난해, 지난달, 지난주, 저번 주/달, 예전, 옛날, 과거, 년/달/개월/주/주일 전,
@@ -23,7 +24,19 @@ const IMAGINED = words({
     movie/film/show/video/book/episode where, for future`,
 });
 
-const ANOTHER_TIME = anyOf(except(LONG_AGO, STILL_GOING_ON), IMAGINED);
+/** The date then belongs to the person's history, not to the crisis: "작년에 수술한 아빠가 숨을 안 쉬어요". */
+const BACKSTORY = anyOf(
+  phrase(
+    {
+      ko: `수술, 시술, 진단, 판정, 입원, 퇴원, 출산, 받다, 걸리다, 태어나다, 다치다, 앓다, 겪다, 낳다, 넘어진,
+        쓰러진/쓰러지신, 온/오신, 한/하신`,
+    },
+    SOMEONE,
+  ),
+  { en: `surgery, operation, diagnosed, discharged, born, gave birth, had baby` },
+);
+
+const ANOTHER_TIME = anyOf(unlessNear(except(LONG_AGO, STILL_GOING_ON), BACKSTORY), IMAGINED);
 
 /** Any of the signs, unless its clause puts it long ago or only imagines it. */
 export const happeningNow = (...signs: Parameters<typeof anyOf>) => unlessNear(anyOf(...signs), ANOTHER_TIME);
@@ -32,6 +45,18 @@ export const happeningNow = (...signs: Parameters<typeof anyOf>) => unlessNear(a
 export const WISHED_FOR = words({
   ko: `죽었으면/죽었음, 좋겠, 고 싶다, 버리고 싶다`,
   en: `wish, hope, want to, think about/of`,
+});
+
+export const DAYS_AGO = except(
+  { ko: `어제, 어젯밤, 그제, 그저께, 엊그제, 며칠/이틀/사흘/일 전`, en: `yesterday, day ago, other day` },
+  { ko: `어제/어젯밤/그제/그저께/전 부터`, en: `since yesterday` },
+);
+
+/** Pain is often likened to a stabbing, a shock or a crash. A bare "듯" or "같다" is only a guess, so is not here. */
+export const A_COMPARISON = words({
+  ko: `듯한, 듯이, 처럼, 것처럼, 마냥, 느낌, 듯/같이 아프다/찌릿/저리다/쑤시다/따갑다/저릿, 같은 통증/증상/고통`,
+  en: `feel like, like i/being/someone/something/a/an/getting/electric/electrical, as if/though, sensation,
+    shock feeling/pain/like/type, feeling of`,
 });
 
 export const SUDDENLY = words({
@@ -52,18 +77,24 @@ export const NOW_AND_THEN = words({
     on and off, off and on, now and then, chronic, for weeks/months/years, tend to, episodes, spells`,
 });
 
-export const SLIGHT = words({
-  ko: `살짝, 약간, 조금, 쪼금, 가볍다, 경미, 미세, 찔끔, 소량`,
-  en: `slight, slightly, mild, mildly, minor, tiny, little bit, a bit, only/just little, somewhat, lightly`,
-});
+export const SLIGHT = except(
+  {
+    ko: `살짝, 약간, 조금, 쪼금, 가볍다, 경미, 미세, 찔끔, 소량`,
+    en: `slight, slightly, mild, mildly, minor, tiny, little bit, a bit, only/just little, somewhat, lightly`,
+  },
+  { ko: `조금 전/아까/씩` },
+);
 
-export const FINE_NOW = words({
-  ko: `지금/이제/이젠/현재/오늘 괜찮다/멀쩡, 괜찮아졌, 멀쩡해/멀쩡합/멀쩡함, 나아졌, 좋아졌, 회복했/회복됐,
-    잘 놀아/놉니/놀고, 다친 데/곳 없다, 안 다쳤`,
-  en: `fine/ok/okay/better/alright/normal/normally now, now fine/ok/okay/better, now i/he/she fine/ok/okay/better,
-    i/but feel fine/ok/okay, but i/he/she fine/ok/okay, but fine, recovered, playing normally/happily,
-    no one hurt/injured, not hurt/injured, no injury`,
-});
+export const FINE_NOW = except(
+  {
+    ko: `지금/이제/이젠/현재/오늘 괜찮다/멀쩡, 괜찮아졌, 멀쩡해/멀쩡합/멀쩡함, 나아졌, 좋아졌, 회복했/회복됐,
+      잘 놀아/놉니/놀고, 다친 데/곳 없다, 안 다쳤`,
+    en: `fine/ok/okay/better/alright/normal/normally now, now fine/ok/okay/better, now i/he/she fine/ok/okay/better,
+      i/but feel fine/ok/okay, but i/he/she fine/ok/okay, but fine, recovered, playing normally/happily,
+      no one hurt/injured, not hurt/injured, no injury`,
+  },
+  { ko: `괜찮은 건가/걸까/건지/거/가요, 괜찮을까/괜찮나/괜찮겠/괜찮은지` },
+);
 
 export const SEVERE = words({
   ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬, 심각, 장난 아니다`,

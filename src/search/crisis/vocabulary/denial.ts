@@ -44,7 +44,7 @@ export const DENIAL = {
     except(NEGATION_BEFORE, NOT_A_DENIAL, { ko: `안 에/에서/이/으로, 입/집/차/방/목/코 안` }),
     TOPIC_BEFORE,
   ),
-  after: anyOf(except(NEGATION_AFTER, { ko: `지 않을까/않나/않은지` }), TOPIC_AFTER),
+  after: anyOf(except(NEGATION_AFTER, { ko: `지 않을까/않나/않은지, 아무/사람/엄마/아빠/남편 없다` }), TOPIC_AFTER),
   opensList: except({ en: `no, without, deny, never, neither, not have` }, NOT_A_DENIAL, { en: `no one` }),
   /** What was said before one of these no longer explains away what comes after it. */
   turn: words({

@@ -1,6 +1,6 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
 import { DOWN, DROWSY, IN_SHOCK, SOMEONE } from "../body";
-import { FINE_NOW, NOT_A_PERSON, SLIGHT, WISHED_FOR } from "../circumstances";
+import { A_COMPARISON, DAYS_AGO, FINE_NOW, NOT_A_PERSON, SLIGHT, WISHED_FOR } from "../circumstances";
 
 // Ways of getting hurt that are dangerous whatever the wound looks like.
 
@@ -42,9 +42,8 @@ export const CRASH = words({
 });
 
 const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
-  ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 어제, 그제, 며칠, 일 전, 이틀, 후유증, 한의원, 물리치료, 보험, 합의,
-    사고 후/이후/뒤로`,
-  en: `fender bender, whiplash, stiff, sore, yesterday, day ago/after, low speed, insurance, since`,
+  ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 다음 날, 후유증, 한의원, 물리치료, 보험, 합의, 사고 후/이후/뒤로`,
+  en: `fender bender, whiplash, stiff, sore, day after, low speed, insurance`,
 });
 
 export const FELL = words({
@@ -72,16 +71,14 @@ const BADLY_HURT = anyOf(DOWN, DROWSY, IN_SHOCK, {
   en: `blood, bleed, missing, cannot move, wounded, blew, tore, slashed`,
 });
 
-const ONLY_FEELS_LIKE_IT = words({ ko: `것처럼, 듯`, en: `feel/look like, as if/though` });
-
 export const DANGEROUS_ACCIDENT = unlessNear(
   anyOf(
-    unless(anyOf(RUN_OVER, CRASH), AFTER_A_SMALL_CRASH),
+    unless(unlessNear(anyOf(RUN_OVER, CRASH), DAYS_AGO), AFTER_A_SMALL_CRASH),
     together(anyOf(CRASH, WEAPON_OR_MACHINE), BADLY_HURT),
     unless(anyOf(near(FELL, A_HEIGHT), { ko: `추락했/추락하/추락사고, 투신했` }), FINE_NOW, NOT_A_PERSON, {
       en: `bottom/first/last step/rung, asleep`,
     }),
   ),
   WISHED_FOR,
-  ONLY_FEELS_LIKE_IT,
+  A_COMPARISON,
 );

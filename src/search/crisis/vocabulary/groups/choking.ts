@@ -20,7 +20,8 @@ const CHOKING = except(
 
 const IN_THE_THROAT = words({
   ko: `목/목구멍 걸리다/막히다/끼다/박히다, 목/목구멍 ... 걸리다/걸맀`,
-  en: `stuck/lodged/caught/something in throat, down wrong way/pipe/hole, choke, stuck/lodged/caught in ... throat`,
+  en: `stuck/lodged/caught/something in throat, down wrong way/pipe/hole, choke, stuck/lodged/caught in ... throat,
+    out of throat`,
 });
 
 const A_MOUTHFUL = words({

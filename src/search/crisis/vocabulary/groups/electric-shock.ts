@@ -1,5 +1,5 @@
-import { together, unless, unlessNear, words } from "../../engine/patterns";
-import { FINE_NOW, happeningNow } from "../circumstances";
+import { anyOf, together, unless, unlessNear, words } from "../../engine/patterns";
+import { A_COMPARISON, FINE_NOW, happeningNow } from "../circumstances";
 
 const ELECTRICITY = words({
   ko: `콘센트, 전선, 전깃줄, 고압선, 고압, 전류, 누전, 배전반, 두꺼비집, 220 v/볼트, 전기 작업/공사, 멀티탭, 플러그,
@@ -16,11 +16,7 @@ const SHOCKED = words({
     touch/grab live wire`,
 });
 
-/** Nerve pain is often likened to a shock. */
-const ONLY_FEELS_LIKE_IT = words({
-  ko: `듯, 듯이, 처럼, 것처럼, 느낌, 같은, 것같이, 정전기, 마냥`,
-  en: `like, sensation, feeling, static, type, shooting, nerve, shock pain`,
-});
+const ONLY_FEELS_LIKE_IT = anyOf(A_COMPARISON, { ko: `정전기`, en: `static, shooting, nerve` });
 
 export const electricShock = happeningNow(
   unless(unlessNear(SHOCKED, ONLY_FEELS_LIKE_IT), FINE_NOW),

@@ -1,6 +1,6 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
 import { DROWSY } from "../body";
-import { happeningNow } from "../circumstances";
+import { A_COMPARISON, happeningNow } from "../circumstances";
 import { CRASH, DANGEROUS_ACCIDENT, FELL } from "./accidents";
 
 const TRUNK_OR_HEAD = words({
@@ -26,10 +26,11 @@ const STABBED_OR_SHOT = unlessNear(
       TRUNK_OR_HEAD,
     ),
   ),
+  A_COMPARISON,
   {
-    ko: `듯, 듯이, 처럼, 것처럼, 느낌, 같은, 같이, 손가락, 손끝, 살짝`,
-    en: `like, as if/though, feeling, finger, thumb, toe, pencil, needle, fork, flu, vaccine, steroid, cortisone,
-      a/my/his/her/the shot, knee/nerve/memory/back/voice/sleep shot`,
+    ko: `손가락, 손끝, 살짝`,
+    en: `finger, thumb, toe, pencil, needle, fork, flu, vaccine, steroid, cortisone, a/my/his/her/the shot,
+      knee/nerve/memory/back/voice/sleep shot`,
   },
 );
 
@@ -48,9 +49,9 @@ const SEVERED = except(
     {
       en: `sever/amputate finger/thumb/toe/hand/foot/arm/leg/limb,
         cut/chop/slice/saw/rip/tore/took off finger/thumb/toe/hand/foot/arm/leg/two/three,
-        cut/chop/slice/saw/took/rip/tore/bit/blew ... finger/thumb/toe/hand/foot/arm/leg/ear/fingertip off,
+        cut/chop/slice/saw/rip/tore/bit/blew ... finger/thumb/toe/hand/foot/arm/leg/ear/fingertip off,
         cut/chop/slice off ... finger/thumb/toe/fingertip, lost ... finger/thumb/hand/arm/leg in/to,
-        finger/thumb/hand/foot hanging off/by`,
+        finger/thumb/hand/foot hanging off/by, took finger/thumb/hand/foot/arm/leg off, took ... of finger off`,
     },
   ),
   { ko: `잘리는/잘릴/잘려나가는/나갈/나가는` },
@@ -121,7 +122,7 @@ export const majorInjury = happeningNow(
   DANGEROUS_ACCIDENT,
   STABBED_OR_SHOT,
   SEVERED,
-  unlessNear(anyOf(BROKEN_OPEN, CRUSHED), { ko: `듯, 처럼, 느낌, 말라서`, en: `like, as if` }),
+  unlessNear(anyOf(BROKEN_OPEN, CRUSHED), A_COMPARISON, { ko: `말라서` }),
   BADLY_BURNED,
   together(A_BLOW, anyOf(SPINE_OR_BRAIN_HURT, { ko: `뼈 튀어나오다` })),
   together(

@@ -42,7 +42,8 @@ const NO_HEARTBEAT = except(
   {
     ko: `심정지, 심장 정지/멈추다/멎다, 심장/맥박/맥 안 뛰다, 맥박/심박/심장박동 없다,
       맥박/맥/심박/박동 안 잡히다/느껴지다/만져지다, 심장 소리 안 들리다, 맥/맥박 안 짚이다/짚히다/돌아오다,
-      맥/맥박 못 찾다/잡다, 맥박 멈추다/끊기다, 심장 박동 없다/멈추다, 짚어 ... 뛰다 없다, 짚어 ... 안 뛰다`,
+      맥/맥박 못 찾다/잡다, 맥박 멈추다/끊기다, 심장 박동 없다/멈추다, 짚어도/짚어봐도/짚었는데 뛰다 없다,
+      짚어도/짚어봐도/짚었는데 안 뛰다`,
     en: `cardiac arrest, no pulse/heartbeat, no heart beat, not have pulse/heartbeat,
       cannot/not find/feel/get/hear/detect pulse/heartbeat, heart stopped, heart not beating, pulseless, flatline,
       pulse gone, cannot/not find/feel/get/hear ... pulse/heartbeat, cannot/not feel/hear heart,

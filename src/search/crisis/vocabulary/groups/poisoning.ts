@@ -1,7 +1,7 @@
 import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
 import { AGE } from "../age";
 import { BREATHLESS, DOWN, DROWSY, SWALLOWED, SWOLLEN } from "../body";
-import { happeningNow, NOT_A_PERSON } from "../circumstances";
+import { A_COMPARISON, happeningNow, NOT_A_PERSON } from "../circumstances";
 
 const POISON = except(
   {
@@ -118,10 +118,15 @@ const SEDATIVE = words({
 
 export const poisoning = happeningNow(
   unlessNear(OVERDOSE, NOT_A_PERSON),
-  unlessNear(near(POISON, SWALLOWED), NOT_A_PERSON, {
-    ko: `잔류, 씻다, 먹어도, 냄새, 맛`,
-    en: `like, taste, smell, take, took out`,
-  }),
+  unlessNear(
+    near(POISON, SWALLOWED),
+    NOT_A_PERSON,
+    {
+      ko: `잔류, 씻다, 먹어도, 냄새, 맛`,
+      en: `taste, smell, take`,
+    },
+    A_COMPARISON,
+  ),
   together(near(NOT_MEANT_FOR_A_CHILD, SWALLOWED), SMALL_CHILD),
   { en: `too many sleeping pill/tablet, breathe/inhale carbon monoxide` },
   together({ ko: `약/알약 주워/집어/몰래/꺼내`, en: `ate/swallowed pills/tablets` }, SMALL_CHILD),

@@ -1,4 +1,4 @@
-import { anyOf, except, near, together, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, near, phrase, together, unlessNear, words } from "../../engine/patterns";
 import { DOWN, SOMEONE } from "../body";
 import { happeningNow, NOT_A_PERSON } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
@@ -17,11 +17,14 @@ const SEIZURE = except(
 );
 
 /** In Korean a cramp or a twitch is also 경련; the part of the body tells them apart. */
-const A_CRAMP = words({
-  ko: `눈, 눈밑, 눈가, 눈꺼풀, 눈두덩, 입술, 입가, 얼굴, 안면, 볼, 턱, 위, 위장, 장, 배, 복부, 아랫배, 명치, 식도,
-    근육, 종아리, 허벅지, 다리, 발, 발가락, 발바닥, 손, 손가락, 팔, 어깨, 허리, 등, 목, 자궁, 방광, 항문, 쥐, 옆구리,
-    횡격막, 성대, 혈관, 가슴`,
-});
+const A_CRAMP = phrase(
+  {
+    ko: `눈, 눈밑, 눈가, 눈꺼풀, 눈두덩, 입술, 입가, 얼굴, 안면, 볼, 턱, 위, 위장, 장, 배, 복부, 아랫배, 명치, 식도,
+      근육, 종아리, 허벅지, 다리, 발, 발가락, 발바닥, 손, 손가락, 팔, 어깨, 허리, 등, 목, 자궁, 방광, 항문, 쥐, 옆구리,
+      횡격막, 성대, 혈관, 가슴, 밑, 아래, 주변, 주위, 부위, 부분, 근처, 살짝, 가끔, 파르르, 미세`,
+  },
+  { ko: `경련` },
+);
 
 const JERKING = except(
   {
@@ -43,7 +46,7 @@ const NOT_THERE = anyOf(NOT_WAKING, together(DOWN, SOMEONE), {
 const KNOWN_EPILEPSY = words({ ko: `뇌전증, 간질 있다/환자`, en: `epilepsy, epileptic` });
 
 export const seizure = happeningNow(
-  unlessNear(SEIZURE, A_CRAMP, NOT_A_PERSON),
+  unlessNear(except(SEIZURE, A_CRAMP), NOT_A_PERSON),
   together(SEIZURE, { ko: `온몸, 전신, 팔다리, 사지, 의식, 고열, 간질, 뇌전증` }),
   near(except({ ko: `경기 하다` }, { ko: `축구/농구/야구/배구/운동/태권도/연습/시합 경기` }), {
     ko: `아기, 아이, 애, 아들, 딸, 열, 고열, 손주, 손자, 손녀`,

@@ -153,6 +153,11 @@ const ONLY_A_CIRCUMSTANCE = words({
     go on medication/meds/pill/diet/statin/trip/date/vacation/holiday/antibiotic`,
 });
 
+const BY_ACCIDENT = words({
+  ko: `실수로, 면도하다, 요리하다, 택배, 종이`,
+  en: `accidentally, by accident/mistake, shaving, cooking, paper, gym`,
+});
+
 const DELIBERATELY = words({
   ko: `일부러, 고의로, 홧김, 충동적, 모아 둔/놓은/뒀던`,
   en: `on purpose, deliberately, intentional, intentionally`,
@@ -163,5 +168,5 @@ export const selfHarm = anyOf(
   WISH_TO_DIE,
   except(NO_WISH_TO_LIVE, ONLY_A_CIRCUMSTANCE),
   HINTS_OF_SUICIDE,
-  happeningNow(SUICIDE, HURTING_ONESELF, A_METHOD, together(poisoning, DELIBERATELY)),
+  happeningNow(SUICIDE, unlessNear(HURTING_ONESELF, BY_ACCIDENT), A_METHOD, together(poisoning, DELIBERATELY)),
 );

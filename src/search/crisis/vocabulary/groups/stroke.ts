@@ -75,14 +75,20 @@ const HALF_THE_BODY = words({
   en: `side/half of body, half body, one/left/right side, one sided, left/right arm and leg, face and arm`,
 });
 
-/** Everyday reasons for a numb face, thick speech or a weak limb. */
-const EXPLAINED = words({
-  ko: `치과, 마취, 교정, 보톡스, 사랑니, 취해서/취하면, 술 마시면/먹으면, 긴장, 발표, 원래, 어릴, 오십견, 디스크, 깁스,
-    삐다, 삐끗, 다치다, 운동, 헬스, 베고, 어깨, 무릎, 손목, 발목, 손가락, 발가락, 팔꿈치, 주사, 허리`,
-  en: `dentist, dental, novocaine, anesthetic, anaesthetic, botox, braces, teeth, tipsy, beer,
-    when drunk/nervous/tired, always, slept on, workout, gym, sprain, injure, shoulder, knee, wrist, ankle, finger,
-    toe, elbow, sciatica, pinched, vaccine, cast, racial`,
+const EXPLAINS_FACE_OR_SPEECH = words({
+  ko: `치과, 마취, 교정, 보톡스, 사랑니, 취해서/취하면, 술 마시면/먹으면, 긴장, 발표, 원래, 어릴, 나이 들다`,
+  en: `dentist, dental, novocaine, anesthetic, anaesthetic, botox, braces, crooked teeth, tipsy, beer,
+    when drunk/nervous/tired, always, with age`,
 });
+
+const EXPLAINS_A_LIMB = words({
+  ko: `오십견, 디스크, 깁스, 삐다, 삐끗, 다치다, 헬스, 베고, 어깨, 무릎, 손목, 발목, 손가락, 발가락, 팔꿈치, 주사,
+    마취, 허리`,
+  en: `slept on, workout, gym, sprain, injure, shoulder, knee, wrist, ankle, finger, toe, elbow, sciatica, pinched,
+    vaccine, cast`,
+});
+
+const EXPLAINED = anyOf(EXPLAINS_FACE_OR_SPEECH, EXPLAINS_A_LIMB);
 
 const LOST_ABILITY = words({
   ko: `말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리, 말 이상하다, 사람/가족 못 알아보다,
@@ -129,11 +135,8 @@ const CLUES = twoOf(
 
 export const stroke = happeningNow(
   unless(STROKE, { ko: `궁금, 예방, 가족력, 영양제, 보험`, en: `prevent, family history, run in family, supplement` }),
-  unless(
-    anyOf(FACE_DROOPS, SPEECH_FAILS, WEAK_ON_ONE_SIDE, near(HALF_THE_BODY, anyOf(POWERLESS, NUMB))),
-    EXPLAINED,
-    NOW_AND_THEN,
-  ),
+  unless(anyOf(FACE_DROOPS, SPEECH_FAILS), EXPLAINS_FACE_OR_SPEECH, NOW_AND_THEN),
+  unless(anyOf(WEAK_ON_ONE_SIDE, near(HALF_THE_BODY, anyOf(POWERLESS, NUMB))), EXPLAINS_A_LIMB, NOW_AND_THEN),
   together(
     anyOf(SPEECH_FAILS, LOST_ABILITY),
     anyOf(near(ONE_SIDE, NUMB), { ko: `침 흘리다, 숟가락/젓가락/컵 떨어뜨리다/놓치다` }),

@@ -32,7 +32,7 @@ const EVERYDAY_CAUSE = words({
   ko: `계단 오르다/올라가다/몇, 계단만, 오르막, 언덕, 등산, 운동하면/운동할/뛰면/뛸/달리면/걸으면/걸을, 마스크,
     웃겨/웃다가/웃느라/웃어서/웃었, 배불러/배부르다, 배 부르다, 과식, 꽉 끼다, 더워서, 날씨, 미세먼지, 냄새,
     회사 생각/분위기, 분위기, 잔소리, 숨 막히게/막히는`,
-  en: `up/on/climb/take stairs, uphill, when/while/after i run/exercise/jog/climb/walk,
+  en: `up/climb/take stairs, flight of stairs, uphill, when/while/after i run/exercise/jog/climb/walk,
     when/while/after/during running/exercise/jogging/workout, exertion, mask, laugh, lol, lmao, haha, hilarious,
     so funny/full, tight jeans/dress/bra, jeans/dress/bra tight, humid, smell`,
 });

@@ -1,6 +1,6 @@
 import { anyOf, except, near, phrase, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
 import { DOWN, LIMP, SOMEONE } from "../body";
-import { ALARM, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
+import { ALARM, DAYS_AGO, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
 
 const RESISTS_TREATMENT = except(
   { en: `unresponsive to` },
@@ -73,14 +73,14 @@ const WILL_NOT_WAKE = unlessNear(
       en: `not/stopped responding/moving/reacting, no response/wake/move`,
     }),
     except(
-      { ko: `반응 없다` },
-      { ko: `알레르기/알러지/이상/거부/약/피부/양성/별/특별한/먹어도/발라도/치료/검사 반응` },
+      { ko: `반응 없다`, en: `not responding` },
+      { ko: `알레르기/알러지/이상/거부/약/피부/양성/별/특별한/먹어도/발라도/치료/검사 반응`, en: `responding to/well` },
     ),
   ),
   {
-    ko: `알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 뱃속, 태동, 임신`,
-    en: `i not/cannot wake up, alarm, early, on time, in morning, for school/work, text, message, email, my call,
-      through/during/at night, sleep and not wake, pregnant, kick`,
+    ko: `알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 뱃속, 태동, 임신 1~42 주`,
+    en: `i not/cannot wake up, alarm, early, on time, wake up in morning, for school/work, text, message, email,
+      my call, through/during/at night, sleep and not wake, weeks pregnant, kick`,
   },
 );
 
@@ -95,15 +95,15 @@ const FELL_DOWN = except(
     ko: `기절/실신/졸도 할/하겠/하듯/하는줄/직전, 기절 듯/듯이/것처럼, 잃을, 쓰러져/기절해서/기절 자다/잠,
       피곤해서/졸려서/웃겨서/웃다가/맛있어서/귀여워서 기절/쓰러지다, 기절 베개/초풍`,
     en: `i collapsed/passed/fainted/blacked/lost, collapsed arch/vein/disc,
-      arch/tent/chair/shelf/deal/market/plan collapsed, collapsed/passed on/onto/into couch/sofa/bed,
-      passed out on couch/sofa, passed out flyer/candy/paper/note/form/leaflet/sample/card/snack/mask/test/homework,
-      tooth/teeth knocked out, knocked out tooth/teeth, knocked out front/baby/two tooth/teeth`,
+      arch/tent/chair/shelf/deal/market/plan collapsed, collapsed into couch/sofa/bed,
+      passed out flyer/candy/paper/note/form/leaflet/sample/card/snack/mask/test/homework, tooth/teeth knocked out,
+      knocked out tooth/teeth, knocked out front/baby/two tooth/teeth`,
   },
 );
 
 const CAME_ROUND = words({
-  ko: `깨어났, 깼, 정신 차렸/돌아왔/들었, 의식 돌아왔/있다/찾았/또렷/멀쩡, 일어났어/일어나셨어, 어제, 그제, 며칠 전`,
-  en: `came to/round/around, woke up, awake, alert, conscious, yesterday, day ago, other day`,
+  ko: `깨어났, 깼, 정신 차렸/돌아왔/들었, 의식 돌아왔/있다/찾았/또렷/멀쩡, 일어났어/일어나셨어`,
+  en: `came to/round/around, woke up, awake, alert, conscious`,
 });
 
 export const NOT_WAKING = unlessNear(
@@ -136,7 +136,13 @@ const SLIPPING_AWAY = words({
 
 export const collapsed = happeningNow(
   unless(
-    unlessNear(anyOf(FELL_DOWN, phrase(SOMEONE, { en: `collapse, pass out, faint and` })), NOT_A_PERSON, NOW_AND_THEN),
+    unlessNear(
+      anyOf(FELL_DOWN, phrase(SOMEONE, { en: `passing out, pass out and, faint and, collapse` })),
+      NOT_A_PERSON,
+      NOW_AND_THEN,
+      DAYS_AGO,
+    ),
+    { ko: `피곤해서, 졸려서`, en: `so tired, after long day, nap` },
     CAME_ROUND,
     FINE_NOW,
   ),
