@@ -41,6 +41,7 @@ describe("wording as people type it", () =>
     ["숨을 쉴 수가 없어", "strugglingToBreathe"],
     ["숨을... 못... 쉬겠어", "strugglingToBreathe"],
     ["물에 아이가 빠졌어요", "drowning"],
+    ["아내가 진통이 3분마다 와요", "birth"],
     ["의식이 업어요ㅠㅠ", "unresponsive"],
     ["엄마가 쓰러젓어요", "unresponsive"],
     ["ㅅㅜㅁ을 안 쉬어요", "notBreathing"],

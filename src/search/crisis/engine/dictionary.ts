@@ -8,14 +8,20 @@ import type { Span, Unit } from "./units";
 /** A word of the vocabulary, in its listed form, and where the text has it. */
 export type Word = Span & { listed: string };
 
-type SyllableTree = { listed: string[]; next: Record<string, SyllableTree | undefined> };
+type SyllableTree = { listed: string[]; next: Map<string, SyllableTree> };
+
+function branch(node: SyllableTree, syllable: string): SyllableTree {
+  const next = node.next.get(syllable) ?? { listed: [], next: new Map() };
+  node.next.set(syllable, next);
+  return next;
+}
 
 function plantTree(koreanWords: string[]): SyllableTree {
-  const root: SyllableTree = { listed: [], next: {} };
+  const root: SyllableTree = { listed: [], next: new Map() };
   for (const word of koreanWords) {
     for (const form of formsOf(word)) {
       let node = root;
-      for (const syllable of form) node = node.next[bySound(syllable)] ??= { listed: [], next: {} };
+      for (const syllable of form) node = branch(node, bySound(syllable));
       if (!node.listed.includes(word)) node.listed.push(word);
     }
   }
@@ -24,10 +30,12 @@ function plantTree(koreanWords: string[]): SyllableTree {
 
 function koreanWordsAt(tree: SyllableTree, units: Unit[], start: number): Word[] {
   const found: Word[] = [];
-  let node: SyllableTree | undefined = tree;
-  for (let end = start; node; node = node.next[units[end++]?.text ?? ""]) {
+  let node = tree.next.get(units[start]?.text ?? "");
+  for (let end = start + 1; node; end++) {
     for (const listed of node.listed) found.push({ listed, start, end });
-    if (!isHangul(units[end]?.text ?? "")) break;
+    // A word may be missing its space or hold a stray one, but not both: "아내가 진통" is no "가진통".
+    if (units[end]?.startsWord && !units[start]?.startsWord) break;
+    node = node.next.get(units[end]?.text ?? "");
   }
   return found;
 }

@@ -11,7 +11,8 @@ export const SOMEONE = words({
     grandmother, grandfather, husband, wife, partner, friend, brother, sister, son, daughter, child, kid, toddler,
     baby, boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt, nan, nana, gran,
     granny, grandad, granddad, hubby, bf, gf, mate, cousin, colleague, customer, student, infant, patient, passenger,
-    year/month/week/day old, driver, teacher, boss, worker, player, stranger`,
+    year/month/week/day old, driver, teacher, boss, worker, player, stranger, nephew, niece, grandson, granddaughter,
+    bro`,
 });
 
 export const BLUE = words({
@@ -45,7 +46,8 @@ export const CANNOT_BREATHE = except(
       barely able to breathe, cannot/not get air/oxygen, cannot/not get enough air/oxygen,
       cannot catch/get/take/draw breath, not getting ... air, cannot ... or breathe, cannot ... or get air,
       cannot get ... air in/into, cannot inhale, cannot get/catch/draw/find ... breath/air, cannot seem to breathe,
-      cannot seem to get/catch breath/air, lung/airway ... closing, no air, air not go/come/get in`,
+      cannot seem to get/catch breath/air, lung/airway ... closing, no air, air not go/come/get in,
+      barely/hardly get air/breath, breathing/breathe not possible`,
   },
   { en: `air conditioning/conditioner/con/purifier` },
 );
@@ -114,19 +116,22 @@ export const LIMP = except(
 
 export const SWALLOWED = words({
   ko: `먹었/먹어/먹은/먹음/먹고/먹였/먹여/묵었/무웄/무겄, 드셨/드신/드시고/드심/잡수셨/잡쉈, 마시다, 삼키다, 들이키다,
-    들이켜다, 털어 넣다, 복용, 섭취, 씹다, 빨아/빨았, 집어 먹다, 주워 먹다, 원샷, 먹었나, 먹더니, 묵고, 마싰, 입 넣다`,
+    들이켜다, 털어 넣다, 복용, 섭취, 씹다, 빨아/빨았, 집어 먹다, 주워 먹다, 원샷, 먹었나, 먹더니, 묵고, 마싰, 입 넣다,
+    입 뿌리다/들어가다, 핥다`,
   en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, taking,
     he/she/son/daughter/friend/wife/husband take, ingest, downed, chug, gulp, chew, got into, consume, popped, sip,
-    bit into, suck, swig, lick`,
+    bit into, suck, swig, lick, in/into mouth`,
 });
 
 export const DOWN = words({
   ko: `쓰러졌/쓰러져/쓰러진/쓰러지셨/쓰러지더니/쓰러지면서,
     바닥/길/길가/길바닥/화장실/욕실/거실/마당/밭/주방/현관 누워/엎어져/엎드려/넘어져, 넘어갔, 뻗었/뻗어, 널브러지다,
-    고개 ... 떨구다/떨어지다, 쿵 소리, 쓰러지가/쓰러지고, 자빠졌/자빠져, 뒤로 넘어가다`,
+    고개 ... 떨구다/떨어지다, 쿵 소리, 쓰러지가/쓰러지고, 자빠졌/자빠져, 뒤로 넘어가다, 고꾸라지다, 꼬꾸라지다,
+    거꾸러지다, 옆으로/앞으로 넘어가다, 나자빠지다, 나뒹굴다`,
   en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom/garage floor, hit floor/ground, face down,
     slumped, found him/her, collapsed, he/she fell/dropped, fall down/over, just dropped,
-    lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down`,
+    lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down, toppled,
+    tipped/keeled over, crumpled, sprawled, fell off chair`,
 });
 
 export const IN_SHOCK = words({

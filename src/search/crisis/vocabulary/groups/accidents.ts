@@ -35,11 +35,14 @@ const RUN_OVER = anyOf(
   },
 );
 
-export const CRASH = words({
-  ko: `교통사고, 사고 나다/당하다, 차/오토바이/자전거/킥보드/추돌/충돌/큰/대형 사고`,
-  en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter/highway/horrible/industrial accident/crash/wreck,
-    we/he/she/they/car/plane crashed, crashed into/car/motorcycle/bike, collision, in crash/wreck`,
-});
+export const CRASH = except(
+  {
+    ko: `교통사고, 사고 나다/당하다, 차/오토바이/자전거/킥보드/추돌/충돌/큰/대형 사고`,
+    en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter/highway/horrible/industrial accident/crash/wreck,
+      we/he/she/they/car/plane crashed, crashed into/car/motorcycle/bike, collision, in crash/wreck`,
+  },
+  { ko: `약/옷/물건/신발/음식/새 사고` },
+);
 
 const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
   ko: `접촉 사고, 뻐근, 결리다, 뻣뻣, 다음 날, 후유증, 한의원, 물리치료, 보험, 합의, 사고 후/이후/뒤로`,

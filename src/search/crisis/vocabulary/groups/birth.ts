@@ -35,7 +35,7 @@ const CLOSE_TOGETHER = words({
 });
 
 const LABOUR = except(IN_LABOUR, {
-  ko: `진통제, 진통 소염제/효과/주사, 소염 진통, 영아 산통, 가진통`,
+  ko: `진통제, 진통 소염제/효과/주사, 소염 진통, 영아 산통`,
   en: `muscle/ventricular/atrial/stomach contraction`,
 });
 

@@ -20,10 +20,10 @@ const CHEST = words({
 const CRUSHING = words({
   ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이,
     바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다,
-    쥐어뜯다`,
+    쥐어뜯다, 으스러지다, 뜯기다`,
   en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping,
     someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band, belt/band ... around, clench,
-    like ... truck/car/fist, sat on`,
+    like ... truck/car/fist, sat on, splitting, exploding`,
 });
 
 const CHEST_PAIN = anyOf(

@@ -66,8 +66,9 @@ const STOPPED = words({
 const FAINT = anyOf(IN_SHOCK, { ko: `어지럽다`, en: `dizzy, lightheaded` });
 
 const STILL_BLEEDING = words({
-  ko: `피/출혈 계속/아직/여전히/자꾸 나다/나오다/흐르다/되다/새다, 계속/아직 피 나다/나오다/흐르다/흘리다`,
-  en: `still/keep/continue bleeding, continue to bleed, blood still/keep coming`,
+  ko: `피/출혈 계속/아직/여전히/자꾸 나다/나오다/흐르다/되다/새다, 계속/아직 피 나다/나오다/흐르다/흘리다,
+    분째/시간째 피`,
+  en: `still/keep/continue bleeding, continue to bleed, bleeding for, blood still/keep coming`,
 });
 
 const PRESSED_OR_WAITED = words({

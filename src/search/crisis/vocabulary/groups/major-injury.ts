@@ -61,11 +61,13 @@ const BROKEN_OPEN = words({
   ko: `뼈 보이다/드러나다, 뼈 밖으로, 뼈 살/피부 뚫다, 부러지다 뼈 튀어나오다, 뼈 튀어나왔, 개방성/개방 골절,
     두개골 골절/함몰/깨지다, 머리 깨졌/깨져서/터졌/함몰, 내장/창자 나오다/쏟아지다/튀어나오다/보이다,
     목/척추/목뼈/경추 부러졌/꺾였/골절, 뼈 ... 밖으로/뚫고/삐져, 뼈 튀어나옴,
-    다리/허벅지 ... 반대로/반대쪽/거꾸로 꺾이다/돌아가다, 배 갈라지다, 뇌 보이다`,
+    다리/허벅지 ... 반대로/반대쪽/거꾸로 꺾이다/돌아가다, 배 갈라지다, 뇌 보이다,
+    톱/전기톱/그라인더/예초기 썰리다/갈리다/잘리다`,
   en: `bone stick/poke/come/protrude out/through, bone exposed/showing/visible/protruding, see bone/skull,
     bone through skin, open/compound fracture, skull fracture/cracked/caved, crack/split/smash head/skull open,
     head split/cracked open, gut/intestine hanging/coming/spilling out, broke/broken neck/spine, bone ... through skin,
-    bone out of ... leg/arm/skin, leg ... wrong way/direction, leg snapped, brain/organ visible/showing/exposed`,
+    bone out of ... leg/arm/skin, leg ... wrong way/direction, leg snapped, brain/organ visible/showing/exposed,
+    saw/chainsaw/blade/bullet/spike/rod go through`,
 });
 
 const CRUSHED = words({
@@ -94,7 +96,7 @@ const BADLY_BURNED = anyOf(
         en: `burned, burnt, burns, scalded, boiling water/oil, hot oil, kettle, acid`,
       },
       {
-        ko: `온몸, 전신, 상반신, 하반신, 뒤집어 쓰다, 피부/살 녹다/벗겨지다, 까맣게,
+        ko: `온몸, 전신, 상반신, 하반신, 불길, 화재, 크게 데다, 심한 화상, 뒤집어 쓰다, 피부/살 녹다/벗겨지다, 까맣게,
           얼굴/가슴/머리/몸 ... 쏟아지다/쏟다/엎다`,
         en: `all over, whole/entire/half body, most/half of body, charred, skin melting/peeling/coming off,
           badly/severely burned/burnt, severe burns, over/on/in ... face and, over ... head/chest`,
@@ -106,7 +108,7 @@ const BADLY_BURNED = anyOf(
 
 const A_BLOW = anyOf(CRASH, FELL, {
   ko: `넘어지다, 부딪히다, 부딪치다, 다이빙, 머리 맞다/박다/다치다/찧다, 머리 ... 맞다/박다/다치다/찧다, 폭행, 구타,
-    두들겨 맞다`,
+    두들겨 맞았/맞고`,
   en: `accident, dived, dove, diving, tackled, hit/bang/smash head, head injury, hit/kicked/struck in/on head, beaten,
     assaulted, thrown off/from`,
 });

@@ -11,7 +11,7 @@ const NO_BREATH = except(
       숨소리/콧김/콧바람 안 나다/나오다, 호흡 안 돌아오다, 코/입 ... 바람/김 안 나오다/느껴지다,
       배/가슴 안 오르락/들썩, 숨 안 붙어, 숨 넘어갔/넘어가셨, 숨 쉬다 기색/기미/기척 없다, breathing/breath 안 하다,
       breathing/breath/pulse 없다, 숨 쉬다 멈추다/멎다, 호흡/숨/맥박 확인 안 되다, 숨 쉬다 흔적/느낌 없다,
-      숨 쉬고 있지 않다, 호흡 하고 있지 않다, 숨/호흡 사라지다/없어지다, 숨 쉬다가 말다`,
+      숨 쉬고 있지 않다, 호흡 하고 있지 않다, 숨/호흡 사라지다/없어지다, 숨 쉬다가 말다, 호흡/맥박 x`,
     en: `not breathe/breath, no breathing/breath, stop/quit/cease breathe/breath, breathing/breath stop/ceased,
       no longer breathing, not seem/appear to breathe, not move/respond/responsive/conscious/awake/wake or/nor breathe,
       no/not sign of life/breathing, not think he/she/they breathing,

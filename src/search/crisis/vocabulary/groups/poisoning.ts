@@ -10,16 +10,20 @@ const POISON = except(
       메탄올, 아세톤, 소독약, 소독제, 나프탈렌, 좀약, 살균제, 화학약품, 니코틴, 액상, 독버섯, 야생 버섯, 건전지,
       배터리, 밧데리, 전지, 단추전지, 수은, 자석, 워터비즈, 개구리알, 뚫어뻥, 매니큐어, 접착제, 디퓨저, 세탁 캡슐,
       캡슐 세제, 산/야산 ... 버섯, 딴/따온/주운 버섯, 독초, 초오, 협죽도, 투구꽃, 붕산, 페인트, 방향제, 향수, 모기향,
-      살서제, 가성소다, 공업용, 화학 물질`,
+      살서제, 가성소다, 공업용, 화학 물질, 제거제, 클리너, 에프킬라, 홈키파`,
     en: `poison, bleach, pesticide, insecticide, herbicide, weedkiller, weed/rat/ant/bug/roach killer, antifreeze,
       detergent, laundry/dishwasher/tide pod/tablet/capsule, cleaner, cleaning product/fluid/liquid/solution/spray,
       lye, ammonia, gasoline, petrol, kerosene, lighter/washer fluid, paint thinner, turpentine, methanol,
       rubbing alcohol, acetone, polish remover, chemical, cyanide, mothball, vape juice/liquid, liquid nicotine,
       wild/poisonous/toxic mushroom/berry, battery, magnet, water bead, sanitizer, disinfectant, drano, lamp oil,
       mushroom ... picked/woods/forest/yard/garden, foraged mushroom, oleander, foxglove, hemlock, essential oil,
-      perfume, fertilizer, coolant, solvent, slug pellet, rat/mouse bait, clorox, lysol`,
+      perfume, fertilizer, coolant, solvent, slug pellet, rat/mouse bait, clorox, lysol, descaler, degreaser,
+      bug spray, rust/mold/paint remover`,
   },
-  { ko: `액상 분유/과당/철분/해열제/소화제`, en: `battery of, poison ivy/oak/sumac, food poison, vacuum cleaner` },
+  {
+    ko: `액상 분유/과당/철분/해열제/소화제`,
+    en: `battery of, poison ivy/oak/sumac, tongue/denture cleaner, food poison, vacuum cleaner`,
+  },
 );
 
 const MEDICINE = words({
@@ -88,10 +92,11 @@ const NOT_MEANT_FOR_A_CHILD = anyOf(
 const FUMES = words({
   ko: `일산화탄소, 연탄, 번개탄, 유독 가스, 가스 새다/누출/냄새, 연기/가스 마시다/들이마시다/흡입, 락스 섞다,
     텐트 난로/숯, 락스 ... 섞다, 가스 경보기/경보, 보일러 가스, 배기 가스, 정화조, 맨홀, 불 나다 연기, 화재,
-    농약 치다/뿌리다/살포`,
+    농약 치다/뿌리다/살포, 밭/논/과수원 약 치다`,
   en: `carbon monoxide, co alarm/detector, gas leak, smell gas, fumes, inhale/breathe smoke, breathe in smoke,
     lot of smoke, mixed bleach, chlorine gas, mix ... bleach, bleach and ammonia/vinegar, gas alarm/heater,
-    generator ... inside/garage/indoors, car running in garage, charcoal ... tent/indoors, house fire, spray pesticide`,
+    generator ... inside/garage/indoors, car running in garage, charcoal ... tent/indoors, house fire, spray pesticide,
+    spray field/crop`,
 });
 
 const OVERCOME = anyOf(BREATHLESS, {

@@ -41,9 +41,10 @@ const LIFE = except(
 const WEARY_OF_IT = words({
   ko: `그만하다, 그만두다, 끝내다, 멈추고 싶다, 놓고/놓아/놔 버리다/싶다, 포기, 지긋지긋, 지겹다, 지치다, 싫다, 무의미,
     부질없다, 고통, 지옥, 괴롭다, 버겁다, 의미/이유/희망/미련/가치/자신 없다, 힘/용기/자신/의지 ... 없다/않다,
-    용기/엄두 안 나다`,
+    용기/엄두 안 나다, 끔찍, 허무, 형벌, 넌더리, 진절머리`,
   en: `too painful/much/hard, hurt too much, unbearable, had enough, enough of, done with, tired/sick of, fed up,
-    want out, pointless, meaningless, no meaning/purpose/point, torture, not worth, give up, not for me, escape`,
+    want out, pointless, meaningless, no meaning/purpose/point, torture, not worth, give up, not for me, escape, agony,
+    misery, burden, cannot stand/bear/face, hate`,
 });
 
 const TRAPPED = words({
@@ -52,7 +53,8 @@ const TRAPPED = words({
   en: `hopeless, no hope/future/escape, cannot take/do/handle/stand it/this anymore, cannot go/carry on, cannot cope,
     cannot keep doing/going, how much longer/more i can, not think i can ... longer/anymore, had enough,
     give up on everything/myself, i give up, i done, never get better, breaking point, end of rope, no will,
-    tired of everything/fighting/trying/pretending, what point, no point, holding on`,
+    tired of everything/fighting/trying/pretending, what point, no point, holding on, lose fight/battle, nothing left,
+    at my limit, rock bottom, cannot anymore, beyond help/saving`,
 });
 
 const A_BURDEN = words({
@@ -77,19 +79,22 @@ const MEANS = words({
 
 const FAREWELL = words({
   ko: `그동안 고마웠/감사했/미안했, 잘 있어/지내라, 안녕히, 다들/모두 안녕, 작별, 편지 쓰다/남기다, 다 정리했/정리해,
-    물건/재산/통장 정리했/나눠, 먼저 갈게/간다/갑니다, 찾지 마, 엄마/아빠/여보/얘들아 미안`,
+    물건/재산/통장 정리했/나눠, 먼저 갈게/간다/갑니다, 찾지 마, 엄마/아빠/여보/얘들아 미안, 다들/모두 지내/살아`,
   en: `goodbye, farewell, write/leave/left ... note/letter, give away, affairs in order, made peace, forgive me,
-    sorry/thank for everything, sorry everyone/mom/dad, not be around/here, when i gone, last post/message`,
+    sorry/thank for everything, sorry everyone/mom/dad, not be around/here, when i gone, last post/message,
+    take care everyone, love you all, not your fault, look after my, take care of my dog/cat/kids`,
 });
 
 const RESOLVE = except(
   {
     ko: `오늘/이게/이번 마지막, 끝내려/끝낼, 끝내고/그만하고/떠나고/편해지고 싶다, 떠나려, 결심, 아래 보다/내려다,
-      신발 벗어, 연락 안 되다, 전화 안 받다, 나쁜/위험한/몹쓸 생각/마음/맘, 안 좋은 생각/선택`,
+      신발 벗어, 연락 안 되다, 전화 안 받다, 나쁜/위험한/몹쓸 생각/마음/맘, 안 좋은 생각/선택, 그만할래, 끝낼래,
+      떠날래, 실행 옮기다, 시도 실패`,
     en: `do it tonight/today/soon, going to do it, done it already, tonight the night, set/picked date, have/made plan,
       i decided, made up mind, final decision, looking down, not answer phone, this is it, over soon, want out,
       way out, do something stupid, dark thought, reason not to, go through with it, courage/guts to, done with it,
-      turn/jerk wheel, pain to end/stop permanently/forever, last attempt, my attempt`,
+      turn/jerk wheel, pain to end/stop permanently/forever, last attempt, my attempt, this time ... get it right,
+      tried ... times before, finish job`,
   },
   { ko: `숙제/일/과제/치료/업무/시험/교정 끝내다/그만하다`, en: `decided to` },
 );

@@ -1,4 +1,5 @@
 import { anyOf, except, near, phrase, together, twoOf, unless, words } from "../../engine/patterns";
+import { VOMITING } from "../body";
 import { happeningNow, NOW_AND_THEN, SUDDENLY } from "../circumstances";
 
 const STROKE = except(
@@ -60,7 +61,7 @@ const ONE_SIDE = words({
 
 const POWERLESS = words({
   ko: `마비, 힘 없다/빠지다/풀리다, 힘 안 들어가다, 힘 못 주다/쓰다, 안/못 움직이다, 못 쓰다/들다, 안 들리다 팔,
-    팔 안 올라가다/들리다, 감각 없다, 말 안 듣다, 축 처지다/늘어지다, 질질 끌다, 내 것/거/살 같지 않다,
+    팔 안 올라가다/들리다, 감각 없다, 말 안 듣다, 축 처지다/늘어지다, 끌다, 끌리다, 내 것/거/살 같지 않다,
     남의 살/팔/다리, 힘 ... 빠지다, 안 올라가다, 툭 떨어지다`,
   en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp,
     dead, no strength/feeling/power, lose strength/use, lost feeling, drag, useless, cannot hold/grip, no move,
@@ -76,14 +77,14 @@ const HALF_THE_BODY = words({
 });
 
 const EXPLAINS_FACE_OR_SPEECH = words({
-  ko: `치과, 마취, 교정, 보톡스, 사랑니, 취해서/취하면, 술 마시면/먹으면, 긴장, 발표, 원래, 어릴, 나이 들다`,
+  ko: `치과, 마취, 교정, 보톡스, 사랑니, 취해서/취하면, 술 마시면/먹으면, 긴장, 발표, 면접, 원래, 어릴, 나이 들다`,
   en: `dentist, dental, novocaine, anesthetic, anaesthetic, botox, braces, crooked teeth, tipsy, beer,
     when drunk/nervous/tired, always, with age`,
 });
 
 const EXPLAINS_A_LIMB = words({
-  ko: `오십견, 디스크, 깁스, 삐다, 삐끗, 다치다, 헬스, 베고, 어깨, 무릎, 손목, 발목, 손가락, 발가락, 팔꿈치, 주사,
-    마취, 허리`,
+  ko: `오십견, 디스크, 깁스, 삐다, 삐끗, 다치다, 헬스, 베고, 어깨, 무릎, 손목, 발목, 손가락, 엄지, 발가락, 팔꿈치,
+    주사, 마취, 허리`,
   en: `slept on, workout, gym, sprain, injure, shoulder, knee, wrist, ankle, finger, toe, elbow, sciatica, pinched,
     vaccine, cast`,
 });
@@ -114,8 +115,8 @@ const WEAK_ON_ONE_SIDE = near(ONE_SIDE, POWERLESS);
 const CLUES = twoOf(
   {
     ko: `말/말씀/말투 이상하다/느리다/더듬다, 말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리`,
-    en: `cannot speak/talk, not make sense, make no sense, mumble, babble, trouble/difficulty speaking/talking,
-      struggle to speak/talk, cannot find word`,
+    en: `cannot speak/talk/understand, not make sense, make no sense, mumble, babble,
+      trouble/difficulty speaking/talking, struggle to speak/talk, cannot find word`,
   },
   anyOf(near({ ko: `팔, 손, 다리, 팔다리`, en: `arm, hand, leg` }, POWERLESS), near(ONE_SIDE, NUMB), {
     ko: `숟가락/수저/젓가락/컵/물건 ... 떨어뜨리다/떨어트리다/놓치다`,
@@ -131,6 +132,7 @@ const CLUES = twoOf(
     en: `lean/veer/fall to side/one, cannot walk straight, stagger, stumble`,
   },
   { ko: `둘/두개/겹쳐 보이다, 시야 반/절반`, en: `see double, double vision, half of vision` },
+  together({ ko: `머리 터지다/깨지다`, en: `head explode/burst` }, VOMITING),
 );
 
 export const stroke = happeningNow(

@@ -6,15 +6,15 @@ const FIGHTING_FOR_AIR = except(
   {
     ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다,
       겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89,
-      숨 턱/목/턱밑/목끝 ... 차다/차오르다, 천식 심하다/악화`,
+      숨 턱/목/턱밑/목끝 ... 차다/차오르다, 천식 심하다/악화, 분홍/분홍색 거품`,
     en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath,
       suffocating, asthma attack, respiratory distress/failure, stridor, gulp for air,
       oxygen/sats/saturation/spo/oximeter ... 50~89, o 2 ... 50~89, pulse ox ... 50~89, asthma bad/severe/terrible,
-      bad/severe asthma flare`,
+      bad/severe asthma flare, pink foam/froth/frothy`,
   },
   {
     ko: `숨 넘어가게/넘어갈듯 웃다/울다`,
-    en: `suffocating heat/job/relationship, heat/job/relationship/humidity suffocating`,
+    en: `suffocating heat/job/relationship, heat/job/relationship/humidity/stress/work/pressure suffocating`,
   },
 );
 

@@ -1,4 +1,4 @@
-import { anyOf, except, near, phrase, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, phrase, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
 import { DOWN, LIMP, SOMEONE } from "../body";
 import { ALARM, DAYS_AGO, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
 
@@ -13,7 +13,7 @@ const UNCONSCIOUS = except(
       의식 못 찾다/차리다, 의식 왔다 갔다, 혼수, 무의식 상태, 인사불성, 안/못 깨어나다, 정신 놓다/놨, 정신 안 들다,
       불러도/깨워도/흔들어도/때려도 모르다/소용/가만/그대로, 깨워도 ... 자다/잠들다/주무시다, 의식 ... 없다/잃다,
       의식 안 들다/좋다, 의식 끊기다/사라지다/이상/몽롱, 반응/미동 안 보이다, 말 시켜도/걸어도 모르다,
-      정신 혼미/가물/오락가락, 깨어날 기미/생각 없다`,
+      정신 혼미/가물/오락가락, 깨어날 기미/생각 없다, 의식 x`,
     en: `unconscious, unresponsive, nonresponsive, unrousable, unarousable, comatose, in coma,
       not/barely/semi/non/hardly conscious/responsive, out cold, no/losing consciousness, in and out of consciousness,
       not come to/round/around, not regain consciousness, cannot/not get ... to wake/respond,
@@ -42,10 +42,10 @@ const TRIED_TO_ROUSE = words({
 const NO_ANSWER = words({
   ko: `반응/대답/대꾸/미동/움직임/기척/응답 없다, 반응/대답/대꾸/꼼짝 안/못 하다, 안 움직이다/일어나다/인나다/깨다,
     눈 안/못 뜨다, 정신 못 차리다, 무반응, 꿈쩍/꿈적/미동/까딱 안 하다, 꿈쩍/꼼짝 않다, 눈 감고/감은, 말 없다,
-    정신 없다`,
+    정신 없다, 안 쳐다보다`,
   en: `not respond/answer/move/react/wake/stir, no response/reaction/answer/movement, not open eye, motionless,
     nothing happens, and/but nothing, no wake/move/talk, eye closed/shut, not talk/speak/blink, not get up,
-    lying still/there`,
+    lying still/there, not look at me/us, not acknowledge`,
 });
 
 const WILL_NOT_WAKE = unlessNear(
@@ -55,10 +55,13 @@ const WILL_NOT_WAKE = unlessNear(
       en: `not wake/waking, cannot wake/rouse/awaken, hard/difficult/impossible to wake/rouse,
         not respond to me/us/voice/anything/touch/pain/name`,
     },
-    near(SOMEONE, {
-      ko: `눈 안 뜨다, 못 깨다, 미동 없다`,
-      en: `not open his/her eyes, not react/respond when/at, no sign of response`,
-    }),
+    together(
+      {
+        ko: `눈 안 뜨다, 못 깨다, 미동 없다`,
+        en: `not open his/her eyes, not react/respond when/at, no sign of response`,
+      },
+      SOMEONE,
+    ),
     together(
       twoOf(
         { ko: `안 일어나다/깨다, 눈 안 뜨다`, en: `not get/wake up, eyes closed/shut` },
@@ -78,7 +81,7 @@ const WILL_NOT_WAKE = unlessNear(
     ),
   ),
   {
-    ko: `알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 뱃속, 태동, 임신 1~42 주`,
+    ko: `알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 눈곱, 떠지다, 뱃속, 태동, 임신 1~42 주`,
     en: `i not/cannot wake up, alarm, early, on time, wake up in morning, for school/work, text, message, email,
       my call, through/during/at night, sleep and not wake, weeks pregnant, kick`,
   },
@@ -87,7 +90,7 @@ const WILL_NOT_WAKE = unlessNear(
 const FELL_DOWN = except(
   {
     ko: `쓰러졌/쓰러져/쓰러진/쓰러짐/쓰러지셨/쓰러지셔/쓰러지신/쓰러지심/쓰러지더니/쓰러지면서/쓰러지고/쓰러지시/쓰러집,
-      기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤, 고꾸라졌, 쓰러지가/쓰러져가/쓰러지심/쓰러지네`,
+      기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤, 고꾸라졌, 쓰러지가/쓰러져가/쓰러지심/쓰러지네, 꼬꾸라졌, 까무라쳤`,
     en: `collapsed, passed out, fainted, blacked out, knocked out, lost consciousness, loss of consciousness,
       keeled over, slumped over, dropped to floor/ground, went limp, fell unconscious, dropped dead, crumpled to`,
   },
@@ -134,6 +137,8 @@ const SLIPPING_AWAY = words({
   en: `delirious, incoherent, he/she confused, and confused, not/barely make sense, talking nonsense`,
 });
 
+const VACANT_EYES = words({ ko: `눈/동공 풀리다, 초점 없다`, en: `eye blank/glazed/glassy/vacant/fixed` });
+
 export const collapsed = happeningNow(
   unless(
     unlessNear(
@@ -153,5 +158,6 @@ export const collapsed = happeningNow(
     }),
     DOWN,
   ),
+  together(DOWN, anyOf(ALARM, LIMP, VACANT_EYES)),
   together(SLIPPING_AWAY, A_CAUSE_OF_COMA),
 );
