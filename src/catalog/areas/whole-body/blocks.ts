@@ -1,4 +1,5 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, no, notSure, onlyFor, redFlag, yes } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, no, notSure, onlyFor, redFlag, weighs, yes } from "../../authoring";
+import { worseningNow } from "../../blocks/followUps";
 
 // Findings
 
@@ -352,4 +353,20 @@ export const illContacts = ask(
   "주변에 비슷하게 아픈 사람이 있나요?",
   "Is anyone close by ill in the same way?",
   [yes(), no, notSure()],
+);
+
+/** Opens an ER branch that "fever with weak immunity" can lead to. */
+export const worseningInfection = { ...worseningNow, answers: [feverOnChemotherapy, ...worseningNow.answers] };
+
+export const needsFeverMedicine = weighs(
+  10,
+  "needs-relief",
+  "열 때문에 힘들어 해열제가 필요해요",
+  "Uncomfortable enough to need a fever medicine",
+);
+
+export const yellowEyes = needsDoctor(
+  "yellow",
+  "눈이 노랗거나 소변이 진한 갈색이에요",
+  "Yellow eyes, or dark brown urine",
 );

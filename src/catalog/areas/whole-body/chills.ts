@@ -1,4 +1,4 @@
-import { anyOf, needsDoctor, onlyFor, redFlag, weighs, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, onlyFor, weighs, type SymptomEntry } from "../../authoring";
 import { fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
 import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
@@ -6,6 +6,7 @@ import { who } from "../../blocks/who";
 import { breathlessAtRest, chestInfectionInOldAge, painOnBreathing } from "../chest/blocks";
 import { veryIllChildSigns } from "../children/blocks";
 import { childFeverQuestions } from "../children/child-fever";
+import { lowBodyTemperature } from "../exposure/blocks";
 import {
   began,
   fastSpreadingSkin,
@@ -81,7 +82,7 @@ export const chills: SymptomEntry = {
         sign.feverWithStiffNeck,
         sign.nonFadingRash,
         feverOnChemotherapy,
-        redFlag("too-cold", "체온이 35 °C보다 낮아요", "A temperature under 35 °C (95 °F)", "cold-injury"),
+        lowBodyTemperature,
       ]),
       who,
       veryIllChildSigns,

@@ -1,4 +1,4 @@
-import { anyOf, needsDoctor, onlyFor, weighs, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, onlyFor, type SymptomEntry } from "../../authoring";
 import { fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
 import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
@@ -29,6 +29,7 @@ import {
   ketoacidosisSigns,
   kidneyInfectionSigns,
   lastUrine,
+  needsFeverMedicine,
   rigorsWhenFrail,
   suddenFluSigns,
   temperature,
@@ -145,12 +146,7 @@ export const fever: SymptomEntry = {
             "열과 함께 한쪽 귀나 얼굴, 이가 아파요",
             "Fever with pain in one ear, one side of the face or a tooth",
           ),
-          weighs(
-            10,
-            "needs-relief",
-            "열 때문에 힘들어 해열제가 필요해요",
-            "Uncomfortable enough to need a fever medicine",
-          ),
+          needsFeverMedicine,
         ]),
       ),
     ],

@@ -4,7 +4,7 @@ import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
 import { chestPainAfterVomiting } from "../chest/blocks";
 import { alcoholWithdrawal } from "../mind/blocks";
-import { blackStool, cannotKeepFluids, ketoacidosisSigns, lastUrine, lowSugarNotLifting } from "./blocks";
+import { blackStool, cannotKeepFluids, ketoacidosisSigns, lastUrine, lowSugarNotLifting, yellowEyes } from "./blocks";
 
 const lastDrink = ask("last-drink", "마지막으로 술을 마신 때가 언제인가요?", "When was the last alcoholic drink?", [
   answer("hours", "12시간 이내", "In the last 12 hours"),
@@ -120,7 +120,7 @@ export const hangover: SymptomEntry = {
         alcoholWithdrawal,
       ]),
       anyOf("course", "숙취가 이런가요?", "Is the hangover like any of these?", [
-        needsDoctor("yellow", "눈이 노랗거나 소변이 진한 갈색이에요", "Yellow eyes, or dark brown urine"),
+        yellowEyes,
         needsDoctor(
           "lasting",
           "마지막 술을 마신 지 하루가 넘었는데 낫지 않아요",

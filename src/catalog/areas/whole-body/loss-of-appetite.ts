@@ -16,6 +16,7 @@ import {
   noUrineAllDay,
   temperature,
   unplannedWeightLoss,
+  yellowEyes,
 } from "./blocks";
 
 export const lossOfAppetite: SymptomEntry = {
@@ -83,7 +84,7 @@ export const lossOfAppetite: SymptomEntry = {
       ]),
       anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
         unplannedWeightLoss,
-        needsDoctor("yellow", "눈이 노랗거나 소변이 진한 갈색이에요", "Yellow eyes, or dark brown urine"),
+        yellowEyes,
         needsDoctor(
           "swallowing",
           "음식이 걸리거나 몇 입만 먹어도 배가 불러요",
