@@ -2,7 +2,7 @@ import { anyOf, needsDoctor, needsEr, onlyFor, redFlag, type SymptomEntry } from
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { UNDER_18 } from "../../patient";
-import { coughAfterChoking, inhalerNotWorking, lowOxygen, noisyBreathIn } from "../chest/blocks";
+import { coughAfterChoking, inhalerNotWorking, lastingCough, lowOxygen, noisyBreathIn } from "../chest/blocks";
 import { feverOnChemotherapy, feverOverThreeDays, lastUrine, temperature } from "../whole-body/blocks";
 import {
   alertness,
@@ -53,7 +53,7 @@ const sound = onlyFor(
     barkingCough,
     whoopingCough,
     needsDoctor("blood", "기침에 피가 묻어 나와요", "Streaks of blood in the cough", "child-cough"),
-    needsDoctor("lasting", "기침이 3주 넘게 계속돼요", "The cough has lasted over 3 weeks", "child-cough"),
+    { ...lastingCough, firstAidId: "child-cough" },
   ]),
 );
 

@@ -8,7 +8,6 @@ import {
   notSure,
   onlyFor,
   redFlag,
-  weighs,
   yes,
   type SymptomEntry,
 } from "../../authoring";
@@ -25,6 +24,7 @@ import {
   feverWithUrinePain,
   heatStrokeSigns,
   lastUrine,
+  needsFeverMedicine,
   suddenFluSigns,
   temperature,
 } from "../whole-body/blocks";
@@ -143,12 +143,7 @@ const source = onlyFor(
 const comfort = onlyFor(
   ["infant", "child"],
   ask("child-comfort", "아이가 열 때문에 힘들어하나요?", "Is the fever bothering the child?", [
-    weighs(
-      10,
-      "uncomfortable",
-      "열 때문에 힘들어해서 해열제가 필요해요",
-      "Uncomfortable enough to need a fever medicine",
-    ),
+    { ...needsFeverMedicine, id: "uncomfortable" },
     answer("content", "잘 마시고 그런대로 놀아요", "Drinking well and playing at times"),
   ]),
 );
