@@ -3,6 +3,7 @@ import { fitToTravel, medicineAllergy, medicineTried, worseningNow } from "../..
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { bloodFlow, coldLimb, deepInfection, racingRedness, warmRedPatch } from "../back-limbs/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { infectionAtRisk, patchSize, redStreak, slowToHeal, yellowCrusts } from "./blocks";
 
 export const athletesFoot: SymptomEntry = {
@@ -47,6 +48,7 @@ export const athletesFoot: SymptomEntry = {
         sign.sepsisSigns,
         deepInfection,
         coldLimb,
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "염증이 번지는 신호가 있나요?", "Any of these signs that infection is spreading?", [

@@ -3,6 +3,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { deepInfection, feverNow, racingRedness, warmRedPatch } from "../back-limbs/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   bandOfBlisters,
   blistersNearEye,
@@ -66,6 +67,7 @@ export const blisters: SymptomEntry = {
         sign.feverWithStiffNeck,
         peelingSkin,
         deepInfection,
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "물집이 이런 모습인가요?", "Do the blisters look like any of these?", [
@@ -74,13 +76,13 @@ export const blisters: SymptomEntry = {
           "ear-and-face",
           "귀에 물집이 나고 그쪽 얼굴이 처지거나 잘 안 들려요",
           "Blisters on an ear, with a drooping face or hearing loss on that side",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "weak-immunity",
           "항암 치료 중이거나 면역 억제제를 쓰는데 물집이 번져요",
           "Blisters are spreading during chemotherapy or immune-suppressing treatment",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         soresOnEczema,
         rashAfterMedicine,

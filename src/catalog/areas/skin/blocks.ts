@@ -33,35 +33,35 @@ export const infectionAroundEye = needsEr(
   "around-eye",
   "한쪽 눈 둘레가 온통 붉게 붓고, 열이 나거나 눈을 움직이면 아파요",
   "Red swelling all round one eye, with fever or pain on moving the eye",
-  "before-your-visit",
+  "waiting-for-help",
 );
 
 export const blistersNearEye = needsEr(
   "blisters-near-eye",
-  "한쪽 눈 주위나 코끝에 아픈 물집이 났어요",
-  "Painful blisters around one eye or on the tip of the nose",
-  "before-your-visit",
+  "한쪽 눈 주위, 이마, 코끝에 아픈 물집이 났어요",
+  "Painful blisters around one eye, on one side of the forehead or on the tip of the nose",
+  "waiting-for-help",
 );
 
 export const infectionAtRisk = needsEr(
   "fever-at-risk",
   "당뇨나 면역 저하가 있는데 피부가 붉게 붓고 열이 나요",
   "Red, swollen skin and a fever, with diabetes or weak immunity",
-  "skin-infection",
+  "waiting-for-help",
 );
 
 export const rashAfterMedicine = needsEr(
   "medicine-and-fever",
   "새 약을 먹은 뒤 발진이 나고, 고열이나 물집, 얼굴 부기가 있어요",
   "A rash after a new medicine, with high fever, blisters or a swollen face",
-  "medicine-reaction",
+  "waiting-for-help",
 );
 
 export const soresOnEczema = needsEr(
   "sores-on-eczema",
   "습진 위에 아픈 물집과 파인 상처가 빠르게 번져요",
   "Painful blisters and punched-out sores are spreading fast over eczema",
-  "before-your-visit",
+  "waiting-for-help",
 );
 
 export const bandOfBlisters = needsDoctor(
@@ -133,6 +133,7 @@ export const whenItAppeared = ask("appeared", "언제 처음 생겼나요?", "Wh
   answer("today", "하루 이내", "In the last day"),
   answer("days", "2~3일 전", "2 or 3 days ago"),
   answer("longer", "그보다 전", "Longer ago"),
+  notSure(),
 ]);
 
 export const newMedicine = ask(
@@ -147,3 +148,10 @@ export const patchSize = ask("size", "그 부위가 얼마나 넓은가요?", "H
   answer("palm", "손바닥만 해요", "About the size of a palm"),
   answer("larger", "손바닥보다 넓어요", "Bigger than a palm"),
 ]);
+
+export const bandOnPainfulSide = needsDoctor(
+  "band-of-blisters",
+  "아픈 쪽 피부에 띠 모양 발진이나 물집이 있어요",
+  "A band of rash or blisters on the painful side",
+  "blister",
+);

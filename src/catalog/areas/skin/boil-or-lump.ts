@@ -14,6 +14,7 @@ import { bloodThinners, fitToTravel, medicineAllergy, worseningNow } from "../..
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { deepInfection, racingRedness } from "../back-limbs/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   feverishInfection,
   infectionAroundEye,
@@ -80,6 +81,7 @@ export const boilOrLump: SymptomEntry = {
           "Fast-spreading red swelling around the genitals or anus, with fever",
           "waiting-for-help",
         ),
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [

@@ -2,6 +2,7 @@ import { anyOf, ask, needsDoctor, no, onlyFor, redFlag, weighs, yes, type Sympto
 import { medicineTried } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 
 const recentStrain = ask(
   "recent-strain",
@@ -55,12 +56,7 @@ export const hairLoss: SymptomEntry = {
       anyOf("danger", "머리카락이 빠지면서 이런 증상이 있나요?", "With the hair loss, is there any of these?", [
         sign.sepsisSigns,
         sign.swollenAirway,
-        redFlag(
-          "chemotherapy-fever",
-          "항암 치료 중인데 38 °C 이상 열이 나요",
-          "38 °C (100.4 °F) or more during chemotherapy",
-          "waiting-for-help",
-        ),
+        feverOnChemotherapy,
         redFlag(
           "poison-signs",
           "며칠 새 뭉텅이로 빠지면서 토하고 손발이 마비돼요",

@@ -85,6 +85,7 @@ export const hives: SymptomEntry = {
           "fast-all-over",
           "2시간 이내에 먹은 음식, 약이나 벌 쏘임 뒤 온몸으로 빠르게 번져요",
           "They are racing over the whole body after a food, medicine or sting in the last 2 hours",
+          "anaphylaxis",
         ),
       ]),
       anyOf("pattern", "두드러기가 이런 양상인가요?", "Do the hives follow any of these patterns?", [

@@ -3,6 +3,7 @@ import { bloodThinners, fitToTravel, medicineAllergy, worseningNow } from "../..
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { coldLimb, deepInfection, racingRedness } from "../back-limbs/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { feverishInfection, infectionAtRisk, redStreak, slowToHeal, whenItAppeared } from "./blocks";
 
 export const ingrownNail: SymptomEntry = {
@@ -45,6 +46,7 @@ export const ingrownNail: SymptomEntry = {
         sign.sepsisSigns,
         deepInfection,
         coldLimb,
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "염증이 번지는 신호가 있나요?", "Any of these signs that infection is spreading?", [
@@ -52,7 +54,7 @@ export const ingrownNail: SymptomEntry = {
           "whole-finger",
           "손가락 전체가 부어 굽은 채 펴지지 않아요",
           "The whole finger is swollen, bent and will not straighten",
-          "skin-infection",
+          "waiting-for-help",
         ),
         racingRedness,
         infectionAtRisk,

@@ -11,10 +11,11 @@ import {
   yes,
   type SymptomEntry,
 } from "../../authoring";
-import { fitToTravel, medicineAllergy, medicineTried, worseningNow } from "../../blocks/followUps";
+import { fitToTravel, medicineAllergy, medicineTried } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { warmRedPatch } from "../back-limbs/blocks";
+import { worseningInfection } from "../whole-body/blocks";
 import {
   allergicBreathing,
   allergicCollapse,
@@ -42,25 +43,25 @@ const feverishRash = anyOf(
       "tick-or-travel",
       "열과 발진이 있고, 최근 3주 안에 진드기가 있는 풀숲이나 열대 지역에 다녀왔어요",
       "Fever and rash within 3 weeks of a tick bite, camping, field work or tropical travel",
-      "fever",
+      "waiting-for-help",
     ),
     needsEr(
       "very-unwell",
       "39 °C 이상 열과 발진에 심한 두통, 관절통, 잦은 구토가 함께 있어요",
       "A rash and 39 °C (102.2 °F) or more, with a bad headache, joint pain or repeated vomiting",
-      "fever",
+      "waiting-for-help",
     ),
     needsEr(
       "five-days",
-      "열이 5일 넘게 나고 눈과 입술이 빨갛거나 손발이 부었어요",
+      "열이 5일째 나고 눈과 입술이 빨갛거나 손발이 부었어요",
       "Fever for 5 days, with red eyes and lips or swollen hands and feet",
-      "fever",
+      "waiting-for-help",
     ),
     needsEr(
       "higher-risk",
       "항암 치료 중이거나 새 약을 먹기 시작한 뒤에 열과 발진이 생겼어요",
       "The fever and rash both began during chemotherapy or after a new medicine",
-      "medicine-reaction",
+      "waiting-for-help",
     ),
   ],
 );
@@ -152,7 +153,7 @@ export const rash: SymptomEntry = {
           "red-all-over",
           "온몸의 피부가 거의 다 붉고 껍질이 일어나요",
           "Nearly all of the body's skin is red and flaking",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         bandOfBlisters,
         yellowCrusts,
@@ -164,7 +165,7 @@ export const rash: SymptomEntry = {
         anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
           needsDoctor(
             "ring",
-            "과녁 모양의 붉은 자국이 날마다 커져요",
+            "붉은 자국이나 과녁 모양 테두리가 날마다 커져요",
             "A red patch or bull's-eye ring is growing wider each day",
           ),
           needsDoctor(
@@ -193,7 +194,7 @@ export const rash: SymptomEntry = {
         ]),
       ),
     ],
-    erBranch: [worseningNow, fitToTravel, whenItAppeared, newMedicine, medicineAllergy],
+    erBranch: [worseningInfection, fitToTravel, whenItAppeared, newMedicine, medicineAllergy],
     doctorBranch: [whenItAppeared, medicineTried],
   },
 };

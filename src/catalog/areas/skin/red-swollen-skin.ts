@@ -3,6 +3,7 @@ import { fitToTravel, medicineAllergy, worseningNow } from "../../blocks/followU
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { deepInfection, hotJointWithFever, lungClotSigns, racingRedness, warmRedPatch } from "../back-limbs/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   feverishInfection,
   infectionAroundEye,
@@ -73,6 +74,7 @@ export const redSwollenSkin: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         racingRedness,
         infectionAroundEye,
         infectionAtRisk,
@@ -87,6 +89,7 @@ export const redSwollenSkin: SymptomEntry = {
           "vomiting",
           "열이 나고 계속 토해서 약을 먹을 수 없어요",
           "Fever, and vomiting too often to keep medicine down",
+          "waiting-for-help",
         ),
       ]),
       newbornSkin,

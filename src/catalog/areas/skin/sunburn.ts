@@ -3,6 +3,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { feverNow } from "../back-limbs/blocks";
+import { lastUrine } from "../whole-body/blocks";
 import { allergicBreathing, itchRelief, newbornSkin, newMedicine, whenItAppeared } from "./blocks";
 
 export const sunburn: SymptomEntry = {
@@ -58,6 +59,7 @@ export const sunburn: SymptomEntry = {
           "wide-blisters",
           "등 전체나 팔 하나만큼 넓게 물집이 잡혔어요",
           "Blisters cover an area as big as the back or a whole arm",
+          "burn",
         ),
         needsEr(
           "dried-out",
@@ -69,7 +71,7 @@ export const sunburn: SymptomEntry = {
           "eyes",
           "눈이 아파 뜰 수 없거나 흐리게 보여요",
           "The eyes are too painful to open, or sight is blurred",
-          "sore-eye",
+          "waiting-for-help",
         ),
       ]),
       newbornSkin,
@@ -100,7 +102,7 @@ export const sunburn: SymptomEntry = {
       ]),
       itchRelief,
     ],
-    erBranch: [worseningNow, fitToTravel, feverNow, whenItAppeared, newMedicine],
+    erBranch: [worseningNow, fitToTravel, feverNow, lastUrine, newMedicine],
     doctorBranch: [whenItAppeared, newMedicine],
   },
 };

@@ -3,6 +3,7 @@ import { fitToTravel, medicineAllergy, tetanusShot, worseningNow } from "../../b
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { deepInfection, hotJointWithFever, lockjaw, racingRedness } from "../back-limbs/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   feverishInfection,
   infectionAroundEye,
@@ -67,6 +68,7 @@ export const woundInfection: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         racingRedness,
         infectionAtRisk,
         hotJointWithFever,
@@ -80,6 +82,7 @@ export const woundInfection: SymptomEntry = {
           "stiff-hand",
           "손의 상처가 부어 손가락을 펼 수 없어요",
           "A hand wound is so swollen that the fingers will not straighten",
+          "waiting-for-help",
         ),
       ]),
       newbornSkin,
