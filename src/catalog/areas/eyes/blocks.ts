@@ -96,13 +96,6 @@ export const lensWearer = needsDoctor(
   "A red or painful eye in a contact lens wearer",
 );
 
-export const blistersNearEye = needsDoctor(
-  "blisters",
-  "눈꺼풀, 이마, 코에 물집이 돋았어요",
-  "Blisters on the eyelid, forehead or nose",
-  "before-your-visit",
-);
-
 export const sightNow = ask(
   "sight-now",
   "한 눈씩 가리고 보면 어떤가요?",
@@ -133,4 +126,11 @@ export const eyeHistory = ask(
   "눈 수술을 받았거나 녹내장 같은 눈병이 있나요?",
   "Any past eye operation, or an eye disease such as glaucoma?",
   [yes(), no, notSure()],
+);
+
+export const painfulRedEye = needsEr(
+  "red-eye",
+  "한쪽 눈이 빨갛고 아프며 흐리게 보여요",
+  "One eye is red, painful and blurry",
+  "vision-change",
 );

@@ -1,4 +1,4 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
@@ -48,7 +48,10 @@ export const blurredVision: SymptomEntry = {
       ko: "갑자기 안 보이거나 둘로 보이거나 마비가 와요 (119)",
       en: "Sight is suddenly lost or doubled, or there is weakness (119)",
     },
-    { ko: "눈이 아프거나 번쩍임, 검은 점이 늘어요", en: "The eye hurts, or flashes or floaters increase" },
+    {
+      ko: "눈이 아프거나 번쩍임, 검은 점이 늘어요 (응급실)",
+      en: "The eye hurts, or flashes or floaters increase (ER)",
+    },
     { ko: "쉬어도 계속 흐려요", en: "It stays blurred after rest" },
   ],
   questionSet: {
@@ -113,6 +116,7 @@ export const blurredVision: SymptomEntry = {
         [
           needsDoctor("stays", "쉬거나 안경을 써도 계속 흐려요", "Sight stays blurred despite rest or glasses"),
           answer("clears", "다시 또렷해져요", "It is sharp again"),
+          notSure(needsDoctor("unsure", "시력 검사가 필요해요", "The sight needs testing")),
         ],
       ),
     ],

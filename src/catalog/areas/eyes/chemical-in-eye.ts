@@ -67,12 +67,20 @@ export const chemicalInEye: SymptomEntry = {
       ask("product", "눈에 무엇이 들어갔나요?", "What got in the eye?", [
         answer("toiletry", "비누, 샴푸, 화장품", "Soap, shampoo or a cosmetic"),
         answer("food", "음식이나 음료", "Food or a drink"),
+        answer("water", "수영장 물이나 바닷물", "Pool or sea water"),
         notSure(redFlag("unsure", "무엇인지 모르는 물질이 눈에 들어갔어요", "An unknown substance got in the eye")),
       ]),
       ask("rinsed", "충분히 씻어 낸 뒤 눈이 어떤가요?", "How is the eye after a good rinse?", [
         redFlag("worse", "씻어 낸 뒤에도 몹시 아프거나 흐리게 보여요", "Strong pain or blurred sight after rinsing"),
         needsDoctor("stings", "씻고 1시간이 지나도 따갑거나 빨개요", "Still stinging or red an hour after rinsing"),
         answer("settling", "잘 보이고 점점 편해져요", "Sight is normal and it is settling"),
+        notSure(
+          needsDoctor(
+            "unsure",
+            "씻어 낸 뒤 눈이 괜찮은지 확실하지 않아요",
+            "It is unclear whether the eye has settled after rinsing",
+          ),
+        ),
       ]),
     ],
   },

@@ -45,8 +45,11 @@ export const eyeInjury: SymptomEntry = {
   firstAidId: "eye-injury",
   relatedIds: ["eye-foreign-body", "head-injury", "chemical-in-eye"],
   seekCareIf: [
-    { ko: "잘 안 보이거나 둘로 보이거나 번쩍거려요", en: "Sight worsens or doubles, or there are flashes" },
-    { ko: "토하거나 심하게 졸려요", en: "There is vomiting or drowsiness" },
+    {
+      ko: "잘 안 보이거나 둘로 보이거나 번쩍거려요 (응급실)",
+      en: "Sight worsens or doubles, or there are flashes (ER)",
+    },
+    { ko: "토하거나 심하게 졸려요 (응급실)", en: "There is vomiting or drowsiness (ER)" },
     { ko: "통증이나 부기가 이틀 뒤에도 심해져요", en: "Pain or swelling is still growing after 2 days" },
   ],
   questionSet: {

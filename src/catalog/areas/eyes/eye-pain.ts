@@ -2,9 +2,9 @@ import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../a
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { blistersNearEye } from "../skin/blocks";
 import {
   afterEyeSurgery,
-  blistersNearEye,
   chemicalSplash,
   contactLenses,
   eyeHistory,
@@ -85,12 +85,12 @@ export const eyePain: SymptomEntry = {
         afterEyeSurgery,
         fastFragment,
         templeSigns,
-        needsEr("cannot-open", "너무 아파서 눈을 뜰 수 없어요", "Too much pain to open the eye"),
+        needsEr("cannot-open", "너무 아파서 눈을 뜰 수 없어요", "Too much pain to open the eye", "waiting-for-help"),
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
+        blistersNearEye,
         lightHurts,
         lensWearer,
-        blistersNearEye,
         needsDoctor("red", "아픈 눈이 빨개요", "The painful eye is red"),
         needsDoctor("on-moving", "눈을 움직이면 아파요", "It hurts to move the eye"),
         needsDoctor(

@@ -47,7 +47,7 @@ export const flashesFloaters: SymptomEntry = {
   relatedIds: ["vision-loss", "blurred-vision", "headache"],
   seekCareIf: [
     { ko: "커튼처럼 시야가 가려져요 (119)", en: "A curtain covers part of the view (119)" },
-    { ko: "검은 점이나 번쩍임이 갑자기 늘어요", en: "Floaters or flashes suddenly increase" },
+    { ko: "검은 점이나 번쩍임이 갑자기 늘어요 (응급실)", en: "Floaters or flashes suddenly increase (ER)" },
   ],
   questionSet: {
     id: "flashes-floaters",

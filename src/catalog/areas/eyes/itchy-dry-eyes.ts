@@ -2,8 +2,8 @@ import { answer, anyOf, ask, needsDoctor, onlyFor, weighs, type SymptomEntry } f
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { blistersNearEye } from "../skin/blocks";
 import {
-  blistersNearEye,
   chemicalSplash,
   contactLenses,
   eyeHistory,
@@ -68,9 +68,9 @@ export const itchyDryEyes: SymptomEntry = {
         spotOnCornea,
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
+        blistersNearEye,
         lightHurts,
         lensWearer,
-        blistersNearEye,
         needsDoctor(
           "lid",
           "눈이 다 감기지 않거나 앞으로 나와 보여요",

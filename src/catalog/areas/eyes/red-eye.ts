@@ -2,9 +2,9 @@ import { anyOf, ask, needsDoctor, needsEr, no, onlyFor, weighs, yes, type Sympto
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { blistersNearEye } from "../skin/blocks";
 import {
   afterEyeSurgery,
-  blistersNearEye,
   chemicalSplash,
   contactLenses,
   eyeHistory,
@@ -53,7 +53,7 @@ export const redEye: SymptomEntry = {
   relatedIds: ["eye-pain", "itchy-dry-eyes", "stye"],
   seekCareIf: [
     { ko: "눈이 아프거나 잘 안 보이거나 빛을 보기 힘들어요", en: "The eye hurts, sight worsens or light is painful" },
-    { ko: "눈 주위가 붓고 열이 나요", en: "There is swelling around the eye with fever" },
+    { ko: "눈 주위가 붓고 열이 나요 (응급실)", en: "There is swelling around the eye with fever (ER)" },
     { ko: "일주일이 지나도 낫지 않아요", en: "It is no better after a week" },
   ],
   questionSet: {
@@ -77,16 +77,17 @@ export const redEye: SymptomEntry = {
           "child-fever",
           "아이가 5일째 열이 나고 두 눈이 빨개요",
           "A child with two red eyes and 5 days of fever",
-          "child-fever",
+          "waiting-for-help",
         ),
         needsEr(
           "newborn",
           "생후 한 달이 안 된 아기의 눈이 붓고 고름이 나와요",
           "A swollen eye with pus in a baby under a month old",
-          "before-your-visit",
+          "waiting-for-help",
         ),
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
+        blistersNearEye,
         needsDoctor(
           "aching",
           "까끌거리는 정도가 아니라 눈 속이 아프거나 흐리게 보여요",
@@ -94,7 +95,6 @@ export const redEye: SymptomEntry = {
         ),
         lightHurts,
         lensWearer,
-        blistersNearEye,
         needsDoctor("pus", "닦아 내도 누런 고름이 하루 종일 나와요", "Thick yellow pus returns all day after wiping"),
         needsDoctor(
           "fever",

@@ -2,7 +2,8 @@ import { anyOf, ask, needsDoctor, no, onlyFor, weighs, yes, type SymptomEntry } 
 import { fitToTravel, medicineAllergy, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { blistersNearEye, infectionBehindEye, painWithWorseSight, sightNow, whichEye } from "./blocks";
+import { blistersNearEye } from "../skin/blocks";
+import { infectionBehindEye, painWithWorseSight, sightNow, whichEye } from "./blocks";
 
 export const stye: SymptomEntry = {
   id: "stye",
@@ -36,8 +37,8 @@ export const stye: SymptomEntry = {
   relatedIds: ["red-eye", "eye-pain", "boil-or-lump"],
   seekCareIf: [
     {
-      ko: "열이 나거나 눈을 움직일 때 아프거나 잘 안 보여요",
-      en: "There is fever, pain on moving the eye or worse sight",
+      ko: "열이 나거나 눈을 움직일 때 아프거나 잘 안 보여요 (응급실)",
+      en: "There is fever, pain on moving the eye or worse sight (ER)",
     },
     { ko: "부기가 뺨이나 눈썹까지 번져요", en: "The swelling spreads to the cheek or eyebrow" },
     { ko: "온찜질을 일주일 해도 낫지 않아요", en: "A week of warm compresses has not helped" },
@@ -57,13 +58,13 @@ export const stye: SymptomEntry = {
         painWithWorseSight,
       ]),
       anyOf("pattern", "눈꺼풀이 이런가요?", "Does any of these describe the eyelid?", [
+        blistersNearEye,
         needsDoctor(
           "spreading",
           "붉은 기가 눈꺼풀을 넘어 뺨이나 눈썹까지 번져요",
           "Redness is spreading past the lid to the cheek or eyebrow",
         ),
         needsDoctor("shut", "부어서 눈이 전혀 안 떠져요", "The eye is swollen completely shut"),
-        blistersNearEye,
         needsDoctor("lasting", "온찜질을 일주일 해도 낫지 않아요", "No better after a week of warm compresses"),
         needsDoctor(
           "same-spot",

@@ -47,7 +47,7 @@ export const visionLoss: SymptomEntry = {
         sign.strokeSigns,
         redFlag(
           "sudden",
-          "며칠 안에 갑자기 한쪽이나 양쪽 눈의 전부나 일부가 안 보이게 됐어요",
+          "최근 며칠 사이 갑자기 한쪽이나 양쪽 눈이 안 보이거나 시야 일부가 사라졌어요",
           "All or part of the sight in one or both eyes went suddenly, in the last few days",
           "stroke",
         ),
