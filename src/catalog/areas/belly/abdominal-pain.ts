@@ -3,7 +3,7 @@ import { fitToTravel, lastMeal, worseningNow } from "../../blocks/followUps";
 import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { feverOnChemotherapy } from "../whole-body/blocks";
+import { feverOnChemotherapy, unplannedWeightLoss } from "../whole-body/blocks";
 import {
   bellyWhere,
   bladderBlocked,
@@ -14,7 +14,6 @@ import {
   ketoacidosisSigns,
   lastStool,
   latePregnancyBellySigns,
-  losingWeight,
   lowerRightPain,
   steadyUpperPain,
   suddenTesticlePain,
@@ -170,7 +169,7 @@ export const abdominalPain: SymptomEntry = {
           "임신 중이거나(가능성 포함), 면역이 약하거나, 최근 배를 수술하거나 다쳤어요",
           "Pregnant or possibly pregnant, weak immunity, or a recent belly operation or injury",
         ),
-        losingWeight,
+        unplannedWeightLoss,
       ]),
       onlyFor(
         ["child", "adult", "older"],

@@ -3,6 +3,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { unplannedWeightLoss } from "../whole-body/blocks";
 import {
   bladderBlocked,
   blockedBowel,
@@ -11,7 +12,6 @@ import {
   hiddenHeartAttack,
   lastStool,
   latePregnancyBellySigns,
-  losingWeight,
   lowerRightPain,
   pastBellySurgery,
   steadyUpperPain,
@@ -92,7 +92,7 @@ export const bloating: SymptomEntry = {
           "before-your-visit",
         ),
         needsDoctor("lump", "배에서 덩어리가 만져져요", "A lump can be felt in the belly", "before-your-visit"),
-        losingWeight,
+        unplannedWeightLoss,
         needsDoctor(
           "bowel-change",
           "변에 피가 섞이거나 배변 습관이 3주 넘게 달라졌어요",

@@ -1,5 +1,6 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, no, notSure, onlyFor, redFlag, yes } from "../../authoring";
 import * as sign from "../../blocks/signs";
+import { swallowedBatteryOrMagnet } from "../children/blocks";
 
 /** Older people, women and people with diabetes often feel a heart attack in the stomach alone. */
 export const hiddenHeartAttack = redFlag(
@@ -81,8 +82,6 @@ export const onExertion = needsEr(
   "heart-attack",
 );
 
-export const losingWeight = needsDoctor("weight-loss", "이유 없이 체중이 줄고 있어요", "Losing weight without trying");
-
 export const foodSticks = needsDoctor(
   "food-sticks",
   "음식을 삼키면 걸려서 잘 안 내려가요",
@@ -97,6 +96,12 @@ export const bladderBlocked = needsEr(
   "waiting-for-help",
 );
 
+export const bleedingInPregnancy = redFlag(
+  "pregnant-bleeding",
+  "임신 중에 질에서 피가 나요 (적은 양이라도)",
+  "Any vaginal bleeding in pregnancy, even a little",
+  "pregnancy-warning",
+);
 export const fewerMovements = redFlag(
   "movements",
   "태동이 줄었어요",
@@ -116,12 +121,7 @@ export const childBellySigns = onlyFor(
       "Repeated bouts of screaming, turning pale with the legs drawn up",
       "very-ill-baby",
     ),
-    redFlag(
-      "battery",
-      "단추형 전지나 자석을 삼켰을 수 있어요",
-      "May have swallowed a button battery or magnets",
-      "swallowed-object",
-    ),
+    swallowedBatteryOrMagnet,
     sign.nonFadingRash,
   ]),
 );
@@ -151,6 +151,7 @@ export const ectopicSigns = onlyFor(
         "Belly pain with vaginal bleeding, when pregnant or possibly pregnant",
         "pregnancy-warning",
       ),
+      bleedingInPregnancy,
     ],
   ),
 );

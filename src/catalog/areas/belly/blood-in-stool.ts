@@ -2,12 +2,12 @@ import { answer, anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from 
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { unplannedWeightLoss } from "../whole-body/blocks";
 import {
   bellyWhere,
   bleedingAndFaint,
   childBellySigns,
   childBloodyDiarrhea,
-  losingWeight,
   stomachIrritants,
   tarryStool,
 } from "./blocks";
@@ -93,7 +93,7 @@ export const bloodInStool: SymptomEntry = {
       ]),
       anyOf("pattern", "피가 어떻게 나오나요?", "What is the bleeding like?", [
         needsDoctor("mixed", "피가 변이나 설사 속에 섞여 있어요", "Blood is mixed into the stool or diarrhoea"),
-        losingWeight,
+        unplannedWeightLoss,
         needsDoctor(
           "lasting",
           "출혈이 일주일 넘게 되풀이되거나 배변 습관이 달라졌어요",

@@ -14,13 +14,13 @@ import {
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { unplannedWeightLoss } from "../whole-body/blocks";
 import {
   bladderBlocked,
   bleedingAndFaint,
   blockedBowel,
   childBellySigns,
   lastStool,
-  losingWeight,
   lowerRightPain,
   pastBellySurgery,
   tarryStool,
@@ -121,7 +121,7 @@ export const constipation: SymptomEntry = {
             "휴지에 묻는 정도가 아니라 변 속에 피가 섞여요",
             "Blood mixed into the stool, not just a spot on the paper",
           ),
-          losingWeight,
+          unplannedWeightLoss,
           needsDoctor(
             "week",
             "일주일 넘게 변을 못 봤거나 묽은 변이 새어 나와요",

@@ -3,11 +3,11 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { unplannedWeightLoss } from "../whole-body/blocks";
 import {
   childBellySigns,
   foodSticks,
   hiddenHeartAttack,
-  losingWeight,
   onExertion,
   steadyUpperPain,
   stomachIrritants,
@@ -89,7 +89,7 @@ export const heartburn: SymptomEntry = {
       ]),
       anyOf("pattern", "속쓰림이 이런 양상인가요?", "Does the heartburn follow any of these patterns?", [
         foodSticks,
-        losingWeight,
+        unplannedWeightLoss,
         needsDoctor("night-pain", "명치가 갉아 내듯 아파서 자다가 깨요", "Gnawing upper-belly pain that breaks sleep"),
         needsDoctor("most-days", "3주 넘게 거의 매일 속이 쓰려요", "Heartburn on most days for over 3 weeks"),
         needsDoctor(

@@ -15,8 +15,8 @@ import {
 import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { feverOnChemotherapy } from "../whole-body/blocks";
-import { bleedingAndFaint, lastStool, losingWeight, tarryStool } from "./blocks";
+import { feverOnChemotherapy, unplannedWeightLoss } from "../whole-body/blocks";
+import { bleedingAndFaint, lastStool, tarryStool } from "./blocks";
 
 const lump = ask("lump", "항문 밖으로 나온 덩어리가 있나요?", "Is there a lump outside the anus?", [
   answer("stays-out", "늘 나와 있어요", "Yes, all the time"),
@@ -115,7 +115,7 @@ export const hemorrhoids: SymptomEntry = {
           "피를 묽게 하는 약을 먹거나 면역 저하가 있어요",
           "Taking a blood thinner, or weak immunity",
         ),
-        losingWeight,
+        unplannedWeightLoss,
         needsDoctor("lasting", "일주일 치료해도 낫지 않아요", "No better after a week of treatment"),
       ]),
       onlyFor(

@@ -3,6 +3,7 @@ import { fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps
 import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { unplannedWeightLoss } from "../whole-body/blocks";
 import {
   bellyWhere,
   blockedBowel,
@@ -11,7 +12,6 @@ import {
   foodSticks,
   hiddenHeartAttack,
   ketoacidosisSigns,
-  losingWeight,
   lowerRightPain,
   onExertion,
   steadyUpperPain,
@@ -95,7 +95,7 @@ export const indigestion: SymptomEntry = {
       ]),
       anyOf("pattern", "소화불량이 이런 양상인가요?", "Does the indigestion follow any of these patterns?", [
         foodSticks,
-        losingWeight,
+        unplannedWeightLoss,
         needsDoctor(
           "vomiting",
           "하루 넘게 토하거나 38 °C 이상 열이 나요",

@@ -15,6 +15,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { painfulRedEye } from "../eyes/blocks";
 import { feverOnChemotherapy, lastUrine, rigorsWhenFrail } from "../whole-body/blocks";
 import {
   bellyWhere,
@@ -162,12 +163,7 @@ export const nauseaVomiting: SymptomEntry = {
           "Vomiting with strong pain in the flank, or with yellow eyes",
           "waiting-for-help",
         ),
-        needsEr(
-          "red-eye",
-          "한쪽 눈이 빨갛고 아프며 흐리게 보여요",
-          "One eye is red, painful and blurry",
-          "vision-change",
-        ),
+        painfulRedEye,
       ]),
       onlyFor(
         ["under3Months", "infant"],
