@@ -71,6 +71,7 @@ export const airwayNow = anyOf(
 );
 
 export const canSwallow = ask("can-swallow", "지금 무엇까지 삼킬 수 있나요?", "What can be swallowed now?", [
+  redFlag("nothing", "침도 삼키지 못해요", "Not even saliva can be swallowed", "breathing-trouble"),
   answer("saliva", "침만 겨우 삼켜요", "Only saliva"),
   answer("liquids", "물이나 죽", "Drinks or soft food"),
   answer("solids", "보통 음식", "Ordinary food"),
@@ -81,4 +82,11 @@ export const recentDentalWork = ask(
   "최근 2주 안에 치과 치료를 받았나요?",
   "Any dental treatment in the last 2 weeks?",
   [yes(), no],
+);
+
+export const oftenGoesDownWrong = needsDoctor(
+  "often",
+  "먹거나 마실 때 자주 사레들려요",
+  "Food or drink often goes down the wrong way",
+  "swallowing-trouble",
 );

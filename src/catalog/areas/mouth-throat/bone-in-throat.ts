@@ -35,7 +35,7 @@ export const boneInThroat: SymptomEntry = {
   relatedIds: ["choking", "swallowed-object", "trouble-swallowing"],
   seekCareIf: [
     { ko: "숨쉬기 힘들거나 피를 토해요 (119)", en: "Breathing is hard, or blood is vomited (119)" },
-    { ko: "가슴이 아프거나 열이 나거나 목이 부어요", en: "There is chest pain, fever or neck swelling" },
+    { ko: "가슴이 아프거나 열이 나거나 목이 부어요 (응급실)", en: "There is chest pain, fever or neck swelling (ER)" },
     { ko: "다음 날에도 같은 자리가 찔려요", en: "The same spot still pricks the next day" },
   ],
   questionSet: {
@@ -81,6 +81,7 @@ export const boneInThroat: SymptomEntry = {
       ask("when", "언제 걸렸나요?", "When did it stick?", [
         answer("today", "24시간 이내", "In the last 24 hours"),
         answer("earlier", "하루보다 전", "More than a day ago"),
+        notSure(),
       ]),
       lastMeal,
     ],

@@ -1,7 +1,8 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, tetanusShot } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { whenItHappened } from "../injuries/blocks";
 import { airwayNow } from "./blocks";
 
 export const dentalInjury: SymptomEntry = {
@@ -102,15 +103,6 @@ export const dentalInjury: SymptomEntry = {
         needsDoctor("crown", "씌운 것이나 교정 장치가 망가졌어요", "A crown or brace is broken", "toothache"),
       ]),
     ],
-    erBranch: [
-      airwayNow,
-      fitToTravel,
-      ask("when", "언제 다쳤나요?", "When did it happen?", [
-        answer("within-hour", "1시간 이내", "In the last hour"),
-        answer("earlier", "1시간보다 전", "More than an hour ago"),
-      ]),
-      bloodThinners,
-      tetanusShot,
-    ],
+    erBranch: [airwayNow, fitToTravel, whenItHappened, bloodThinners, tetanusShot],
   },
 };

@@ -2,6 +2,7 @@ import { answer, anyOf, ask, needsDoctor, needsEr, no, onlyFor, weighs, yes, typ
 import { bloodThinners, fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { airwayNow, mouthWillNotOpen, recentDentalWork, spreadingFaceSwelling, swollenMouthFloor } from "./blocks";
 
 const extent = ask("extent", "잇몸 어디가 그런가요?", "How much of the gum is affected?", [
@@ -40,7 +41,7 @@ export const gumProblem: SymptomEntry = {
   firstAidId: "toothache",
   relatedIds: ["toothache", "mouth-ulcer", "bruise"],
   seekCareIf: [
-    { ko: "거즈를 물어도 피가 멈추지 않아요", en: "Bleeding goes on despite biting on gauze" },
+    { ko: "거즈를 물어도 피가 멈추지 않아요 (응급실)", en: "Bleeding goes on despite biting on gauze (ER)" },
     { ko: "얼굴이 붓거나 열이 나거나 몸에 멍이 늘어요", en: "The face swells, or there is fever or new bruising" },
     { ko: "2주 넘게 계속돼요", en: "It lasts over 2 weeks" },
   ],
@@ -53,6 +54,7 @@ export const gumProblem: SymptomEntry = {
         sign.shockSigns,
         sign.sepsisSigns,
         sign.nonFadingRash,
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [

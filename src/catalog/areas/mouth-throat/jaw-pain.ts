@@ -57,7 +57,7 @@ export const jawPain: SymptomEntry = {
       ko: "가슴이 답답하거나 식은땀이 나거나 숨이 차요 (119)",
       en: "There is chest tightness, a cold sweat or breathlessness (119)",
     },
-    { ko: "입이 안 벌어지거나 안 다물어져요", en: "The mouth will not open or close" },
+    { ko: "입이 안 벌어지거나 안 다물어져요 (응급실)", en: "The mouth will not open or close (ER)" },
     { ko: "붓거나 열이 나거나 2주 넘게 아파요", en: "There is swelling or fever, or it lasts over 2 weeks" },
   ],
   questionSet: {

@@ -15,7 +15,8 @@ import {
 import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { feverOnChemotherapy } from "../whole-body/blocks";
+import { newMedicine } from "../skin/blocks";
+import { feverOnChemotherapy, lastUrine } from "../whole-body/blocks";
 import { airwayNow, cannotDrink, canSwallow } from "./blocks";
 
 const count = ask("count", "헌 곳이 몇 군데인가요?", "How many sores are there?", [
@@ -23,13 +24,6 @@ const count = ask("count", "헌 곳이 몇 군데인가요?", "How many sores ar
   answer("many", "4군데 이상", "4 or more"),
   notSure(),
 ]);
-
-const newMedicine = ask(
-  "new-medicine",
-  "최근 두 달 안에 새로 먹기 시작한 약이 있나요?",
-  "Any medicine started in the last 2 months?",
-  [yes(), no, notSure()],
-);
 
 export const mouthUlcer: SymptomEntry = {
   id: "mouth-ulcer",
@@ -63,8 +57,8 @@ export const mouthUlcer: SymptomEntry = {
   relatedIds: ["gum-problem", "sore-throat", "blisters"],
   seekCareIf: [
     {
-      ko: "물을 못 마시거나, 피부가 벗겨지거나 눈이 헐어요",
-      en: "Drinking is impossible, the skin peels or the eyes turn sore",
+      ko: "물을 못 마시거나, 피부가 벗겨지거나 눈이 헐어요 (응급실)",
+      en: "Drinking is impossible, the skin peels or the eyes turn sore (ER)",
     },
     { ko: "같은 자리가 3주 넘게 낫지 않아요", en: "One ulcer has not healed after 3 weeks" },
   ],
@@ -79,7 +73,7 @@ export const mouthUlcer: SymptomEntry = {
           "peeling",
           "입안이 헐면서 몸의 피부가 넓게 아프고 벗겨져요",
           "Mouth sores with wide areas of painful, peeling skin",
-          "medicine-reaction",
+          "waiting-for-help",
         ),
         feverOnChemotherapy,
         redFlag(
@@ -95,7 +89,7 @@ export const mouthUlcer: SymptomEntry = {
           "medicine",
           "새 약을 먹은 뒤 입이 헐고 발진이나 눈 충혈이 생겼어요",
           "Mouth sores with a rash or red eyes after a new medicine",
-          "medicine-reaction",
+          "waiting-for-help",
         ),
         cannotDrink,
       ]),
@@ -131,7 +125,7 @@ export const mouthUlcer: SymptomEntry = {
         ]),
       ),
     ],
-    erBranch: [airwayNow, fitToTravel, canSwallow, count, newMedicine],
+    erBranch: [airwayNow, fitToTravel, canSwallow, lastUrine, newMedicine],
     doctorBranch: [count, newMedicine],
   },
 };

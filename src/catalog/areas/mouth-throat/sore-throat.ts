@@ -12,11 +12,11 @@ import {
   yes,
   type SymptomEntry,
 } from "../../authoring";
-import { fitToTravel, medicineAllergy } from "../../blocks/followUps";
+import { fitToTravel } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { feverOnChemotherapy } from "../whole-body/blocks";
 import { lastingFever } from "../ears-nose/blocks";
+import { feverOnChemotherapy, lastUrine } from "../whole-body/blocks";
 import { airwayNow, cannotDrink, canSwallow, mouthWillNotOpen, noisyBreathIn } from "./blocks";
 
 const side = ask("side", "목 어느 쪽이 아픈가요?", "Which side of the throat hurts?", [
@@ -59,7 +59,10 @@ export const soreThroat: SymptomEntry = {
   relatedIds: ["common-cold", "trouble-swallowing", "hoarseness"],
   seekCareIf: [
     { ko: "숨쉬기 힘들거나 침도 못 삼켜요 (119)", en: "Breathing is hard, or even saliva cannot be swallowed (119)" },
-    { ko: "입이 잘 안 벌어지거나 한쪽만 크게 부어요", en: "The mouth will not open well, or one side swells badly" },
+    {
+      ko: "입이 잘 안 벌어지거나 한쪽만 크게 부어요 (응급실)",
+      en: "The mouth will not open well, or one side swells badly (ER)",
+    },
     {
       ko: "38 °C 이상 열이 나거나 일주일 넘게 아파요",
       en: "There is a fever of 38 °C (100.4 °F), or it lasts over a week",
@@ -96,7 +99,7 @@ export const soreThroat: SymptomEntry = {
         cannotDrink,
         needsEr(
           "low-immunity",
-          "갑상선 항진증 약이나 면역 억제제를 먹는데 열이 나요",
+          "갑상선기능항진증 약이나 면역 억제제를 먹는데 열이 나요",
           "Fever while on medicine for an overactive thyroid or to suppress immunity",
           "waiting-for-help",
         ),
@@ -114,7 +117,7 @@ export const soreThroat: SymptomEntry = {
         needsDoctor("lasting", "목이 일주일 넘게 아프고 나아지지 않아요", "Sore for over a week and not improving"),
         needsDoctor(
           "higher-risk",
-          "면역 저하가 있거나, 갑상선 항진증 약을 먹거나, 류마티스열을 앓았어요",
+          "면역 저하가 있거나, 갑상선기능항진증 약을 먹거나, 류마티스열을 앓았어요",
           "Weak immunity, medicine for an overactive thyroid, or past rheumatic fever",
         ),
       ]),
@@ -126,7 +129,7 @@ export const soreThroat: SymptomEntry = {
         ]),
       ),
     ],
-    erBranch: [airwayNow, fitToTravel, canSwallow, side, medicineAllergy],
+    erBranch: [airwayNow, fitToTravel, canSwallow, side, lastUrine],
     doctorBranch: [canSwallow, side],
   },
 };

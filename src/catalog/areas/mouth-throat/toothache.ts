@@ -2,6 +2,7 @@ import { answer, anyOf, ask, needsDoctor, notSure, weighs, type SymptomEntry } f
 import { fitToTravel, medicineAllergy } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   airwayNow,
   cannotDrink,
@@ -64,6 +65,7 @@ export const toothache: SymptomEntry = {
         sign.droolingMuffledVoice,
         sign.heartAttackSigns,
         sign.sepsisSigns,
+        feverOnChemotherapy,
       ]),
       whoAmong(AGE.infant, AGE.child, AGE.adult, AGE.older),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [

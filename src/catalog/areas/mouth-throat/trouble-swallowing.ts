@@ -2,8 +2,18 @@ import { answer, anyOf, ask, needsDoctor, needsEr, no, redFlag, yes, type Sympto
 import { fitToTravel, lastMeal } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { foodSticks, losingWeight } from "../belly/blocks";
-import { airwayNow, cannotDrink, canSwallow, chokingNow, mouthWillNotOpen, neckLump, noisyBreathIn } from "./blocks";
+import { foodSticks } from "../belly/blocks";
+import { unplannedWeightLoss } from "../whole-body/blocks";
+import {
+  airwayNow,
+  cannotDrink,
+  canSwallow,
+  chokingNow,
+  mouthWillNotOpen,
+  neckLump,
+  noisyBreathIn,
+  oftenGoesDownWrong,
+} from "./blocks";
 
 export const troubleSwallowing: SymptomEntry = {
   id: "trouble-swallowing",
@@ -80,13 +90,13 @@ export const troubleSwallowing: SymptomEntry = {
       ]),
       anyOf("pattern", "삼킬 때 어떤가요?", "What happens on swallowing?", [
         foodSticks,
-        needsDoctor("coughing", "먹거나 마실 때 자꾸 사레가 들려요", "Food or drink often goes down the wrong way"),
+        { ...oftenGoesDownWrong, id: "coughing" },
         needsDoctor(
           "painful",
           "삼킬 때 가슴이 아프거나, 목이 아프면서 열이 나요",
           "Swallowing hurts in the chest, or hurts with a fever",
         ),
-        losingWeight,
+        unplannedWeightLoss,
         neckLump,
         needsDoctor("lasting", "목에 걸린 느낌이 2주 넘게 계속돼요", "A lump-in-the-throat feeling for over 2 weeks"),
         answer(
