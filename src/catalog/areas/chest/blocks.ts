@@ -180,3 +180,12 @@ export const pulseNow = ask("pulse", "지금 맥박은 어떤가요?", "What is 
   answer("steady", "평소와 비슷해요", "Much as usual"),
   notSure(),
 ]);
+
+export const lastingCough = needsDoctor("lasting", "기침이 3주 넘게 계속돼요", "The cough has lasted over 3 weeks");
+
+export const chokingBaby = redFlag(
+  "infant",
+  "돌 전 아기가 목이 막혀 울거나 숨 쉬지 못해요",
+  "A baby under 1 is choking and cannot cry or breathe",
+  "choking-infant",
+);

@@ -15,6 +15,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import { preEclampsiaSigns, pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { bandOnPainfulSide } from "../skin/blocks";
 import {
   breathlessAfterLyingUp,
   breathlessAtRest,
@@ -183,11 +184,7 @@ export const chestPain: SymptomEntry = {
           "Chest pain on walking or stairs that goes within minutes of resting",
         ),
         needsDoctor("fever", "가슴이 아프면서 열과 기침이 있어요", "Chest pain with fever and a cough"),
-        needsDoctor(
-          "rash",
-          "아픈 쪽에 띠 모양 발진이나 물집이 있어요",
-          "A band of rash or blisters on the painful side",
-        ),
+        { ...bandOnPainfulSide, id: "rash" },
         needsDoctor(
           "swallowing",
           "삼킬 때 가슴이 아프거나 음식이 걸려요",

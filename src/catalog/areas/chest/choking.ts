@@ -15,8 +15,9 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { swallowedBatteryOrMagnet } from "../children/blocks";
+import { oftenGoesDownWrong } from "../mouth-throat/blocks";
 import { began } from "../whole-body/blocks";
-import { coughAfterChoking, phlegm } from "./blocks";
+import { chokingBaby, coughAfterChoking, phlegm } from "./blocks";
 
 export const choking: SymptomEntry = {
   id: "choking",
@@ -92,12 +93,7 @@ export const choking: SymptomEntry = {
           "A child over 1 is choking and cannot speak, cough or breathe",
           "choking-child",
         ),
-        redFlag(
-          "infant",
-          "돌 전 아기가 목이 막혀 울거나 숨 쉬지 못해요",
-          "A baby under 1 is choking and cannot cry or breathe",
-          "choking-infant",
-        ),
+        chokingBaby,
       ]),
       who,
       onlyFor(
@@ -188,12 +184,7 @@ export const choking: SymptomEntry = {
           "Fever or phlegm in the days after choking",
           "before-your-visit",
         ),
-        needsDoctor(
-          "often",
-          "먹거나 마실 때 자주 사레들려요",
-          "Food or drink often goes down the wrong way",
-          "swallowing-trouble",
-        ),
+        oftenGoesDownWrong,
         needsDoctor("sore", "하루가 지나도 삼킬 때 아파요", "Swallowing still hurts a day later", "swallowing-trouble"),
       ]),
     ],

@@ -24,6 +24,7 @@ import {
   coughAfterChoking,
   crushingPainBetweenCoughs,
   inhalerNotWorking,
+  lastingCough,
   lowOxygen,
   lungDiseaseFlare,
   noisyBreathIn,
@@ -146,7 +147,7 @@ export const cough: SymptomEntry = {
         ["adult", "older"],
         anyOf("course", "기침이 이렇게 진행되고 있나요?", "Is the cough going any of these ways?", [
           needsDoctor("blood", "가래에 피가 묻어 나와요", "Streaks of blood in the phlegm"),
-          needsDoctor("lasting", "기침이 3주 넘게 계속돼요", "The cough has lasted over 3 weeks"),
+          lastingCough,
           needsDoctor(
             "wasting",
             "기침과 함께 체중이 줄거나, 밤에 땀에 젖거나, 결핵 환자와 접촉했어요",
