@@ -53,7 +53,11 @@ export const alcoholPoisoning: SymptomEntry = {
           sign.unresponsive,
           redFlag("slow-breathing", "숨이 느리거나 중간중간 멎어요", "Breathing is slow, or has long gaps"),
           sign.hadSeizure,
-          redFlag("cold-skin", "몸이 차고 축축하거나 입술이 파래요", "Cold, clammy skin or blue lips"),
+          redFlag(
+            "cold-skin",
+            "축 늘어진 채 몸이 차고 축축하거나, 입술이 파래요",
+            "Limp with cold, clammy skin, or blue lips",
+          ),
           redFlag(
             "stupor",
             "앉아 있지 못하거나, 여기가 어디인지 모르거나, 졸면서 토해요",

@@ -41,3 +41,10 @@ export const heartOrLungDisease = ask("heart-or-lung", "심장이나 폐 질환�
   no,
   notSure(),
 ]);
+
+export const lowBodyTemperature = redFlag(
+  "too-cold",
+  "체온이 35 °C보다 낮아요",
+  "A temperature under 35 °C (95 °F)",
+  "cold-injury",
+);

@@ -4,7 +4,7 @@ import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { whenItHappened } from "../injuries/blocks";
 import { slowToHeal } from "../skin/blocks";
-import { heartOrLungDisease } from "./blocks";
+import { heartOrLungDisease, lowBodyTemperature } from "./blocks";
 
 export const coldInjury: SymptomEntry = {
   id: "cold-injury",
@@ -57,7 +57,7 @@ export const coldInjury: SymptomEntry = {
             "추위에 있다가 졸려 하거나 말이 어눌하거나 비틀거려요",
             "Drowsy, slurring or stumbling after being in the cold",
           ),
-          redFlag("low-temperature", "체온이 35 °C보다 낮아요", "A temperature under 35 °C (95 °F)"),
+          { ...lowBodyTemperature, id: "low-temperature" },
           redFlag(
             "stopped-shivering",
             "몸통이 몹시 찬데 떨림이 멈췄어요",

@@ -3,7 +3,7 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { colaUrine } from "../back-limbs/blocks";
-import { whenItHappened } from "../injuries/blocks";
+import { lastUrine } from "../whole-body/blocks";
 import { heartOrLungDisease, vomitedSince } from "./blocks";
 
 export const heatExhaustion: SymptomEntry = {
@@ -106,6 +106,6 @@ export const heatExhaustion: SymptomEntry = {
         ),
       ]),
     ],
-    erBranch: [worseningNow, fitToTravel, whenItHappened, vomitedSince, heartOrLungDisease],
+    erBranch: [worseningNow, fitToTravel, lastUrine, vomitedSince, heartOrLungDisease],
   },
 };

@@ -2,6 +2,7 @@ import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type Sympto
 import { fitToTravel, lastMeal, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { chokingBaby } from "../chest/blocks";
 import { whenItHappened } from "../injuries/blocks";
 import { vomitedSince } from "./blocks";
 
@@ -52,12 +53,7 @@ export const swallowedObject: SymptomEntry = {
     questions: [
       anyOf("danger", "삼킨 뒤 해당하는 것이 있나요?", "Since it was swallowed, do any of these apply?", [
         sign.unresponsive,
-        redFlag(
-          "choking-baby",
-          "돌 전 아기가 목이 막혀 울지도 숨 쉬지도 못해요",
-          "A baby under 1 is choking and cannot cry or breathe",
-          "choking-infant",
-        ),
+        { ...chokingBaby, id: "choking-baby" },
         redFlag(
           "choking",
           "목이 막혀 말하거나 숨 쉴 수 없어요",
