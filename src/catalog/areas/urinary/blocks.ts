@@ -50,26 +50,12 @@ export const kidneysFailing = needsEr(
   "waiting-for-help",
 );
 
-export const noUrineFor18Hours = redFlag(
-  "none-for-18-hours",
-  "18시간 넘게 소변이 전혀 안 나왔어요",
-  "No urine at all for over 18 hours",
-  "waiting-for-help",
-);
-
 export const hivExposure = needsEr(
   "hiv",
   "72시간 안에 HIV에 노출됐을 수 있어요",
   "Possible exposure to HIV in the last 72 hours",
   "waiting-for-help",
 );
-
-export const lastUrine = ask("last-urine", "마지막으로 소변을 본 때가 언제인가요?", "When was urine last passed?", [
-  noUrineFor18Hours,
-  answer("hours", "6~18시간 전", "6 to 18 hours ago"),
-  answer("recent", "6시간 이내", "In the last 6 hours"),
-  notSure(),
-]);
 
 export const urineLook = ask("urine-look", "소변이 어떻게 보이나요?", "What does the urine look like?", [
   answer("red", "붉거나 갈색이에요", "Red or brown"),

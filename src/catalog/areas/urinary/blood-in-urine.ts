@@ -3,15 +3,8 @@ import { bloodThinners, fitToTravel, worseningNow } from "../../blocks/followUps
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { tearingPain } from "../belly/blocks";
-import { feverOnChemotherapy } from "../whole-body/blocks";
-import {
-  feverAtHigherRisk,
-  illWithKidneySigns,
-  kidneysFailing,
-  lastUrine,
-  pastUrinaryTrouble,
-  stoneLikePain,
-} from "./blocks";
+import { feverOnChemotherapy, lastUrine } from "../whole-body/blocks";
+import { feverAtHigherRisk, illWithKidneySigns, kidneysFailing, pastUrinaryTrouble, stoneLikePain } from "./blocks";
 
 export const bloodInUrine: SymptomEntry = {
   id: "blood-in-urine",

@@ -14,7 +14,8 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { bladderBlocked, driedOut } from "../belly/blocks";
-import { kidneysFailing, lastUrine, noUrineFor18Hours, spinalNerveSigns } from "./blocks";
+import { feverOnChemotherapy, lastUrine, noUrineAllDay } from "../whole-body/blocks";
+import { kidneysFailing, spinalNerveSigns } from "./blocks";
 
 export const cannotUrinate: SymptomEntry = {
   id: "cannot-urinate",
@@ -69,10 +70,11 @@ export const cannotUrinate: SymptomEntry = {
             "Newly unable to pass urine, with back pain or a back injury",
             "waiting-for-help",
           ),
-          noUrineFor18Hours,
+          { ...noUrineAllDay, id: "none-for-18-hours" },
           sign.sepsisSigns,
           sign.newConfusion,
           sign.fightingForBreath,
+          feverOnChemotherapy,
         ],
       ),
       who,

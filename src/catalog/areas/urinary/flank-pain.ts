@@ -1,5 +1,5 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
-import { fitToTravel, worseningNow } from "../../blocks/followUps";
+import { answer, anyOf, ask, needsDoctor, needsEr, opens, redFlag, type SymptomEntry } from "../../authoring";
+import { fitToTravel } from "../../blocks/followUps";
 import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
@@ -11,14 +11,8 @@ import {
   suddenTesticlePain,
   tearingPain,
 } from "../belly/blocks";
-import {
-  feverAtHigherRisk,
-  illWithKidneySigns,
-  lastUrine,
-  pastUrinaryTrouble,
-  stoneLikePain,
-  urineLook,
-} from "./blocks";
+import { feverOnChemotherapy, lastUrine, worseningInfection } from "../whole-body/blocks";
+import { feverAtHigherRisk, illWithKidneySigns, pastUrinaryTrouble, stoneLikePain, urineLook } from "./blocks";
 
 export const flankPain: SymptomEntry = {
   id: "flank-pain",
@@ -102,7 +96,10 @@ export const flankPain: SymptomEntry = {
         steadyUpperPain,
       ]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
-        needsDoctor("fever", "옆구리가 아프면서 열이 나요", "Flank pain with fever"),
+        opens(
+          needsDoctor("fever", "옆구리가 아프면서 열이 나요", "Flank pain with fever"),
+          anyOf("immunity", "이런 경우이기도 한가요?", "Does this apply as well?", [feverOnChemotherapy]),
+        ),
         needsDoctor("urine", "소변 볼 때 아프거나 소변이 잦거나 붉어요", "Painful, frequent or red urine"),
         needsDoctor(
           "blisters",
@@ -131,6 +128,6 @@ export const flankPain: SymptomEntry = {
         answer("on-moving", "몸을 틀거나 운동할 때만 아파요", "Only on twisting or during exercise"),
       ]),
     ],
-    erBranch: [worseningNow, lastUrine, fitToTravel, urineLook, pastUrinaryTrouble],
+    erBranch: [worseningInfection, lastUrine, fitToTravel, urineLook, pastUrinaryTrouble],
   },
 };

@@ -14,15 +14,8 @@ import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { bladderBlocked, ketoacidosisSigns } from "../belly/blocks";
-import { feverOnChemotherapy } from "../whole-body/blocks";
-import {
-  bloodyOrCloudyUrine,
-  feverAtHigherRisk,
-  illWithKidneySigns,
-  lastUrine,
-  spinalNerveSigns,
-  urineLook,
-} from "./blocks";
+import { feverOnChemotherapy, lastUrine } from "../whole-body/blocks";
+import { bloodyOrCloudyUrine, feverAtHigherRisk, illWithKidneySigns, spinalNerveSigns, urineLook } from "./blocks";
 
 export const frequentUrination: SymptomEntry = {
   id: "frequent-urination",

@@ -3,7 +3,8 @@ import { fitToTravel, medicineAllergy, worseningNow } from "../../blocks/followU
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { bladderBlocked, suddenTesticlePain } from "../belly/blocks";
-import { hivExposure, lastUrine, sexualExposure, spreadingGroinInfection } from "./blocks";
+import { lastUrine } from "../whole-body/blocks";
+import { hivExposure, sexualExposure, spreadingGroinInfection } from "./blocks";
 
 export const genitalSoreOrDischarge: SymptomEntry = {
   id: "genital-sore-or-discharge",

@@ -4,12 +4,11 @@ import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { bladderBlocked, ectopicSigns, latePregnancyBellySigns, suddenTesticlePain } from "../belly/blocks";
-import { feverOnChemotherapy, rigorsWhenFrail } from "../whole-body/blocks";
+import { feverOnChemotherapy, lastUrine, rigorsWhenFrail } from "../whole-body/blocks";
 import {
   bloodyOrCloudyUrine,
   feverAtHigherRisk,
   illWithKidneySigns,
-  lastUrine,
   pastUrinaryTrouble,
   stoneLikePain,
   urineLook,
