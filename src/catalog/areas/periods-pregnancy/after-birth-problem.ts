@@ -54,6 +54,7 @@ export const afterBirthProblem: SymptomEntry = {
           "haemorrhage",
           "생리대가 한 시간 안에 흠뻑 젖거나 달걀보다 큰 핏덩이가 나와요",
           "A pad soaks through within an hour, or there are clots bigger than an egg",
+          "waiting-for-help",
         ),
         sign.shockSigns,
         sign.hadSeizure,
@@ -67,7 +68,7 @@ export const afterBirthProblem: SymptomEntry = {
           "pre-eclampsia",
           "출산 뒤에 심한 두통, 시야 이상, 갈비뼈 아래 통증이 있어요",
           "A bad headache, changed vision or pain under the ribs after giving birth",
-          "pregnancy-warning",
+          "waiting-for-help",
         ),
         sign.strokeSigns,
         sign.sepsisSigns,
@@ -96,9 +97,9 @@ export const afterBirthProblem: SymptomEntry = {
         needsEr("leg", "한쪽 다리가 붓고 아파요", "One leg is swollen and painful", "waiting-for-help"),
         needsEr(
           "blood-pressure",
-          "출산 뒤 혈압이 150/100 이상이에요",
-          "Blood pressure of 150/100 or more after giving birth",
-          "pregnancy-warning",
+          "출산 뒤 혈압이 140/90 이상이에요",
+          "Blood pressure of 140/90 or more after giving birth",
+          "after-birth",
         ),
         needsEr(
           "wound",
@@ -108,12 +109,8 @@ export const afterBirthProblem: SymptomEntry = {
         bladderBlocked,
       ]),
       anyOf("other", "그 밖에 해당하는 것이 있나요?", "Does anything else here apply?", [
-        needsDoctor(
-          "fever",
-          "열이 나거나 유방 한쪽이 빨갛고 아파요",
-          "Fever, or a red, painful area on a breast",
-          "breast-care",
-        ),
+        needsDoctor("fever", "출산 뒤에 열이 나요", "Fever after giving birth"),
+        needsDoctor("breast", "유방 한쪽이 빨갛고 아파요", "A red, painful area on a breast", "breast-care"),
         needsDoctor("lochia", "오로가 다시 늘거나 냄새가 나요", "The bleeding is increasing again, or smells bad"),
         needsDoctor(
           "stitches",

@@ -7,7 +7,7 @@ export const floodingBleed = redFlag(
   "flooding",
   "한 시간에 생리대 2장 이상을 흠뻑 적시는 출혈이 2시간째 이어져요",
   "Bleeding has soaked 2 or more pads an hour for 2 hours",
-  "vaginal-bleeding",
+  "waiting-for-help",
 );
 
 export const toxicShockSigns = redFlag(
@@ -64,7 +64,7 @@ export const bleedingNow = ask(
   "지금 질 출혈이 얼마나 있나요?",
   "How much vaginal bleeding is there now?",
   [
-    redFlag("pouring", "피가 멈추지 않고 쏟아져요", "Blood is pouring without a stop", "vaginal-bleeding"),
+    redFlag("pouring", "피가 멈추지 않고 쏟아져요", "Blood is pouring without a stop", "waiting-for-help"),
     answer("like-period", "생리만큼이거나 그보다 많아요", "As much as a period, or more"),
     answer("spotting", "조금 묻는 정도예요", "Only spotting"),
     answer("not-bleeding", "없어요", "None"),
@@ -77,3 +77,9 @@ export const gynaecologicalHistory = ask(
   "Any past womb or ovary problem, surgery or ectopic pregnancy?",
   [yes(), no, notSure()],
 );
+
+export const weeksPregnant = ask("weeks", "임신 몇 주인가요?", "How many weeks pregnant?", [
+  { ...answer("early", "20주 미만", "Under 20 weeks"), patient: { pregnancy: "earlyPregnancy" } },
+  { ...answer("late", "20주 이상", "20 weeks or more"), patient: { pregnancy: "latePregnancy" } },
+  { ...notSure(), patient: { pregnancy: "maybePregnant" } },
+]);

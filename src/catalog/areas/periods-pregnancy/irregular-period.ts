@@ -55,8 +55,8 @@ export const irregularPeriod: SymptomEntry = {
       ask("test", "임신 검사를 해 봤나요?", "Has a pregnancy test been done?", [
         redFlag(
           "positive-with-pain",
-          "임신 검사가 양성이고 배가 아프면서 피가 나요",
-          "A positive pregnancy test with belly pain and bleeding",
+          "임신 검사가 양성이고, 피가 나거나 배가 날카롭게 아파요",
+          "A positive pregnancy test, with bleeding or sharp belly pain",
           "pregnancy-warning",
         ),
         needsDoctor("positive", "임신 검사가 양성이에요", "The pregnancy test is positive"),

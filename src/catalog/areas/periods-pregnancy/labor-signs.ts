@@ -91,13 +91,14 @@ export const laborSigns: SymptomEntry = {
         ),
         redFlag(
           "higher-risk",
-          "제왕절개를 했거나 예정이거나, 쌍둥이, 역아, 전치태반인데 진통이 와요",
+          "제왕절개 경험이나 계획이 있거나 쌍둥이, 역아, 전치태반인데 진통이 와요",
           "Contractions with a past or planned caesarean, twins, a breech baby or a low placenta",
         ),
         redFlag(
           "second-birth",
           "출산한 적이 있고 진통이 10분 간격이거나 더 잦아요",
           "Contractions 10 minutes apart or closer, having given birth before",
+          "emergency-birth",
         ),
         redFlag("fever", "진통과 함께 38 °C 이상 열이 나요", "Contractions with a fever of 38 °C (100.4 °F) or more"),
       ]),
@@ -117,6 +118,7 @@ export const laborSigns: SymptomEntry = {
           "불규칙하고, 쉬거나 자세를 바꾸면 사라져요",
           "Irregular, and they fade with rest or a change of position",
         ),
+        answer("no-tightenings", "배가 뭉치지 않아요", "There are no tightenings"),
         notSure(
           needsDoctor(
             "unsure",

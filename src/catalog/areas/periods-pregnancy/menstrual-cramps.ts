@@ -43,7 +43,10 @@ export const menstrualCramps: SymptomEntry = {
   firstAidId: "period-pain",
   relatedIds: ["pelvic-pain", "vaginal-bleeding", "irregular-period"],
   seekCareIf: [
-    { ko: "한쪽만 갑자기 몹시 아프거나 쓰러질 것 같아요", en: "There is sudden strong pain on one side, or faintness" },
+    {
+      ko: "한쪽만 갑자기 몹시 아프거나 쓰러질 것 같아요 (응급실)",
+      en: "There is sudden strong pain on one side, or faintness (ER)",
+    },
     { ko: "열이 나거나 생리대를 한 시간마다 갈아야 해요", en: "There is fever, or a pad soaks through every hour" },
     { ko: "진통제를 먹어도 일상생활이 어려워요", en: "It stops daily life even with a painkiller" },
   ],
@@ -57,25 +60,30 @@ export const menstrualCramps: SymptomEntry = {
         toxicShockSigns,
       ]),
       whoCanBePregnant,
-      ask("could-be-pregnant", "임신했을 가능성이 있나요?", "Is there any chance of pregnancy?", [
-        yes(
-          redFlag(
-            "pregnant",
-            "임신일 수 있는데 배가 아프고 피가 나요",
-            "Cramps and bleeding with a possible pregnancy",
-            "pregnancy-warning",
+      ask(
+        "could-be-pregnant",
+        "임신 검사가 양성이었거나, 생리를 걸러 임신이 의심되나요?",
+        "Has a test been positive, or does a missed period suggest pregnancy?",
+        [
+          yes(
+            redFlag(
+              "pregnant",
+              "임신일 수 있는데 배가 아프고 피가 나요",
+              "Cramps and bleeding with a possible pregnancy",
+              "pregnancy-warning",
+            ),
           ),
-        ),
-        no,
-        notSure(
-          needsDoctor(
-            "unsure",
-            "배가 아프고 피가 나서 임신인지 확인이 필요해요",
-            "With cramps and bleeding, pregnancy needs to be ruled out",
-            "before-your-visit",
+          no,
+          notSure(
+            needsDoctor(
+              "unsure",
+              "배가 아프고 피가 나서 임신인지 확인이 필요해요",
+              "With cramps and bleeding, pregnancy needs to be ruled out",
+              "before-your-visit",
+            ),
           ),
-        ),
-      ]),
+        ],
+      ),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         latePeriodWithSharpPain,
         suddenOneSidedPain,

@@ -4,6 +4,7 @@ import { pregnancyFromTeens } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
 import { bladderBlocked, ectopicSigns, latePregnancyBellySigns, lowerRightPain } from "../belly/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   bleedingNow,
   floodingBleed,
@@ -61,6 +62,7 @@ export const pelvicPain: SymptomEntry = {
         sign.suddenSevereBellyPain,
         floodingBleed,
         sign.sepsisSigns,
+        feverOnChemotherapy,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
       pregnancyFromTeens,

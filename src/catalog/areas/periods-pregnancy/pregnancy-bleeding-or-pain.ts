@@ -1,25 +1,8 @@
-import {
-  answer,
-  anyOf,
-  ask,
-  needsDoctor,
-  needsEr,
-  no,
-  notSure,
-  redFlag,
-  yes,
-  type SymptomEntry,
-} from "../../authoring";
+import { answer, anyOf, ask, needsDoctor, needsEr, no, notSure, yes, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
-import { ectopicSigns, latePregnancyBellySigns, lowerRightPain } from "../belly/blocks";
-import { bleedingNow, hardPainfulWomb, watersBroken, whoCanBePregnant } from "./blocks";
-
-const weeksPregnant = ask("weeks", "임신 몇 주인가요?", "How many weeks pregnant?", [
-  { ...answer("early", "20주 미만", "Under 20 weeks"), patient: { pregnancy: "earlyPregnancy" } },
-  { ...answer("late", "20주 이상", "20 weeks or more"), patient: { pregnancy: "latePregnancy" } },
-  { ...notSure(), patient: { pregnancy: "maybePregnant" } },
-]);
+import { bleedingInPregnancy, ectopicSigns, latePregnancyBellySigns, lowerRightPain } from "../belly/blocks";
+import { bleedingNow, hardPainfulWomb, watersBroken, weeksPregnant, whoCanBePregnant } from "./blocks";
 
 export const pregnancyBleedingOrPain: SymptomEntry = {
   id: "pregnancy-bleeding-or-pain",
@@ -53,14 +36,14 @@ export const pregnancyBleedingOrPain: SymptomEntry = {
   relatedIds: ["labor-signs", "reduced-fetal-movement", "pregnancy-vomiting"],
   seekCareIf: [
     {
-      ko: "출혈이 늘거나 날카롭게 아프거나 쓰러질 것 같아요 (119)",
-      en: "Bleeding grows, pain turns sharp or there is faintness (119)",
+      ko: "피가 조금이라도 나거나 날카롭게 아프거나 쓰러질 것 같아요 (119)",
+      en: "There is any bleeding, sharp pain or faintness (119)",
     },
     {
       ko: "물이 흐르거나 배가 규칙적으로 뭉치거나 태동이 줄어요 (119)",
       en: "Fluid leaks, tightenings turn regular or the baby moves less (119)",
     },
-    { ko: "피가 조금이라도 비치거나 열이 나요", en: "There is any blood at all, or fever" },
+    { ko: "열이 나거나 쉬어도 계속 아파요", en: "There is fever, or pain that rest does not ease" },
   ],
   sensitive: true,
   questionSet: {
@@ -70,11 +53,7 @@ export const pregnancyBleedingOrPain: SymptomEntry = {
         sign.shockSigns,
         sign.hadSeizure,
         sign.suddenSevereBellyPain,
-        redFlag(
-          "heavy",
-          "임신 중에 생리대가 젖을 만큼 피가 나거나 덩어리가 나와요",
-          "Bleeding in pregnancy that soaks a pad, or with clots or tissue",
-        ),
+        bleedingInPregnancy,
         watersBroken,
         hardPainfulWomb,
       ]),
@@ -93,7 +72,6 @@ export const pregnancyBleedingOrPain: SymptomEntry = {
           "임신 중에 배가 아프면서 38 °C 이상 열이 나요",
           "Belly pain in pregnancy with a fever of 38 °C (100.4 °F) or more",
         ),
-        needsEr("red-blood", "임신 중에 선홍색 피가 계속 나와요", "Bright red bleeding that keeps coming in pregnancy"),
         needsEr(
           "past-ectopic",
           "자궁외임신을 겪었거나 자궁 안 피임 장치가 있는 채 임신했어요",
@@ -102,7 +80,6 @@ export const pregnancyBleedingOrPain: SymptomEntry = {
         lowerRightPain,
       ]),
       ask("pattern", "어느 쪽에 가장 가까운가요?", "Which is closest?", [
-        needsDoctor("spotting", "임신 중에 피가 조금 비쳐요", "Light spotting in pregnancy"),
         needsDoctor("aching", "임신 중에 쉬어도 배가 계속 아파요", "A belly ache in pregnancy that rest does not ease"),
         needsDoctor(
           "urine",

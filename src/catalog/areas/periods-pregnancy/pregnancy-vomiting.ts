@@ -1,9 +1,9 @@
-import { answer, anyOf, ask, needsDoctor, needsEr, notSure, redFlag, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../authoring";
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
-import { ketoacidosisSigns, vomitLook } from "../belly/blocks";
-import { lastUrine } from "../urinary/blocks";
-import { whoCanBePregnant } from "./blocks";
+import { fewerMovements, ketoacidosisSigns, vomitLook } from "../belly/blocks";
+import { lastUrine } from "../whole-body/blocks";
+import { weeksPregnant, whoCanBePregnant } from "./blocks";
 
 export const pregnancyVomiting: SymptomEntry = {
   id: "pregnancy-vomiting",
@@ -37,8 +37,8 @@ export const pregnancyVomiting: SymptomEntry = {
   seekCareIf: [
     { ko: "배가 아프거나 피가 나거나 쓰러질 것 같아요 (119)", en: "There is belly pain, bleeding or faintness (119)" },
     {
-      ko: "하루 종일 물도 못 넘기거나 소변이 거의 없어요",
-      en: "No fluid stays down all day, or there is hardly any urine",
+      ko: "하루 종일 물도 못 넘기거나 소변이 거의 없어요 (응급실)",
+      en: "No fluid stays down all day, or there is hardly any urine (ER)",
     },
     { ko: "체중이 줄어요", en: "Weight is dropping" },
   ],
@@ -63,10 +63,16 @@ export const pregnancyVomiting: SymptomEntry = {
           "Over 20 weeks pregnant, with a bad headache, changed vision or pain under the ribs",
           "pregnancy-warning",
         ),
+        fewerMovements,
       ]),
       whoCanBePregnant,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
-        needsEr("no-fluids", "24시간 동안 물 한 모금도 못 넘겼어요", "Not even sips have stayed down for 24 hours"),
+        needsEr(
+          "no-fluids",
+          "24시간 동안 물 한 모금도 못 넘겼어요",
+          "Not even sips have stayed down for 24 hours",
+          "waiting-for-help",
+        ),
         needsEr(
           "dried-out",
           "8시간 넘게 소변이 없거나 일어서면 쓰러질 것 같아요",
@@ -97,17 +103,6 @@ export const pregnancyVomiting: SymptomEntry = {
         ),
       ]),
     ],
-    erBranch: [
-      worseningNow,
-      vomitLook,
-      lastUrine,
-      fitToTravel,
-      ask("weeks", "임신 몇 주인가요?", "How many weeks pregnant?", [
-        answer("first", "12주 미만", "Under 12 weeks"),
-        answer("middle", "12~19주", "12 to 19 weeks"),
-        answer("late", "20주 이상", "20 weeks or more"),
-        notSure(),
-      ]),
-    ],
+    erBranch: [worseningNow, vomitLook, lastUrine, fitToTravel, weeksPregnant],
   },
 };

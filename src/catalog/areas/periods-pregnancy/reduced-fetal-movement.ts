@@ -49,7 +49,11 @@ export const reducedFetalMovement: SymptomEntry = {
           "Over 24 weeks pregnant, with fewer, weaker or no movements",
         ),
         redFlag("stopped", "매일 느끼던 태동이 멈췄어요", "Movements that were felt every day have stopped"),
-        redFlag("bleeding", "임신 중에 피가 나거나 배를 부딪쳤어요", "Bleeding, or a blow to the belly, in pregnancy"),
+        redFlag(
+          "bleeding",
+          "임신 중에 하혈하거나 배를 세게 부딪쳤어요",
+          "Vaginal bleeding, or a hard blow to the belly, in pregnancy",
+        ),
         watersBroken,
         hardPainfulWomb,
         sign.shockSigns,
@@ -76,6 +80,7 @@ export const reducedFetalMovement: SymptomEntry = {
           "임신 20주 전이고 아직 태동을 느낀 적이 없어요",
           "Under 20 weeks, and movements have not begun",
         ),
+        answer("usual", "줄어든 적 없이 평소처럼 잘 움직여요", "The baby has been moving as usual all along"),
         notSure(
           redFlag("unsure", "태동이 평소와 같은지 알 수 없어요", "It is unclear whether the baby is moving as usual"),
         ),

@@ -44,8 +44,8 @@ export const vaginalBleeding: SymptomEntry = {
   relatedIds: ["pregnancy-bleeding-or-pain", "irregular-period", "pelvic-pain"],
   seekCareIf: [
     {
-      ko: "한 시간에 생리대 2장을 적시거나 쓰러질 것 같아요 (119)",
-      en: "Two pads soak through in an hour, or there is faintness (119)",
+      ko: "임신 중이거나, 한 시간에 생리대 2장을 적시거나, 쓰러질 것 같아요 (119)",
+      en: "Two pads soak through in an hour, there is faintness, or it happens in pregnancy (119)",
     },
     { ko: "임신일 수 있거나 배가 아프거나 열이 나요", en: "Pregnancy is possible, or there is belly pain or fever" },
     { ko: "출혈이 7일 넘게 가거나 되풀이돼요", en: "Bleeding lasts over 7 days, or comes back" },
@@ -76,7 +76,7 @@ export const vaginalBleeding: SymptomEntry = {
             "Bleeding with belly pain or faintness, when pregnant or possibly pregnant",
             "pregnancy-warning",
           ),
-          needsEr(
+          redFlag(
             "early",
             "임신 20주 전에 통증 없이 피가 나요",
             "Painless bleeding before 20 weeks of pregnancy",
@@ -111,10 +111,11 @@ export const vaginalBleeding: SymptomEntry = {
         ),
         suddenOneSidedPain,
         pelvicPainWithFever,
+        needsEr("injury", "다친 뒤 질에서 피가 나요", "Vaginal bleeding after an injury", "waiting-for-help"),
         needsEr(
-          "injury",
-          "다치거나 원치 않는 성적 접촉이 있은 뒤 피가 나요",
-          "Bleeding after an injury or unwanted sexual contact",
+          "assault",
+          "원치 않는 성적 접촉 뒤에 피가 나요",
+          "Bleeding after unwanted sexual contact",
           "after-assault",
         ),
       ]),

@@ -14,7 +14,9 @@ import {
 import { fitToTravel, medicineAllergy, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
+import { bleedingInPregnancy } from "../belly/blocks";
 import { sexualExposure } from "../urinary/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { bleedingNow, lastPeriod, pelvicPainWithFever, suddenOneSidedPain, toxicShockSigns } from "./blocks";
 
 export const vaginalDischarge: SymptomEntry = {
@@ -73,6 +75,8 @@ export const vaginalDischarge: SymptomEntry = {
           "Sharp low belly pain, when pregnant or possibly pregnant",
           "pregnancy-warning",
         ),
+        bleedingInPregnancy,
+        feverOnChemotherapy,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
