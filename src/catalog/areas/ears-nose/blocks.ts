@@ -82,6 +82,7 @@ export const earTrigger = ask("ear-trigger", "증상이 생기기 전에 이런 
   answer("water", "물놀이나 귀 파기", "Swimming, or cleaning the ear"),
   answer("pressure", "비행, 잠수, 큰 소리, 충격", "A flight, a dive, a loud noise or a blow"),
   answer("nothing", "특별한 일은 없었어요", "Nothing in particular"),
+  notSure(),
 ]);
 
 export const earHistory = ask(

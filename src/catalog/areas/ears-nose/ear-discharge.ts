@@ -2,6 +2,7 @@ import { answer, anyOf, ask, needsDoctor, needsEr, notSure, type SymptomEntry } 
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   batteryInEar,
   cannotStandForDizziness,
@@ -46,8 +47,8 @@ export const earDischarge: SymptomEntry = {
   relatedIds: ["ear-pain", "hearing-loss", "head-injury"],
   seekCareIf: [
     {
-      ko: "귀 뒤가 붓거나 얼굴 한쪽이 안 움직여요",
-      en: "There is swelling behind the ear, or one side of the face is weak",
+      ko: "귀 뒤가 붓거나 얼굴 한쪽이 안 움직여요 (응급실)",
+      en: "There is swelling behind the ear, or one side of the face is weak (ER)",
     },
     { ko: "고름이나 피가 나오거나, 아프거나 잘 안 들려요", en: "There is pus, blood, pain or hearing loss" },
   ],
@@ -65,10 +66,12 @@ export const earDischarge: SymptomEntry = {
           sign.hadSeizure,
           cannotStandForDizziness,
           batteryInEar,
+          sign.strokeSigns,
         ],
       ),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         swellingBehindEar,
         weakFace,
         deepEarInfection,

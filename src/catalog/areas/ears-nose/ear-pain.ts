@@ -2,6 +2,7 @@ import { answer, anyOf, ask, needsDoctor, onlyFor, weighs, type SymptomEntry } f
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   batteryInEar,
   cannotStandForDizziness,
@@ -49,8 +50,8 @@ export const earPain: SymptomEntry = {
   relatedIds: ["ear-discharge", "hearing-loss", "sore-throat"],
   seekCareIf: [
     {
-      ko: "귀 뒤가 붓거나 얼굴 한쪽이 안 움직여요",
-      en: "There is swelling behind the ear, or one side of the face is weak",
+      ko: "귀 뒤가 붓거나 얼굴 한쪽이 안 움직여요 (응급실)",
+      en: "There is swelling behind the ear, or one side of the face is weak (ER)",
     },
     { ko: "열이 나거나 고름이 나오거나 잘 안 들려요", en: "There is fever, discharge or hearing loss" },
     { ko: "이틀 넘게 아파요", en: "It hurts for over 2 days" },
@@ -65,9 +66,11 @@ export const earPain: SymptomEntry = {
         sign.heartAttackSigns,
         sign.nonFadingRash,
         fluidAfterHeadInjury,
+        sign.sepsisSigns,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        feverOnChemotherapy,
         batteryInEar,
         cannotStandForDizziness,
         swellingBehindEar,

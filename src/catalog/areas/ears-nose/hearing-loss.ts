@@ -85,11 +85,8 @@ export const hearingLoss: SymptomEntry = {
       ]),
       ask("course", "어느 쪽에 가장 가까운가요?", "Which is closest?", [
         suddenHearingLoss,
-        needsDoctor(
-          "gradual",
-          "청력이 서서히 나빠지거나, 아이가 소리에 반응하지 않아요",
-          "Hearing has slowly worsened, or a child does not react to sound",
-        ),
+        needsDoctor("gradual", "청력이 서서히 나빠졌어요", "Hearing has slowly worsened"),
+        needsDoctor("child", "아이가 소리에 반응하지 않아요", "A child does not react to sound"),
         needsDoctor("blocked", "귀가 이틀 넘게 막혀 있어요", "The ear has been blocked for over 2 days"),
         answer(
           "passing",

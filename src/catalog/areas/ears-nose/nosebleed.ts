@@ -46,7 +46,7 @@ export const nosebleed: SymptomEntry = {
   relatedIds: ["head-injury", "high-blood-pressure", "bruise"],
   seekCareIf: [
     { ko: "어지럽거나 피가 목으로 쏟아져요 (119)", en: "There is faintness, or blood pours down the throat (119)" },
-    { ko: "코를 20분 눌러도 멈추지 않아요", en: "It will not stop after 20 minutes of pinching" },
+    { ko: "코를 20분 눌러도 멈추지 않아요 (응급실)", en: "It will not stop after 20 minutes of pinching (ER)" },
     { ko: "자주 나거나 몸에 멍이 쉽게 들어요", en: "It keeps returning, or there is easy bruising" },
   ],
   questionSet: {

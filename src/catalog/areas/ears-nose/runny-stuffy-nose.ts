@@ -3,14 +3,8 @@ import { fitToTravel, medicineAllergy, medicineTried, worseningNow } from "../..
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { driedOut } from "../belly/blocks";
-import {
-  fluidAfterHeadInjury,
-  lastingFever,
-  mucusLook,
-  sinusHistory,
-  sinusSpreadToEye,
-  worseAfterBetter,
-} from "./blocks";
+import { feverOnChemotherapy, lastUrine } from "../whole-body/blocks";
+import { fluidAfterHeadInjury, lastingFever, mucusLook, sinusSpreadToEye, worseAfterBetter } from "./blocks";
 
 export const runnyStuffyNose: SymptomEntry = {
   id: "runny-stuffy-nose",
@@ -59,6 +53,8 @@ export const runnyStuffyNose: SymptomEntry = {
         sign.feverWithStiffNeck,
         sign.newConfusion,
         fluidAfterHeadInjury,
+        feverOnChemotherapy,
+        sign.sepsisSigns,
       ]),
       who,
       onlyFor(
@@ -115,7 +111,7 @@ export const runnyStuffyNose: SymptomEntry = {
         ]),
       ),
     ],
-    erBranch: [worseningNow, fitToTravel, mucusLook, sinusHistory, medicineAllergy],
+    erBranch: [worseningNow, fitToTravel, mucusLook, lastUrine, medicineAllergy],
     doctorBranch: [mucusLook, medicineTried],
   },
 };

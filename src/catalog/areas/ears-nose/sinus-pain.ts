@@ -2,6 +2,8 @@ import { answer, anyOf, ask, needsDoctor, needsEr, no, weighs, yes, type Symptom
 import { fitToTravel, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { AGE, whoAmong } from "../../blocks/who";
+import { painfulRedEye } from "../eyes/blocks";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import { lastingFever, mucusLook, sinusHistory, sinusSpreadToEye, worseAfterBetter } from "./blocks";
 
 const where = ask("where", "얼굴 어디가 가장 아픈가요?", "Where does the face hurt most?", [
@@ -40,7 +42,7 @@ export const sinusPain: SymptomEntry = {
   firstAidId: "cold",
   relatedIds: ["runny-stuffy-nose", "headache", "toothache"],
   seekCareIf: [
-    { ko: "눈 주위나 이마가 붓거나 둘로 보여요", en: "An eye or the forehead swells, or sight doubles" },
+    { ko: "눈 주위나 이마가 붓거나 둘로 보여요 (응급실)", en: "An eye or the forehead swells, or sight doubles (ER)" },
     { ko: "고열이 나거나 낫다가 다시 심해져요", en: "There is a high fever, or it worsens after easing" },
     { ko: "10일이 지나도 나아지지 않아요", en: "It is no better after 10 days" },
   ],
@@ -54,6 +56,7 @@ export const sinusPain: SymptomEntry = {
         sign.strokeSigns,
         sign.thunderclapHeadache,
         sign.hadSeizure,
+        feverOnChemotherapy,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
@@ -64,12 +67,7 @@ export const sinusPain: SymptomEntry = {
           "A swelling on the forehead, or an unbearable headache with vomiting",
           "waiting-for-help",
         ),
-        needsEr(
-          "red-eye",
-          "한쪽 눈이 빨갛고 아프며 흐리게 보여요",
-          "One eye is red, painful and blurry",
-          "vision-change",
-        ),
+        painfulRedEye,
         needsEr(
           "dark-patch",
           "당뇨나 면역 저하가 있는데 코 안이나 입천장이 검게 변하거나 뺨 감각이 없어요",
