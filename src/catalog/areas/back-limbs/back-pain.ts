@@ -1,8 +1,11 @@
 import { answer, anyOf, ask, needsDoctor, needsEr, onlyFor, opens, redFlag, type SymptomEntry } from "../../authoring";
-import { bloodThinners, fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
+import { bloodThinners, fitToTravel, medicineTried } from "../../blocks/followUps";
 import { pregnancy } from "../../blocks/pregnancy";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { fewerMovements } from "../belly/blocks";
+import { bandOnPainfulSide } from "../skin/blocks";
+import { feverOnChemotherapy, worseningInfection } from "../whole-body/blocks";
 import {
   boneWarning,
   bothLegsWeak,
@@ -23,11 +26,12 @@ const feverOrUrine = needsDoctor(
 const infectionSigns = anyOf("infection-signs", "이런 증상도 있나요?", "Is there any of these as well?", [
   sign.sepsisSigns,
   sign.feverWithStiffNeck,
+  feverOnChemotherapy,
   needsEr(
     "fever-and-nerve",
     "열이 나면서 다리가 저리거나 힘이 빠져요",
     "Fever with a numb or weak leg",
-    "before-your-visit",
+    "waiting-for-help",
   ),
 ]);
 
@@ -76,7 +80,7 @@ export const backPain: SymptomEntry = {
   seekCareIf: [
     {
       ko: "대소변 조절이 안 되거나 항문 주변, 양다리 감각이 둔해져요 (119)",
-      en: "Bladder or bowel control changes, or the groin or both legs go numb (119)",
+      en: "Bladder or bowel control changes, or numbness starts around the anus or in both legs (119)",
     },
     { ko: "열이 나거나 한쪽 다리나 발에 힘이 빠져요", en: "A fever starts, or a leg or foot turns weak" },
     { ko: "점점 심해지거나 4주가 지나도 나아지지 않아요", en: "It keeps getting worse, or is no better in 4 weeks" },
@@ -89,8 +93,8 @@ export const backPain: SymptomEntry = {
         tearingPain,
         redFlag(
           "chest-signs",
-          "가슴이 조이거나 숨이 차거나, 등 위쪽이 아프면서 식은땀이 나요",
-          "Chest tightness, breathlessness, or upper-back pain with a cold sweat",
+          "가슴이 조이거나 숨이 차거나, 움직임과 상관없이 등 위쪽이 갑자기 아파요 (15분 넘게, 또는 식은땀과 함께)",
+          "Chest tightness, breathlessness, or sudden upper-back pain unrelated to movement (over 15 minutes, or with a cold sweat)",
           "heart-attack",
         ),
         lostBladderControl,
@@ -124,6 +128,7 @@ export const backPain: SymptomEntry = {
               "Regular tightenings, or sharp pain low in the belly",
               "pregnancy-warning",
             ),
+            fewerMovements,
           ],
         ),
       ),
@@ -138,37 +143,37 @@ export const backPain: SymptomEntry = {
           "spine-infection",
           "열이 나고, 척추 한 곳이 몹시 아프거나 최근 척추 주사나 수술을 받았어요",
           "Fever with one very tender spot on the spine, or after a spinal injection or surgery",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "fever-at-risk",
           "열이 나고, 임신 중이거나 당뇨, 면역 저하, 주사 약물 사용이 있어요",
           "Fever in someone who is pregnant, has diabetes or weak immunity, or injects drugs",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "colic",
           "옆구리에서 사타구니로 뻗치는 통증에 가만히 있을 수 없어요",
           "Pain shoots from the side to the groin, too bad to keep still",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "vomiting",
           "배나 옆구리도 아프고 계속 토해요",
           "Belly or side pain too, with repeated vomiting",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "cannot-walk",
           "한쪽 다리 힘이 하루가 다르게 빠지거나 전혀 걸을 수 없어요",
           "One leg is getting weaker by the day, or walking is impossible",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "cancer",
           "암 치료 중인데 척추 통증이 새로 생겨 빠르게 심해져요",
           "New, fast-worsening spine pain while being treated for cancer",
-          "before-your-visit",
+          "waiting-for-help",
         ),
       ]),
       anyOf("pattern", "통증이 이런 양상인가요?", "Does the back pain follow any of these patterns?", [
@@ -184,12 +189,7 @@ export const backPain: SymptomEntry = {
           "Sudden new pain at 65 or over, with osteoporosis or on steroids",
         ),
         boneWarning,
-        needsDoctor(
-          "band-of-blisters",
-          "아픈 쪽 피부에 띠 모양 발진이나 물집이 있어요",
-          "A band of rash or blisters on the painful side",
-          "blister",
-        ),
+        bandOnPainfulSide,
         needsDoctor("lasting", "4주가 지나도 전혀 나아지지 않아요", "It is no better at all after 4 weeks"),
         needsDoctor(
           "no-relief",
@@ -199,7 +199,7 @@ export const backPain: SymptomEntry = {
       ]),
       painRelief,
     ],
-    erBranch: [worseningNow, fitToTravel, where, howItBegan, bloodThinners],
+    erBranch: [worseningInfection, fitToTravel, where, howItBegan, bloodThinners],
     doctorBranch: [howItBegan, medicineTried],
   },
 };

@@ -89,7 +89,7 @@ export const hotJointWithFever = needsEr(
   "hot-joint",
   "관절 하나가 뜨겁게 붓고, 열이나 오한이 나요",
   "One joint is hot and swollen, with fever or chills",
-  "before-your-visit",
+  "waiting-for-help",
 );
 
 export const outOfShape = needsEr(
@@ -103,14 +103,14 @@ export const colaUrine = needsEr(
   "cola-urine",
   "근육이 아프고 소변이 콜라색이에요",
   "Muscle pain with cola-coloured urine",
-  "before-your-visit",
+  "waiting-for-help",
 );
 
 export const racingRedness = needsEr(
   "racing-redness",
   "붉은 부위가 한두 시간 새 눈에 띄게 번지거나, 39 °C 이상 열에 몸이 덜덜 떨려요",
   "Redness spreading by the hour, or with shaking chills and 39 °C (102.2 °F) or more",
-  "skin-infection",
+  "waiting-for-help",
 );
 
 export const warmRedPatch = needsDoctor(
@@ -132,11 +132,11 @@ export const boneWarning = needsDoctor(
   "Past cancer, unexplained weight loss, or pain every night even when lying still",
 );
 
-export const acheOnExertion = needsDoctor(
+export const acheOnExertion = needsEr(
   "on-exertion",
-  "빨리 걷거나 계단을 오르면 팔이나 어깨가 아프고 쉬면 사라져요",
-  "Brisk walking or stairs bring on an arm or shoulder ache that stops with rest",
-  "before-your-visit",
+  "팔을 쓰지 않아도 빨리 걷거나 계단을 오르면 팔이나 어깨가 아프고, 쉬면 사라져요",
+  "Brisk walking or stairs, not using the arm, bring on an arm or shoulder ache that stops with rest",
+  "heart-attack",
 );
 
 export const limpingChild = onlyFor(
@@ -182,6 +182,7 @@ export const howItBegan = ask("onset", "통증이 어떻게 시작됐나요?", "
   answer("overuse", "무거운 것을 들거나 많이 쓴 뒤", "After lifting or heavy use"),
   answer("sudden", "까닭 없이 갑자기", "Suddenly, for no clear reason"),
   answer("gradual", "서서히", "Little by little"),
+  notSure(),
 ]);
 
 export const bloodFlow = ask(
@@ -195,6 +196,7 @@ export const bloodFlow = ask(
       "The fingers or toes are cold and blue, or have no feeling",
       "waiting-for-help",
     ),
+    answer("tingling", "따뜻하지만 저리거나 감각이 둔해요", "Warm, but tingling or a little numb"),
     answer("normal", "따뜻하고 감각이 있어요", "Warm, with feeling"),
   ],
 );
@@ -217,4 +219,10 @@ export const jointProcedure = ask(
   "그 관절에 수술을 받은 적이 있거나 최근 주사를 맞았나요?",
   "Has that joint had surgery, or a recent injection?",
   [yes(), no],
+);
+
+export const noBetterInTwoWeeks = needsDoctor(
+  "lasting",
+  "2주가 지나도 나아지지 않아요",
+  "It is no better after 2 weeks",
 );

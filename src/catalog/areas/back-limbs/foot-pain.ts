@@ -77,13 +77,13 @@ export const footPain: SymptomEntry = {
           "black-toe",
           "다치지 않았는데 발가락 살이 검게 변해요",
           "The skin of a toe is turning black, with no injury",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "diabetic-infection",
           "당뇨가 있고, 발 상처에서 악취가 나거나 열이 나요",
           "Diabetes, and a foot sore with a foul smell or fever",
-          "skin-infection",
+          "waiting-for-help",
         ),
         needsEr(
           "no-weight",

@@ -74,13 +74,13 @@ export const handFingerPain: SymptomEntry = {
           "tendon-infection",
           "손가락 전체가 붉게 붓고, 펴려고 하면 몹시 아파요",
           "A whole finger is red, swollen and very painful to straighten",
-          "skin-infection",
+          "waiting-for-help",
         ),
         needsEr(
           "stuck-ring",
           "반지가 빠지지 않고 손가락이 점점 부어요",
           "A ring is stuck and the finger keeps swelling",
-          "swelling",
+          "waiting-for-help",
         ),
         needsEr(
           "tooth-wound",

@@ -10,6 +10,7 @@ import {
   legClotSigns,
   limpingChild,
   lostBladderControl,
+  noBetterInTwoWeeks,
   painRelief,
   saddleNumbness,
 } from "./blocks";
@@ -70,6 +71,7 @@ export const hipPain: SymptomEntry = {
         coldLimb,
         lostBladderControl,
         saddleNumbness,
+        sign.sepsisSigns,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
@@ -77,7 +79,7 @@ export const hipPain: SymptomEntry = {
           "fever",
           "열이 나고 고관절을 조금만 움직여도 아파요",
           "Fever, and the slightest hip movement hurts",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr("no-weight", "아픈 다리에 체중을 전혀 실을 수 없어요", "The leg can take no weight at all", "fracture"),
         needsEr(
@@ -98,7 +100,7 @@ export const hipPain: SymptomEntry = {
         ),
         needsDoctor("nerve", "무릎 아래까지 저리고 땅겨요", "Pain or tingling runs below the knee"),
         boneWarning,
-        needsDoctor("lasting", "2주가 지나도 나아지지 않아요", "It is no better after 2 weeks"),
+        noBetterInTwoWeeks,
       ]),
       painRelief,
     ],

@@ -2,6 +2,7 @@ import { answer, anyOf, ask, needsDoctor, needsEr, type SymptomEntry } from "../
 import { fitToTravel, medicineAllergy, medicineTried, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
+import { feverOnChemotherapy } from "../whole-body/blocks";
 import {
   boneWarning,
   coldLimb,
@@ -68,6 +69,7 @@ export const jointPain: SymptomEntry = {
         lungClotSigns,
         coldLimb,
         deepInfection,
+        feverOnChemotherapy,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
@@ -76,19 +78,19 @@ export const jointPain: SymptomEntry = {
           "hot-at-risk",
           "인공관절, 최근 관절 주사, 면역 저하가 있는데 관절이 뜨겁게 부었어요",
           "A hot, swollen joint with a joint replacement, a recent injection or weak immunity",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "fever-and-rash",
           "고열과 두통이 있고 발진이 번져요",
           "High fever and headache with a spreading rash",
-          "fever",
+          "waiting-for-help",
         ),
         needsEr(
           "bleeding-joint",
           "혈우병이 있거나 항응고제를 먹는데 관절이 갑자기 부었어요",
           "A joint swelled suddenly, with haemophilia or on a blood thinner",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         outOfShape,
       ]),

@@ -79,7 +79,7 @@ export const kneePain: SymptomEntry = {
           "after-procedure",
           "수술받거나 주사 맞은 무릎이 점점 붉고 뜨겁게 부어요",
           "It is growing red, hot and swollen after knee surgery or an injection",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "no-weight",

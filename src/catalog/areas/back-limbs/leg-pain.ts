@@ -1,4 +1,4 @@
-import { anyOf, needsDoctor, needsEr, type SymptomEntry } from "../../authoring";
+import { anyOf, needsDoctor, needsEr, opens, type SymptomEntry } from "../../authoring";
 import { bloodThinners, fitToTravel, medicineTried, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
@@ -15,9 +15,11 @@ import {
   limpingChild,
   lostBladderControl,
   lungClotSigns,
+  noBetterInTwoWeeks,
   outOfShape,
   painRelief,
   racingRedness,
+  saddleNumbness,
   tightMuscle,
   warmRedPatch,
 } from "./blocks";
@@ -95,11 +97,14 @@ export const legPain: SymptomEntry = {
       limpingChild,
       anyOf("pattern", "통증이 이런 양상인가요?", "Does the leg pain follow any of these patterns?", [
         warmRedPatch,
-        needsDoctor(
-          "nerve",
-          "허리에서 무릎 아래까지 저리고 아프거나 발에 힘이 조금 빠져요",
-          "Pain or tingling runs from the back to below the knee, or the foot is a little weak",
-          "back-strain",
+        opens(
+          needsDoctor(
+            "nerve",
+            "허리에서 무릎 아래까지 저리고 아프거나 발에 힘이 조금 빠져요",
+            "Pain or tingling runs from the back to below the knee, or the foot is a little weak",
+            "back-strain",
+          ),
+          anyOf("spinal-nerves", "이런 증상도 있나요?", "Is there this as well?", [saddleNumbness]),
         ),
         needsDoctor(
           "on-walking",
@@ -113,7 +118,7 @@ export const legPain: SymptomEntry = {
           "sprain",
         ),
         boneWarning,
-        needsDoctor("lasting", "2주가 지나도 나아지지 않아요", "It is no better after 2 weeks"),
+        noBetterInTwoWeeks,
       ]),
       painRelief,
     ],

@@ -81,7 +81,7 @@ export const legSwelling: SymptomEntry = {
           "Too breathless to lie flat, or waking up gasping",
           "breathing-trouble",
         ),
-        needsEr("little-urine", "하루 종일 소변이 거의 안 나와요", "Hardly any urine all day", "before-your-visit"),
+        needsEr("little-urine", "하루 종일 소변이 거의 안 나와요", "Hardly any urine all day", "waiting-for-help"),
         racingRedness,
         hotJointWithFever,
       ]),

@@ -91,7 +91,7 @@ export const muscleCramp: SymptomEntry = {
           "mineral-risk",
           "투석을 걸렀거나 최근 갑상선 수술을 받았어요",
           "Dialysis was missed, or there was recent thyroid surgery",
-          "before-your-visit",
+          "waiting-for-help",
         ),
       ]),
       anyOf("pattern", "쥐가 이런 양상으로 나나요?", "Do the cramps follow any of these patterns?", [

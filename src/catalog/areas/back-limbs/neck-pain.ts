@@ -2,7 +2,7 @@ import { anyOf, needsDoctor, needsEr, redFlag, type SymptomEntry } from "../../a
 import { fitToTravel, lastMeal, medicineAllergy, medicineTried, worseningNow } from "../../blocks/followUps";
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
-import { boneWarning, howItBegan, lostBladderControl, painRelief } from "./blocks";
+import { boneWarning, heartPainElsewhere, howItBegan, lostBladderControl, painRelief } from "./blocks";
 
 export const neckPain: SymptomEntry = {
   id: "neck-pain",
@@ -65,6 +65,7 @@ export const neckPain: SymptomEntry = {
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        heartPainElsewhere,
         redFlag(
           "cord-signs",
           "갑자기 팔다리에 힘이 빠지거나 걸음이 휘청거려요",

@@ -73,6 +73,12 @@ export const shoulderPain: SymptomEntry = {
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         redFlag(
+          "pre-eclampsia",
+          "임신 20주 이후이거나 출산 직후인데, 갈비뼈 아래도 아프거나 두통이 심해요",
+          "Over 20 weeks pregnant or just after birth, with pain under the ribs or a bad headache too",
+          "pregnancy-warning",
+        ),
+        redFlag(
           "ectopic",
           "임신 가능성이 있고, 아랫배가 아프거나 하혈하거나 어지러워요",
           "Could be pregnant, with low belly pain, bleeding or faintness",
@@ -90,7 +96,7 @@ export const shoulderPain: SymptomEntry = {
           "upper-belly",
           "오른쪽 윗배도 아프고 열이 나거나 토해요",
           "Pain under the right ribs too, with fever or vomiting",
-          "belly-pain",
+          "waiting-for-help",
         ),
       ]),
       anyOf("pattern", "어깨가 이런 상태인가요?", "Is any of these true of the shoulder?", [

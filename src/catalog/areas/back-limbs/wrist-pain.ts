@@ -63,6 +63,7 @@ export const wristPain: SymptomEntry = {
         tightMuscle,
         deepInfection,
         redFlag("open-break", "손목 상처로 뼈가 보여요", "Bone shows through a wound at the wrist", "fracture"),
+        sign.sepsisSigns,
       ]),
       who,
       anyOf("urgent", "손목이 이런 상태인가요?", "Is any of these true of the wrist?", [
