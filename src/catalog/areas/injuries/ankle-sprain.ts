@@ -60,7 +60,7 @@ export const ankleSprain: SymptomEntry = {
           "fracture",
         ),
         outOfShape,
-        nerveOrTendon,
+        { ...nerveOrTendon, firstAidId: "fracture" },
         needsEr(
           "swollen-calf",
           "며칠 지나 종아리 전체가 붓고 아파요",

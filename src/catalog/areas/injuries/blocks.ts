@@ -126,7 +126,7 @@ export const injuredBaby = onlyFor(
       "not-mobile",
       "아직 기지 못하는 아기가 떨어졌거나 멍, 부기가 있어요",
       "A baby who cannot crawl yet has fallen, or has a bruise or swelling",
-      "before-your-visit",
+      "waiting-for-help",
     ),
     needsEr(
       "not-settling",
@@ -164,6 +164,7 @@ export const selfInflicted = onlyFor(
       "스스로 낸 상처지만, 죽으려던 것은 아니고 지금은 안전해요",
       "It was self-inflicted, with no wish to die, and things are safe now",
     ),
+    notSure(),
   ]),
 );
 

@@ -80,7 +80,7 @@ export const bruise: SymptomEntry = {
           "bleeding-elsewhere",
           "까닭 없는 멍과 함께 붉은 점이 퍼지거나 코피, 잇몸 피가 안 멎어요",
           "Unexplained bruises with pinpoint red spots, or a nose or gums that keep bleeding",
-          "before-your-visit",
+          "waiting-for-help",
         ),
         needsEr(
           "growing",

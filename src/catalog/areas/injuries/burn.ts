@@ -65,12 +65,17 @@ export const burn: SymptomEntry = {
             "Burned by high voltage or lightning",
             "electric-shock",
           ),
+          sign.sepsisSigns,
         ],
       ),
       who,
       selfInflicted,
       anyOf("urgent", "덴 곳이 이런 모습인가요?", "Does the burn look like any of these?", [
-        needsEr("deep", "피부가 하얗거나 검게 변했거나 감각이 없어요", "The skin is white, charred or without feeling"),
+        needsEr(
+          "deep",
+          "피부가 가죽처럼 하얗게 굳었거나 검게 탔거나 감각이 없어요",
+          "The skin is leathery white, charred or without feeling",
+        ),
         needsEr(
           "large",
           "물집이 잡히거나 벗겨진 곳이 다친 사람의 손보다 넓어요",

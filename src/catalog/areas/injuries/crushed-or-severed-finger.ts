@@ -74,7 +74,7 @@ export const crushedOrSeveredFinger: SymptomEntry = {
       anyOf("urgent", "손가락이나 발가락이 이런 모습인가요?", "Does the finger or toe look like any of these?", [
         gapingWound,
         outOfShape,
-        nerveOrTendon,
+        { ...nerveOrTendon, firstAidId: "fracture" },
         needsEr(
           "nail-root",
           "손발톱이 뿌리째 들리거나 그 밑이 찢어졌어요",

@@ -64,6 +64,7 @@ export const cut: SymptomEntry = {
         impaled,
         severedPart,
         lockjaw,
+        sign.sepsisSigns,
       ]),
       who,
       selfInflicted,

@@ -3,6 +3,7 @@ import { bloodThinners, fitToTravel, lastMeal, worseningNow } from "../../blocks
 import * as sign from "../../blocks/signs";
 import { who } from "../../blocks/who";
 import { painRelief } from "../back-limbs/blocks";
+import { bleedingInPregnancy } from "../belly/blocks";
 import {
   cannotStand,
   concussionSigns,
@@ -95,6 +96,7 @@ export const fall: SymptomEntry = {
           "Over an hour on the floor, unable to get up",
           "waiting-for-help",
         ),
+        bleedingInPregnancy,
       ]),
       who,
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [

@@ -81,7 +81,7 @@ export const headInjury: SymptomEntry = {
       anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
         redFlag(
           "pupils-or-bruising",
-          "양쪽 눈동자 크기가 다르거나, 귀 뒤나 양쪽 눈 둘레에 멍이 들었어요",
+          "양쪽 동공 크기가 다르거나, 귀 뒤나 양쪽 눈 둘레에 멍이 들었어요",
           "Unequal pupils, or bruising behind an ear or around both eyes",
         ),
         concussionSigns,

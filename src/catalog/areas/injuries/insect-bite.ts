@@ -67,7 +67,7 @@ export const insectBite: SymptomEntry = {
           "travel-fever",
           "열대 지역이나 휴전선 근처에서 모기에 물린 뒤 고열과 오한이 나요",
           "High fever and chills after mosquito bites in the tropics or near the DMZ",
-          "fever",
+          "waiting-for-help",
         ),
         needsEr(
           "venom",

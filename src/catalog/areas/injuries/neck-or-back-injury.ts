@@ -63,7 +63,7 @@ export const neckOrBackInjury: SymptomEntry = {
           redFlag(
             "bladder-or-saddle",
             "대소변 조절이 안 되거나 항문 주변 감각이 없어요",
-            "Bladder or bowel control is lost, or the groin is numb",
+            "Bladder or bowel control is lost, or there is numbness around the anus",
             "spine-injury",
           ),
           neckTooSoreToMove,
@@ -89,7 +89,7 @@ export const neckOrBackInjury: SymptomEntry = {
           "bone-tender",
           "넘어지거나 부딪친 뒤 등뼈 한가운데를 누르면 몹시 아파요",
           "After a fall or blow, one spot on the spine itself is very tender",
-          "before-your-visit",
+          "spine-injury",
         ),
         bloodInUrine,
         concussionSigns,

@@ -56,6 +56,7 @@ export const snakeBite: SymptomEntry = {
           "독이 없는 것이 확실한 반려 뱀에 물렸어요",
           "Bitten by a pet snake that is known to have no venom",
         ),
+        notSure(redFlag("unsure", "독사에 물렸을 수도 있어요", "It may have been a venomous snake")),
       ]),
       anyOf("reaction", "물린 뒤 이런 증상이 있나요?", "Since the bite, is there any of these?", [
         allergicBreathing,

@@ -74,29 +74,31 @@ export const tickBite: SymptomEntry = {
         "물린 뒤 몇 주 안에 이런 증상이 생겼나요?",
         "In the weeks since the bite, has any of these begun?",
         [
+          sign.strokeSigns,
+          sign.sepsisSigns,
           needsEr(
             "fever-and-gut",
             "진드기에 물린 뒤 열이 나고 토하거나 설사해요",
             "Fever with vomiting or diarrhoea after a tick bite",
-            "fever",
+            "waiting-for-help",
           ),
           needsEr(
             "fever-and-rash",
             "진드기에 물린 뒤 열이 나고 온몸이나 손목, 발목에 발진이 퍼져요",
             "Fever after a tick bite, with spots spreading on the wrists, ankles or body",
-            "fever",
+            "waiting-for-help",
           ),
           needsEr(
             "high-fever",
             "진드기에 물린 뒤 39 °C 이상 열이 나거나, 열과 심한 두통이 있어요",
             "39 °C (102.2 °F) or more, or fever with a bad headache, after a tick bite",
-            "fever",
+            "waiting-for-help",
           ),
           needsEr(
             "bleeding",
             "잇몸에서 피가 나거나 까닭 없이 멍이 들어요",
             "Bleeding gums or unexplained bruises",
-            "before-your-visit",
+            "waiting-for-help",
           ),
           needsEr(
             "nerve-or-heart",

@@ -102,8 +102,8 @@ export const trafficAccident: SymptomEntry = {
         ),
         redFlag(
           "trunk",
-          "사고 뒤 가슴이나 배가 계속 아파요",
-          "Constant chest or belly pain since the accident",
+          "사고 뒤 가슴이나 배가 계속 아프거나, 임신 중인데 하혈해요",
+          "Constant chest or belly pain since the accident, or vaginal bleeding in pregnancy",
           "chest-or-belly-injury",
         ),
         cannotStand,
