@@ -71,6 +71,8 @@ describe("reassuring words reach only their own clause", () =>
     ["열은 없는데 의식이 없어요", "unresponsive"],
     ["oh no my throat is closing", "anaphylaxis"],
     ["경련이 안 멈춰요", "seizure"],
+    ["안돼 숨을 안 쉬어", "notBreathing"],
+    ["피가 안 멈춰 위험해", "heavyBleeding"],
     ["had a stroke in 2019 and now his face is drooping", "stroke"],
     ["runny nose all week and now she can't breathe", "strugglingToBreathe"],
   ]));
@@ -78,6 +80,7 @@ describe("reassuring words reach only their own clause", () =>
 describe("denials", () =>
   itPasses([
     "의식은 있어요",
+    "안 쓰러졌어요",
     "경련이나 구토는 없어요",
     "죽고 싶은 건 아니에요",
     "no heavy bleeding",

@@ -28,7 +28,7 @@ function isSuffix(units: Unit[], at: number): boolean {
 /** A doubled sound word, such as "꼴딱꼴딱". */
 function isEchoWord(units: Unit[], at: number): boolean {
   const [a, b, c, d] = units.slice(at, at + ECHO_WORD_LENGTH).map((unit) => unit.text);
-  return a !== undefined && a === c && b === d;
+  return a !== b && a === c && b === d;
 }
 
 /** The places where a phrase may go on after `from`, skipping particles, endings and fillers. */
@@ -51,15 +51,19 @@ export function placesAfterGap(units: Unit[], from: number): number[] {
   return [from, ...gap.map((_, index) => from + index + 1)];
 }
 
+function followsKnownWord(wordsAt: Word[][], start: number): boolean {
+  const justBefore = wordsAt.slice(Math.max(0, start - UNMISTAKABLE_LENGTH), start).flat();
+  return justBefore.some((word) => word.end === start);
+}
+
 /** Whether a match begins and ends where a Korean word could, with or without spaces. */
 export function standsAlone(units: Unit[], wordsAt: Word[][], { start, end }: Span): boolean {
-  if (end - start === 1 && !isEdge(units, start) && isSuffix(units, start)) return false;
-  const opens =
-    isEdge(units, start) ||
-    isSuffix(units, start - 1) ||
-    end - start >= UNMISTAKABLE_LENGTH ||
-    wordsAt.slice(Math.max(0, start - UNMISTAKABLE_LENGTH), start).some((words) => words.some((w) => w.end === start));
-  const closes =
-    end - start > 1 || isEdge(units, end) || isSuffix(units, end) || !!wordsAt[end]?.some((next) => next.end - end > 1);
-  return opens && closes;
+  if (end - start >= UNMISTAKABLE_LENGTH) return true;
+  const opens = isEdge(units, start) || isSuffix(units, start - 1) || followsKnownWord(wordsAt, start);
+  if (end - start > 1) return opens;
+
+  // One syllable is easily a piece of another word, or a particle: the "에" of "밤에" sounds like "애".
+  const isParticle = !isEdge(units, start) && isSuffix(units, start);
+  const closes = isEdge(units, end) || isSuffix(units, end) || (wordsAt[end] ?? []).some((next) => next.end > end + 1);
+  return opens && closes && !isParticle;
 }

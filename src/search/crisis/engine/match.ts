@@ -36,7 +36,10 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
       mentioned(DENIAL.after).some((no) => no.start >= span.end && sharesClause(span, no)));
 
   const isDenied = (span: Span) =>
-    comesAfter(DENIAL.before, span) || comesBefore(DENIAL.after, span) || inDeniedList(span);
+    mentioned(DENIAL.prefix).some((no) => no.end === span.start) ||
+    comesAfter(DENIAL.before, span) ||
+    comesBefore(DENIAL.after, span) ||
+    inDeniedList(span);
 
   const explainedBy: Link = (span, reason) =>
     gapBetween(span, reason) <= SENTENCE_REACH &&
@@ -48,7 +51,6 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
   const mentioned: (pattern: Pattern) => Span[] = memoize((pattern: Pattern): Span[] => {
     if (pattern.kind === "words") return mentions.get(pattern) ?? [];
     if (pattern.kind === "anyOf") return pattern.parts.flatMap((part) => mentioned(part));
-
     if (pattern.kind === "twoOf") return supported(pattern.parts.map((part) => stated(part)));
 
     const [first, second] = pattern.parts;

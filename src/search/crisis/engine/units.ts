@@ -12,6 +12,8 @@ export type Span = { start: number; end: number };
 
 /** A run of dots is a gasp for breath ("숨을... 못... 쉬어"), not the end of a sentence. */
 const PAUSE = /[.,]{2,}/g;
+/** A held key or a word pasted over and over says no more than it did twice, and is slow to read. */
+const REPEATED = /(\D{1,10}?)\1{3,}/g;
 const PIECE = /[가-힣]+|[a-z]+|\d+(?:\.\d+)?|[.,!?;]/g;
 
 const clauseEndings = new Set([...entriesOf(CLAUSE_ENDINGS), ...".,!?;"]);
@@ -27,7 +29,7 @@ function syllablesOf(word: string): Unit[] {
 }
 
 export function toUnits(text: string): Unit[] {
-  const pieces = respell(normalize(text)).replace(PAUSE, " ").match(PIECE) ?? [];
+  const pieces = respell(normalize(text)).replace(PAUSE, " ").replace(REPEATED, "$1$1").match(PIECE) ?? [];
   return pieces.flatMap((piece) =>
     isHangul(piece) ? syllablesOf(piece) : { text: piece, startsWord: true, endsClause: clauseEndings.has(piece) },
   );

@@ -3,7 +3,6 @@ import { anyOf, except, words } from "../engine/patterns";
 const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/not/cannot, why/or not, not sure/know/only` });
 
 const NEGATION_BEFORE = words({
-  ko: `안`,
   en: `no, not, never, without, deny, nor, non, no/not/without sign/symptom/history/thought/intention/plan of/to,
     not think/believe i/he/she/it/that/they, not want/going/plan/try/intend to, not like/in, nothing like,
     no desire/urge to, no one, would never, not think about/of`,
@@ -30,21 +29,21 @@ const TOPIC_BEFORE = words({
 
 const TOPIC_AFTER = words({
   ko: `뻔, 예방, 방지, 교육, 강의, 수업, 실습, 자격증, 배우다, 보험, 후유증, 재활, 병력, 가족력, 이력, 전력, 검사,
-    검진, 위험, 확률, 통계, 뉴스, 기사, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은, 전조 증상 궁금/뭐/알다/알려,
-    초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤, 적 있다, 줄 알았, 까 봐/걱정/무섭다/겁,
-    돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용, 전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다,
-    사고 예방/방지, 수칙, 올/날/걸릴/일으킬/당할 뻔`,
+    검진, 위험군/위험성/위험도, 위험 요인/인자/높다, 확률, 통계, 뉴스, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은,
+    전조 증상 궁금/뭐/알다/알려, 초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤, 적 있다, 줄 알았,
+    까 봐/걱정/무섭다/겁, 돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용,
+    전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다, 사고 예방/방지, 수칙, 올/날/걸릴/일으킬/당할 뻔`,
   en: `class, course, training, lesson, certification, certificate, prevention, awareness, risk, hazard, survivor,
     rehab, recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in`,
 });
 
 /** A mention does not count straight after a `before`, or straight before an `after`. */
 export const DENIAL = {
-  before: anyOf(
-    except(NEGATION_BEFORE, NOT_A_DENIAL, { ko: `안 에/에서/이/으로, 입/집/차/방/목/코 안` }),
-    TOPIC_BEFORE,
-  ),
+  before: anyOf(except(NEGATION_BEFORE, NOT_A_DENIAL), TOPIC_BEFORE),
+  /** Denies only the very next word: "안 쓰러졌어요", but not "안돼 쓰러졌어". */
+  prefix: except({ ko: `안` }, { ko: `입/집/차/방/목/코 안` }),
   after: anyOf(except(NEGATION_AFTER, { ko: `지 않을까/않나/않은지, 아무/사람/엄마/아빠/남편 없다` }), TOPIC_AFTER),
+  /** These deny each item of a list joined by an `or`. */
   opensList: except({ en: `no, without, deny, never, neither, not have` }, NOT_A_DENIAL, { en: `no one` }),
   /** What was said before one of these no longer explains away what comes after it. */
   turn: words({
