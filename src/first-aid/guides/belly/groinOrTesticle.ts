@@ -9,13 +9,13 @@ export const groinOrTesticle: GuideEntry = {
   },
   steps: [
     {
-      ko: "갑자기 심하게 아프면 바로 119에 전화하세요. 몇 시간 안에 치료해야 할 수 있어요.",
-      en: "For sudden, severe pain, call 119 now. It may need treatment within hours.",
+      ko: "고환이 갑자기 아프거나 혹이 단단하고 아프면 바로 119에 전화하세요. 몇 시간 안에 치료해야 할 수 있어요.",
+      en: "For sudden testicle pain or a hard, painful lump, call 119 now. It may need treatment within hours.",
     },
     { ko: "시작된 시각을 적어 두세요.", en: "Note the time it began." },
     { ko: "누워서 접은 수건으로 아픈 곳을 받치세요.", en: "Lie down, and support the area with a folded towel." },
     {
-      ko: "가벼운 통증도 오늘 진료를 받고, 아프지 않은 혹도 꼭 보이세요.",
+      ko: "가벼운 통증도 오늘 진료를 받고, 아프지 않은 혹도 꼭 검사받으세요.",
       en: "See a doctor today for even mild pain, and have any painless lump checked.",
     },
   ],

@@ -28,7 +28,7 @@ export const hemorrhoids: GuideEntry = {
     { ko: "피가 멎지 않거나 큰 핏덩이가 나올 때", en: "Bleeding will not stop, or there are large clots" },
     callIf.shock,
   ],
-  source: "Numark, Haemorrhoids",
+  source: "NHS (via Numark), Haemorrhoids",
   sourceUrl: "https://learning.numarknet.com/pharmacy-excellence/minor-ailments/haemorrhoids-1213747",
   reviewedOn: "2027-01-07",
 };

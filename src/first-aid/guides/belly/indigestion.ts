@@ -11,12 +11,12 @@ export const indigestion: GuideEntry = {
   },
   steps: [
     {
-      ko: "가슴이 답답하거나 식은땀, 숨참이 함께 있으면 119에 전화하세요. 심장 문제도 체한 것처럼 느껴져요.",
+      ko: "가슴이 답답하거나, 식은땀이 나거나, 숨이 차면 119에 전화하세요. 심장 문제도 체한 것처럼 느껴져요.",
       en: "Call 119 if there is also chest pressure, sweating or breathlessness. Heart trouble can feel like indigestion.",
     },
     { ko: "허리띠를 풀고 상체를 세워 앉으세요.", en: "Loosen your belt and sit upright." },
     {
-      ko: "조금씩 천천히 먹고, 먹은 뒤 3시간은 눕지 않게 하세요.",
+      ko: "조금씩 천천히 먹고, 먹은 뒤 3시간은 눕지 마세요.",
       en: "Eat small, slow meals, and stay upright for 3 hours after.",
     },
     { ko: "계속 불편하면 약사와 상의하세요.", en: "Ask a pharmacist if it keeps bothering you." },

@@ -32,7 +32,7 @@ export const jaundice: GuideEntry = {
     callIf.hardToWake,
     callIf.gutBleeding,
   ],
-  source: "MedlinePlus, Cirrhosis: discharge",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000290.htm",
+  source: "NHS 111 Wales, Jaundice",
+  sourceUrl: "https://111.wales.nhs.uk/Encyclopaedia/j/article/jaundice/",
   reviewedOn: "2027-01-07",
 };

@@ -50,7 +50,7 @@ export const urinaryTrouble: GuideEntry = {
       en: "Sudden, severe flank or belly pain comes with faintness",
     },
   ],
-  source: "MedlinePlus, Urinary tract infection in women: self-care",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000391.htm",
+  source: "Kings Heath Practice (NHS), Urinary tract infections",
+  sourceUrl: "https://kingsheathpractice.nhs.uk/utis",
   reviewedOn: "2027-01-07",
 };

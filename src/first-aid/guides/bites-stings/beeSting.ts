@@ -13,8 +13,8 @@ export const beeSting: GuideEntry = {
   steps: [
     { ko: "머리를 감싸고 벌이 없는 곳으로 멀리 피하세요.", en: "Cover your head and get well away from the bees." },
     {
-      ko: "숨이 차거나, 입술이 붓거나, 어지러우면 자가주사기가 있을 때 바로 쓰고 119에 전화하세요.",
-      en: "For breathlessness, swollen lips or faintness, use an auto-injector if there is one and call 119.",
+      ko: "숨이 차거나, 입술이 붓거나, 어지러우면 119에 전화하세요. 이때 자가주사기가 있으면 바로 쓰세요.",
+      en: "For breathlessness, swollen lips or faintness, call 119 and use an auto-injector at once if there is one.",
     },
     {
       ko: "침이 보이면 카드 모서리로 빨리 긁어내세요.",

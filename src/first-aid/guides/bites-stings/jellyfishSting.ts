@@ -10,10 +10,14 @@ export const jellyfishSting: GuideEntry = {
   },
   steps: [
     { ko: "바로 물 밖으로 나와 안전요원에게 알리세요.", en: "Get out of the water and tell a lifeguard." },
+    {
+      ko: "넓게 쏘였거나, 숨이 차거나, 어지러우면 119에 전화하세요.",
+      en: "Call 119 for a large sting, breathlessness or faintness.",
+    },
     { ko: "바닷물이나 생리식염수로 충분히 씻으세요.", en: "Rinse well with seawater or saline." },
     { ko: "남은 촉수는 핀셋이나 장갑 낀 손으로 떼세요.", en: "Lift off tentacles with tweezers or a gloved hand." },
     {
-      ko: "그래도 아프면 데지 않을 만큼 따뜻한 45 °C 이하로 찜질하세요.",
+      ko: "그래도 아프면 45 °C를 넘지 않게 따뜻한 찜질을 하세요.",
       en: "If it still hurts, use a warm compress, no hotter than 45 °C (113 °F).",
     },
   ],
@@ -33,7 +37,8 @@ export const jellyfishSting: GuideEntry = {
     { ko: "넓게 쏘였거나, 온몸이 아프거나, 토할 때", en: "The sting is large, the whole body hurts, or they vomit" },
   ],
   nextIds: ["anaphylaxis"],
-  source: "동아일보, 국립수산과학원 해파리 쏘임 응급대처법 보도",
-  sourceUrl: "https://bizn.donga.com/health/3/0120/20220802/114775138/3",
+  source: "NHS, Jellyfish and other sea creature stings",
+  sourceUrl:
+    "https://developer.api.nhs.uk/widgets/condition/?condition=/conditions/jellyfish-and-other-sea-creature-stings/",
   reviewedOn: "2027-01-07",
 };

@@ -32,8 +32,8 @@ export const snakeBite: GuideEntry = {
   ],
   callWhen: [{ ko: "뱀에 물렸으면 증상이 없어도 바로", en: "At once for any snake bite, even with no symptoms" }],
   nextIds: ["waiting-for-help"],
-  source: "National Library of Medicine (via HealthDay), Health tip: after a snake bite",
+  source: "CDC (via YourSun), What to do if a poisonous snake bites",
   sourceUrl:
-    "https://consumer.healthday.com/general-health-information-16/bites-and-stings-news-65/health-tip-after-a-snake-bite-534814.html",
+    "https://www.yoursun.com/northport/news/woman-still-in-icu-after-snakebite/article_1b3b4582-fa43-11ed-9615-3f530d99ea35.html",
   reviewedOn: "2027-01-07",
 };

@@ -11,7 +11,7 @@ export const tickBite: GuideEntry = {
   },
   steps: [
     {
-      ko: "가는 핀셋으로 진드기를 피부에 바짝 붙여 잡으세요. 어려우면 바로 병원에서 떼세요.",
+      ko: "가는 핀셋을 피부에 바짝 대고 진드기를 잡으세요. 어려우면 바로 병원에서 떼세요.",
       en: "Grip the tick right at the skin with fine tweezers. If you cannot, have a clinic remove it now.",
     },
     { ko: "일정한 힘으로 곧게 위로 당기세요.", en: "Pull straight up with steady force." },

@@ -31,7 +31,7 @@ export const babyFeeding: GuideEntry = {
   ],
   callWhen: [callIf.floppyChild, callIf.childStrugglingToBreathe, callIf.youngBabyFever, callIf.greenVomit],
   nextIds: ["very-ill-baby"],
-  source: "MedlinePlus, Timing of breastfeeding",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000636.htm",
+  source: "State Government of Victoria, When to seek help about your baby's health",
+  sourceUrl: "https://www.education.vic.gov.au/parents/health/Pages/babies-when-seek-help.aspx",
   reviewedOn: "2027-01-07",
 };

@@ -17,7 +17,7 @@ export const childFever: GuideEntry = {
       en: "Under 3 months with 38 °C (100.4 °F) or more, give no medicine and call 119 now.",
     },
     {
-      ko: "얇은 옷을 입히고 모유, 분유나 물을 자주 주세요. 6개월 전에는 맹물을 주지 않아요.",
+      ko: "얇은 옷을 입히고 수분을 자주 보충해 주세요. 생후 6개월 전에는 모유나 분유만 먹이세요.",
       en: "Dress them lightly and offer drinks often: only breast milk or formula before 6 months.",
     },
     {
@@ -29,8 +29,12 @@ export const childFever: GuideEntry = {
       en: "Check their alertness, breathing, skin and urine, at night too.",
     },
     {
-      ko: "3~6개월에 39 °C 이상이거나, 열이 5일째이거나, 못 먹고 소변이 줄면 오늘 진료를 받으세요.",
-      en: "See a doctor today for 39 °C (102.2 °F) at 3 to 6 months, a fifth day of fever, or poor drinking and less urine.",
+      ko: "40 °C(생후 3~6개월은 39 °C) 이상이거나, 잘 못 마시고 소변이 줄면 오늘 진료를 받으세요.",
+      en: "See a doctor today for 40 °C (104 °F), for 39 °C (102.2 °F) at 3 to 6 months, or for poor drinking and less urine.",
+    },
+    {
+      ko: "열이 3일(만 2세 미만은 2일) 넘게 이어져도 오늘 진료를 받으세요.",
+      en: "Also go today if the fever has lasted over 3 days, or over 2 days in a child under 2.",
     },
   ],
   warnings: [

@@ -23,8 +23,8 @@ export const cryingBaby: GuideEntry = {
       en: "Somewhere quiet, hold the baby close with the head supported, and walk slowly.",
     },
     {
-      ko: "지치면 아기를 안전한 잠자리에 바로 눕히고 몇 분 쉬세요. 그래도 괜찮아요.",
-      en: "If you are worn out, lay the baby face up in the crib and take a few minutes. That is all right.",
+      ko: "지치면 아기를 안전한 잠자리에 똑바로 눕히고 몇 분 쉬어도 괜찮아요. 아기를 해칠까 두렵다면 119에 전화하세요.",
+      en: "If you are worn out, it is all right to lay the baby face up in the crib and take a few minutes. If you fear you may hurt them, call 119.",
     },
     {
       ko: "울음이 평소와 다르거나 몇 시간째 달래지지 않으면 바로 진료를 받으세요.",

@@ -6,20 +6,20 @@ export const cprIfResponsive = {
 };
 
 export const pauseCpr = {
-  ko: "가슴 압박을 10초 넘게 멈추지 마세요. 맥박을 찾느라 시간을 쓰지 마세요.",
-  en: "Do not stop pushing for more than 10 seconds, or spend time feeling for a pulse.",
+  ko: "가슴 압박을 10초 넘게 멈추지 마세요.",
+  en: "Do not stop pushing for more than 10 seconds.",
 };
 
 export const prickOrDose = {
-  ko: "손을 따거나 우황청심원을 먹이지 마세요. 치료가 늦어지고 기도가 막힐 수 있어요.",
-  en: "Do not prick the fingers or give cheongsimwon (a herbal pill). They delay care, and the pill can choke.",
+  ko: "손을 따거나 우황청심원을 먹이지 마세요.",
+  en: "Do not prick the fingers or give cheongsimwon (a herbal pill).",
 };
 
 export const shakeBaby = { ko: "아기를 절대 흔들지 마세요.", en: "Never shake a baby." };
 
 export const sweepMouth = {
-  ko: "보이지 않는 것을 꺼내려고 입에 손가락을 넣지 마세요. 더 깊이 들어가요.",
-  en: "Do not feel in the mouth for something you cannot see. That pushes it deeper.",
+  ko: "이물질이 안 보이면 입에 손가락을 넣지 마세요.",
+  en: "Do not reach into the mouth for something you cannot see.",
 };
 
 export const giveByMouth = { ko: "물, 음식, 약을 먹이지 마세요.", en: "Do not give food, drink or medicine by mouth." };
@@ -29,8 +29,8 @@ export const leaveAlone = { ko: "혼자 두지 마세요.", en: "Do not leave th
 export const drive = { ko: "아픈 사람이 직접 운전하게 하지 마세요.", en: "Do not let the person who is ill drive." };
 
 export const pullOutObject = {
-  ko: "깊이 박힌 물체를 뽑지 마세요. 피가 더 많이 날 수 있어요.",
-  en: "Do not pull out anything deeply stuck in a wound. It may be holding back the bleeding.",
+  ko: "깊이 박힌 물체를 뽑지 마세요.",
+  en: "Do not pull out anything stuck deep in a wound.",
 };
 
 export const causeVomiting = { ko: "억지로 토하게 하지 마세요.", en: "Do not try to cause vomiting." };
@@ -55,11 +55,6 @@ export const stopPrescribed = {
   en: "Do not stop or increase a prescribed medicine without asking a doctor or pharmacist.",
 };
 
-export const thrustWhileCoughing = {
-  ko: "기침을 세게 하거나 소리를 낼 수 있을 때는 등을 치거나 밀어내기를 하지 마세요.",
-  en: "Do not give blows or thrusts while they can cough hard or make a sound.",
-};
-
 export const washDown = {
   ko: "물이나 밥을 먹여 넘기려 하지 마세요.",
   en: "Do not try to wash it down with water or rice.",
@@ -76,8 +71,8 @@ export const moveInjured = {
 };
 
 export const removeHelmet = {
-  ko: "숨을 쉬고 있다면 헬멧을 벗기지 마세요.",
-  en: "Do not take off a helmet while they are breathing.",
+  ko: "숨을 정상적으로 쉬면 헬멧을 벗기지 마세요.",
+  en: "Do not take off a helmet if they are breathing normally.",
 };
 
 export const doubleUp = {

@@ -8,13 +8,13 @@ export const callAndSendForAed = {
 };
 
 export const checkBreathing = {
-  ko: "10초 안에 숨을 확인하세요. 숨이 없거나 헐떡이기만 하면 바로 시작하세요.",
-  en: "Check breathing for up to 10 seconds. If there is none, or only gasps, start now.",
+  ko: "10초 안에 숨을 확인하세요. 숨이 없거나, 헐떡이기만 하거나, 잘 모르겠으면 바로 가슴 압박을 시작하세요.",
+  en: "Check breathing for up to 10 seconds. If there is none, only gasps, or you cannot tell, start chest pushes now.",
 };
 
 export const cprIfNeeded = {
   ko: "반응이 없고 숨을 정상적으로 쉬지 않으면 심폐소생술을 시작하세요.",
-  en: "If they stop responding and are not breathing normally, start CPR.",
+  en: "If they do not respond and are not breathing normally, start CPR.",
 };
 
 export const sideIfDrowsy = {
@@ -45,7 +45,7 @@ export const removeRings = {
 };
 
 export const repeatChildCpr = {
-  ko: "구급대가 오거나 아이가 깨어날 때까지 압박 30번, 숨 2번을 반복하세요.",
+  ko: "구급대가 넘겨받거나 아이가 깨어날 때까지 압박 30번, 숨 2번을 반복하세요.",
   en: "Repeat 30 pushes and 2 breaths until the crew takes over or the child wakes.",
 };
 
@@ -55,13 +55,13 @@ export const useAed = {
 };
 
 export const encourageCoughing = {
-  ko: "소리 내어 기침할 수 있으면 계속 기침하게 두세요.",
-  en: "If they can cough loudly, let them keep coughing.",
+  ko: "세게 기침할 수 있으면 등을 치지 말고 계속 기침하게 하세요.",
+  en: "If they can cough hard, let them keep coughing, with no back blows.",
 };
 
 export const cprIfChokingCollapses = {
-  ko: "의식을 잃으면 바닥에 눕히고 심폐소생술을 시작하세요.",
-  en: "If they stop responding, lay them on the floor and start CPR.",
+  ko: "의식을 잃으면 바닥에 눕혀 심폐소생술을 하세요. 숨을 불어넣기 전에 입안을 보고, 보이는 것만 꺼내세요.",
+  en: "If they stop responding, lay them on the floor and start CPR. Before breaths, look in the mouth and take out only what you can see.",
 };
 
 export const checkAfterChoking = {

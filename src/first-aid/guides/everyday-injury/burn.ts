@@ -16,6 +16,10 @@ export const burn: GuideEntry = {
     },
     { ko: "흐르는 시원한 물에 20분 동안 식히세요.", en: "Cool the burn under cool running water for 20 minutes." },
     {
+      ko: "화상이 넓거나 깊거나 연기를 마셨으면, 식히는 동안 119에 전화하세요.",
+      en: "If the burn is large or deep, or they breathed smoke, call 119 while you cool it.",
+    },
+    {
       ko: "식히는 동안 반지, 시계, 달라붙지 않은 옷을 벗기세요.",
       en: "As it cools, take off rings, watches and clothing that is not stuck.",
     },
@@ -25,7 +29,7 @@ export const burn: GuideEntry = {
       en: "Lay plastic wrap or a clean, smooth cloth loosely over it. Keep plastic off the face.",
     },
     {
-      ko: "손보다 크거나, 하얗거나 검게 탔거나, 얼굴·손·발·생식기이거나, 전기·화학 화상이면 응급실로 가세요.",
+      ko: "환자 손보다 크거나, 하얗거나 검게 탔거나, 얼굴·손·발·생식기이거나, 전기·화학 화상이면 응급실로 가세요.",
       en: "Go to an ER if it is bigger than their hand, white or charred, on the face, hands, feet or genitals, or electrical or chemical.",
     },
   ],

@@ -18,8 +18,8 @@ export const sprain: GuideEntry = {
     { ko: "베개를 받쳐 심장보다 높이 올리세요.", en: "Raise it on pillows, above the heart." },
     { ko: "이틀쯤 지나 덜 아프면 조금씩 움직이세요.", en: "After about 2 days, move it gently as the pain allows." },
     {
-      ko: "네 걸음을 못 걷거나, 뼈를 누르면 아프거나, 일주일이 지나도 그대로면 진료를 받으세요.",
-      en: "See a doctor if you cannot take 4 steps, the bone is tender, or it is no better in a week.",
+      ko: "네 걸음을 못 걷거나, 뼈를 누르면 아프거나, 뚝 소리가 났으면 오늘 진료를 받으세요. 일주일째 그대로여도 가세요.",
+      en: "See a doctor today if you cannot take 4 steps, the bone is tender, or it popped. Go too if it is no better in a week.",
     },
   ],
   warnings: [

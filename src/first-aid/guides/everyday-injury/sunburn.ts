@@ -26,7 +26,8 @@ export const sunburn: GuideEntry = {
   ],
   callWhen: [callIf.hardToWake, callIf.shock],
   nextIds: ["heat-illness"],
-  source: "CDC (via TravelTrim), Heat-related illnesses",
-  sourceUrl: "https://traveltrim.com/blog/2021/05/01/heat-related-illnesses/",
+  source: "American Academy of Dermatology (via The Advocate), How to treat a sunburn",
+  sourceUrl:
+    "https://www.theadvocate.com/baton_rouge/entertainment_life/health_fitness/article_264dd9a8-794c-11e8-a5ec-ab5463ea4d48.html",
   reviewedOn: "2027-01-07",
 };

@@ -8,14 +8,14 @@ export const boneInThroat: GuideEntry = {
   keywords: { ko: ["생선 가시", "목에 가시", "닭뼈가 걸렸어요"], en: ["fishbone", "chicken bone", "bone stuck"] },
   steps: [
     { ko: "먹던 것을 멈추고 입안의 음식을 뱉으세요.", en: "Stop eating, and spit out what is in your mouth." },
-    { ko: "물로 가볍게 가글하고 뱉으세요.", en: "Gargle gently with water and spit." },
-    {
-      ko: "계속 걸린 느낌이면 오늘 이비인후과에 가세요.",
-      en: "If it still feels stuck, see an ear, nose and throat doctor today.",
-    },
     {
       ko: "큰 뼈나 조개껍데기이거나 가슴 쪽이 아프면, 물도 마시지 말고 응급실로 가세요.",
       en: "For a large bone or shell, or pain down in the chest, drink nothing and go to an ER.",
+    },
+    { ko: "작은 가시라면 따뜻한 물을 몇 모금 마셔 보세요.", en: "For a small bone, try a few sips of warm water." },
+    {
+      ko: "계속 걸린 느낌이면 오늘 이비인후과에 가세요.",
+      en: "If it still feels stuck, see an ear, nose and throat doctor today.",
     },
   ],
   warnings: [

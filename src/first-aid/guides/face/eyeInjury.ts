@@ -39,7 +39,7 @@ export const eyeInjury: GuideEntry = {
     },
   ],
   callWhen: [callIf.piercedEye, callIf.suddenSightLoss, callIf.hardToWake],
-  source: "Abhishek Nethradhama, First aid for eye emergencies",
-  sourceUrl: "https://www.abhisheknethradhama.com/first-aid-for-eye-emergencies.php",
+  source: "Vision Source, Recognizing and treating eye injuries",
+  sourceUrl: "https://visionsource-roswellvisionsource.com/2018/04/27/recognizing-and-treating-eye-injuries/",
   reviewedOn: "2027-01-07",
 };

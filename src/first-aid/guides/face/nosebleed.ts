@@ -15,6 +15,10 @@ export const nosebleed: GuideEntry = {
       en: "Pinch the soft part of the nose for 10 minutes without letting go.",
     },
     { ko: "입으로 숨 쉬고, 넘어오는 피는 뱉으세요.", en: "Breathe through the mouth, and spit out any blood." },
+    {
+      ko: "잡고 있어도 피가 목으로 쏟아지거나 쓰러질 것 같으면 119에 전화하세요.",
+      en: "Call 119 if blood pours down the throat despite pinching, or you feel about to faint.",
+    },
     { ko: "계속 나면 10분 더 잡으세요.", en: "If it still bleeds, pinch for 10 minutes more." },
     {
       ko: "20분을 눌러도 멎지 않으면 응급실로 가세요. 피를 묽게 하는 약을 먹는다면 알리세요.",

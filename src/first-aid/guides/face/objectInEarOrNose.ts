@@ -8,7 +8,10 @@ export const objectInEarOrNose: GuideEntry = {
     en: ["bead up nose", "insect in ear", "stuck in nose", "stuck in ear", "object in ear", "object in nose"],
   },
   steps: [
-    { ko: "전지나 자석이면 지금 바로 응급실로 가세요.", en: "If it is a battery or a magnet, go to an ER right now." },
+    {
+      ko: "전지나 자석이면 병원에서 바로 빼야 해요. 119에 전화해 갈 수 있는 응급실을 안내받으세요.",
+      en: "A battery or a magnet needs a doctor to remove it now. Call 119 to find an ER that can do it.",
+    },
     {
       ko: "코라면 입으로 숨 쉬게 하고, 반대쪽 콧구멍을 막고 살짝 풀게 하세요.",
       en: "For the nose, have them breathe by mouth, close the other nostril and blow gently.",

@@ -38,7 +38,7 @@ export const objectInEye: GuideEntry = {
   callWhen: [callIf.piercedEye, callIf.suddenSightLoss],
   images: [{ key: "eye-rinse", step: 3 }],
   nextIds: ["eye-injury", "chemical-in-eye"],
-  source: "Abhishek Nethradhama, First aid for eye emergencies",
-  sourceUrl: "https://www.abhisheknethradhama.com/first-aid-for-eye-emergencies.php",
+  source: "Mayo Clinic, Foreign object in the eye: First aid",
+  sourceUrl: "http://www.mayoclinic.com/health/first-aid/FA00053",
   reviewedOn: "2027-01-07",
 };

@@ -12,16 +12,16 @@ export const visionChange: GuideEntry = {
   steps: [
     { ko: "하던 일을 멈추고 안전한 곳에 앉으세요.", en: "Stop what you are doing and sit somewhere safe." },
     {
+      ko: "갑자기 안 보이거나, 둘로 보이거나, 커튼처럼 가려지거나, 눈이 몹시 아프면 119에 전화하세요. 나아졌어도 거세요.",
+      en: "Call 119 for sudden sight loss, double vision, a curtain-like shadow or severe eye pain, even if it has cleared.",
+    },
+    {
       ko: "한 눈씩 가려 어느 쪽이 이상한지 보고, 시작된 시각을 적으세요.",
       en: "Cover each eye in turn to see which is affected, and note when it began.",
     },
     {
-      ko: "갑자기 안 보이거나 둘로 보이면, 돌아왔더라도 119에 전화하세요.",
-      en: "Call 119 for sudden loss of sight or double vision, even if it has cleared.",
-    },
-    {
-      ko: "번쩍임, 갑자기 늘어난 점, 커튼 같은 그림자가 있으면 바로 안과나 응급실로 가세요.",
-      en: "Go to an eye doctor or ER now for flashes, a burst of floaters or a curtain-like shadow.",
+      ko: "빛이 번쩍이거나, 떠다니는 점이 갑자기 늘거나, 눈이 아프면서 흐리면 바로 안과나 응급실로 가세요.",
+      en: "Go to an eye doctor or ER now for flashes, a burst of floaters, or a sore eye with blurred sight.",
     },
     { ko: "서서히 흐려진 것도 안과에서 확인하세요.", en: "Have gradual blurring checked by an eye doctor too." },
   ],

@@ -11,6 +11,10 @@ export const beforeYourVisit: GuideEntry = {
     en: ["doctor visit", "appointment", "weight loss", "lump", "swollen glands", "memory", "losing weight"],
   },
   steps: [
+    {
+      ko: "응급실에 가라는 안내를 받았거나 빠르게 나빠지면, 준비는 건너뛰고 바로 응급실로 가세요.",
+      en: "If you were told to go to an ER, or it is quickly getting worse, skip the preparation and go to an ER now.",
+    },
     { ko: "진료 전까지 무리한 활동과 술을 피하세요.", en: "Avoid hard exertion and alcohol until you are seen." },
     {
       ko: "언제 시작됐고 무엇을 하면 낫거나 심해지는지 적으세요.",
@@ -31,7 +35,10 @@ export const beforeYourVisit: GuideEntry = {
       ko: "아프지 않거나 잠시 나아졌다고 진료를 미루지 마세요.",
       en: "Do not put off the visit because it is painless or has eased.",
     },
-    { ko: "멍울을 짜거나 자꾸 만지지 마세요.", en: "Do not squeeze or keep prodding a lump." },
+    {
+      ko: "멍울이나 물집이 있다면 짜거나 자꾸 만지지 마세요.",
+      en: "Do not squeeze or keep prodding any lump or blister.",
+    },
     doNot.stopPrescribed,
   ],
   callWhen: [

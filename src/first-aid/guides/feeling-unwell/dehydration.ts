@@ -19,7 +19,7 @@ export const dehydration: GuideEntry = {
       en: "After vomiting or diarrhea, get oral rehydration solution from a pharmacy.",
     },
     {
-      ko: "마신 것을 다 토하거나 8시간, 아이는 6시간 넘게 소변이 없으면 바로 진료를 받으세요.",
+      ko: "마신 것을 다 토하거나, 8시간(아이는 6시간) 넘게 소변이 없으면 바로 진료를 받으세요.",
       en: "Get care now if drinks will not stay down, or there is no urine for 8 hours (6 in a child).",
     },
   ],
@@ -35,7 +35,7 @@ export const dehydration: GuideEntry = {
     callIf.shock,
     { ko: "18시간 동안 소변이 없을 때", en: "There has been no urine for 18 hours" },
   ],
-  source: "MedlinePlus, When you have nausea and vomiting",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000122.htm",
+  source: "NHS (via 1st Choice Pharmacy), Dehydration",
+  sourceUrl: "https://1stchoicepharmacy.co.uk/nhs_conditions_dehydration",
   reviewedOn: "2027-01-07",
 };

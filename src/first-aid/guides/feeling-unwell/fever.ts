@@ -25,6 +25,10 @@ export const fever: GuideEntry = {
       ko: "3일 넘게 가거나, 임신 중이거나, 65세 이상이거나, 지병이 있으면 오늘 진료를 받으세요.",
       en: "See a doctor today if it lasts over 3 days, or you are pregnant, 65 or over, or have a long-term illness.",
     },
+    {
+      ko: "최근 진드기에 물렸거나, 밭일이나 해외여행을 했다면 오늘 진료를 받고 그 사실을 알리세요.",
+      en: "After a recent tick bite, farm work or travel abroad, see a doctor today and mention it.",
+    },
   ],
   warnings: [doNot.sweatItOut, doNot.doubleUp, doNot.leftoverAntibiotics],
   callWhen: [

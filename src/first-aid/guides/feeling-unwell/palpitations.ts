@@ -21,7 +21,10 @@ export const palpitations: GuideEntry = {
     },
   ],
   warnings: [
-    { ko: "커피, 에너지 음료, 술, 담배를 하지 마세요.", en: "Do not have coffee, energy drinks, alcohol or tobacco." },
+    {
+      ko: "커피, 에너지 음료, 술을 마시거나 담배를 피우지 마세요.",
+      en: "Do not have coffee, energy drinks, alcohol or tobacco.",
+    },
     doNot.stopPrescribed,
     doNot.drive,
   ],

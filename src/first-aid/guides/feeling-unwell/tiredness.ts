@@ -33,7 +33,7 @@ export const tiredness: GuideEntry = {
     doNot.doubleUp,
   ],
   callWhen: [callIf.heartSigns, callIf.strokeSigns, callIf.sepsisSigns],
-  source: "NHS, Why am I tired all the time?",
-  sourceUrl: "https://www.nhs.uk/live-well/sleep-and-tiredness/why-am-i-tired-all-the-time/",
+  source: "NHS (via AXA Health), Tiredness and fatigue",
+  sourceUrl: "https://axahealth.co.uk/staying-healthy/nhs-factsheets/tiredness-and-fatigue",
   reviewedOn: "2027-01-07",
 };

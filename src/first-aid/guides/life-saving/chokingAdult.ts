@@ -13,16 +13,16 @@ export const chokingAdult: GuideEntry = {
   steps: [
     step.encourageCoughing,
     {
-      ko: "말이나 기침을 못 하면 119 신고를 부탁하세요. 혼자 돕고 있다면 스피커폰으로 거세요.",
-      en: "If they cannot speak or cough, have someone call 119, or call on speaker as you help.",
+      ko: "기침이 약하거나 말을 못 하면 119 신고를 부탁하세요. 혼자 돕고 있다면 스피커폰으로 거세요.",
+      en: "If the cough is weak or they cannot speak, have someone call 119, or call on speaker as you help.",
     },
     {
       ko: "몸을 앞으로 숙여 받치고, 손꿈치로 양 어깨뼈 사이를 5번 세게 치세요.",
       en: "Lean them forward and hit hard between the shoulder blades 5 times with the heel of your hand.",
     },
     {
-      ko: "안 나오면 뒤에서 배꼽 바로 위에 주먹을 대고 안쪽 위로 5번 당기세요. 배가 부른 임신부는 가슴 가운데를 당기세요.",
-      en: "If still stuck, pull your fist in and up just above the navel, 5 times from behind. In late pregnancy, use the center of the chest.",
+      ko: "안 나오면 뒤에서 안고, 배꼽 위에 댄 주먹을 안쪽 위로 5번 당기세요. 임신 후기이거나 고도 비만이면 가슴 가운데를 당기세요.",
+      en: "Still stuck? From behind, pull a fist in and up above the navel 5 times. If they are heavily pregnant or very large, pull on the breastbone.",
     },
     {
       ko: "나올 때까지 등 치기 5번, 밀어내기 5번을 번갈아 하세요.",
@@ -30,15 +30,19 @@ export const chokingAdult: GuideEntry = {
     },
     step.cprIfChokingCollapses,
     step.checkAfterChoking,
+    {
+      ko: "혼자 있다가 목이 막혔다면 119에 걸어 두고, 의자 등받이에 윗배를 대고 세게 미세요.",
+      en: "If you are choking and alone, dial 119, then thrust your upper belly hard against the back of a chair.",
+    },
   ],
-  warnings: [doNot.sweepMouth, doNot.thrustWhileCoughing, doNot.washDown],
+  warnings: [doNot.sweepMouth, doNot.washDown],
   callWhen: [callIf.airwayBlocked, callIf.blueOrLimp],
   images: [
     { key: "back-blows", step: 2 },
     { key: "abdominal-thrusts", step: 3 },
   ],
   nextIds: ["cpr-adult"],
-  source: "Imperative Training, First aid tips: choking",
-  sourceUrl: "https://www.imperativetraining.com/why-choose-us/first-aid-tips/item/choking-2",
+  source: "American Heart Association (via epocrates), 2025 CPR guidelines: new choking protocols",
+  sourceUrl: "https://epocrates.com/online/article/aha-updates-cpr-guidelines-with-new-choking-and-overdose-protocols",
   reviewedOn: "2027-01-07",
 };

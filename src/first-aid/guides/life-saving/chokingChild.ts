@@ -13,16 +13,16 @@ export const chokingChild: GuideEntry = {
   steps: [
     step.encourageCoughing,
     {
-      ko: "소리가 안 나거나 숨을 못 쉬면 119 신고를 부탁하거나 스피커폰으로 거세요.",
-      en: "If the cough is silent or the child cannot breathe, have someone call 119, or call on speaker.",
+      ko: "기침이 약하거나 숨을 못 쉬면 119 신고를 부탁하거나 스피커폰으로 거세요.",
+      en: "If the cough is weak or the child cannot breathe, have someone call 119, or call on speaker.",
     },
     {
-      ko: "아이를 앞으로 숙여 받치고, 손꿈치로 양 어깨뼈 사이를 5번 치세요.",
-      en: "Support the child leaning forward, and give 5 firm blows between the shoulder blades.",
+      ko: "아이를 앞으로 숙여 받치고, 손꿈치로 양 어깨뼈 사이를 5번 세게 치세요.",
+      en: "Support the child leaning forward, and give 5 firm blows between the shoulder blades with the heel of your hand.",
     },
     {
-      ko: "안 나오면 뒤에서 키를 맞추고, 배꼽과 명치 사이에 주먹을 대어 안쪽 위로 5번 당기세요.",
-      en: "If it is still stuck, kneel or stand behind, put a fist between the navel and ribs, and pull in and up 5 times.",
+      ko: "안 나오면 뒤에서 키를 맞춰 안고, 갈비뼈를 피해 배꼽과 명치 사이에 댄 주먹을 안쪽 위로 5번 당기세요.",
+      en: "If it is still stuck, kneel or stand behind, put a fist above the navel and clear of the ribs, and pull in and up 5 times.",
     },
     {
       ko: "나올 때까지 등 치기 5번, 배 밀어내기 5번을 번갈아 하세요.",
@@ -33,11 +33,9 @@ export const chokingChild: GuideEntry = {
   ],
   warnings: [
     doNot.sweepMouth,
-    doNot.thrustWhileCoughing,
-    doNot.washDown,
     {
-      ko: "갈비뼈를 누르거나 발목을 잡고 거꾸로 들지 마세요.",
-      en: "Do not squeeze the ribs, or hold the child upside down by the ankles.",
+      ko: "물을 먹이거나 발목을 잡고 거꾸로 들지 마세요.",
+      en: "Do not give water, or hold the child upside down by the ankles.",
     },
   ],
   callWhen: [callIf.airwayBlocked, callIf.blueOrLimp],

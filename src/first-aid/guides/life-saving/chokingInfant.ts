@@ -13,19 +13,19 @@ export const chokingInfant: GuideEntry = {
   steps: [
     step.encourageCoughing,
     {
-      ko: "울지도 기침하지도 못하면 119 신고를 부탁하거나 스피커폰으로 거세요.",
-      en: "If the baby cannot cry or cough, have someone call 119, or call on speaker.",
+      ko: "울지 못하거나 기침이 약하면 119 신고를 부탁하거나 스피커폰으로 거세요.",
+      en: "If the baby cannot cry or the cough is weak, have someone call 119, or call on speaker.",
     },
     {
-      ko: "턱을 받치고, 머리가 낮아지게 허벅지 위 팔에 엎드려 놓으세요.",
+      ko: "턱을 받쳐 아기를 내 팔 위에 엎드리게 하고, 머리가 낮아지게 팔을 허벅지에 얹으세요.",
       en: "Lay the baby face down along your forearm on your thigh, head low and jaw supported.",
     },
     {
-      ko: "손꿈치로 양 어깨뼈 사이를 5번 치세요.",
+      ko: "손꿈치로 양 어깨뼈 사이를 5번 세게 치세요.",
       en: "Give 5 firm blows between the shoulder blades with the heel of your hand.",
     },
     {
-      ko: "안 나오면 머리를 낮게 받쳐 바로 눕히고, 젖꼭지 선 바로 아래 가슴뼈를 손꿈치로 5번 누르세요.",
+      ko: "안 나오면 머리를 낮게 받쳐 똑바로 눕히고, 젖꼭지 선 바로 아래 가슴뼈를 손꿈치로 5번 누르세요.",
       en: "If it is still stuck, turn the baby face up, head low. Give 5 chest thrusts with the heel of your hand, just below the nipple line.",
     },
     {
@@ -35,22 +35,14 @@ export const chokingInfant: GuideEntry = {
     step.cprIfChokingCollapses,
     step.checkAfterChoking,
   ],
-  warnings: [
-    {
-      ko: "아기의 배를 누르지 마세요. 장기가 다칠 수 있어요.",
-      en: "Do not press on a baby's belly. It can injure the organs.",
-    },
-    doNot.sweepMouth,
-    doNot.thrustWhileCoughing,
-    doNot.shakeBaby,
-  ],
+  warnings: [{ ko: "아기의 배를 누르지 마세요.", en: "Do not press on a baby's belly." }, doNot.sweepMouth],
   callWhen: [callIf.airwayBlocked, callIf.blueOrLimp],
   images: [
     { key: "infant-back-blows", step: 3 },
     { key: "infant-chest-thrusts", step: 4 },
   ],
   nextIds: ["cpr-infant"],
-  source: "NHS, How to stop a child from choking",
-  sourceUrl: "https://www.nhs.uk/conditions/baby/first-aid-and-safety/first-aid/how-to-stop-a-child-from-choking/",
+  source: "American Heart Association (via epocrates), 2025 CPR guidelines: new choking protocols",
+  sourceUrl: "https://epocrates.com/online/article/aha-updates-cpr-guidelines-with-new-choking-and-overdose-protocols",
   reviewedOn: "2027-01-07",
 };

@@ -18,16 +18,16 @@ export const cprAdult: GuideEntry = {
     step.callAndSendForAed,
     step.checkBreathing,
     {
-      ko: "단단한 바닥에 바로 눕히고, 가슴 한가운데에 깍지 낀 두 손의 손꿈치를 대세요.",
+      ko: "단단한 바닥에 똑바로 눕히고, 가슴 한가운데에 깍지 낀 두 손의 손꿈치를 대세요.",
       en: "With them face up on a firm surface, put the heel of your hand on the center of the chest, other hand on top.",
     },
     {
-      ko: "팔을 펴고 약 5 cm 깊이로, 1분에 100~120번 세고 빠르게 누르세요.",
-      en: "With straight arms, push hard and fast: about 5 cm (2 inches) deep, 100 to 120 times a minute.",
+      ko: "팔을 펴고 약 5 cm 깊이로 1분에 100~120번 세게 누르세요. 매번 가슴이 다 올라오게 하세요.",
+      en: "With straight arms, push hard: about 5 cm (2 inches) deep, 100 to 120 times a minute. Let the chest rise fully each time.",
     },
     {
-      ko: "할 줄 알면 30번마다 턱을 들고 코를 막아 숨을 2번 불어넣으세요. 모르면 계속 누르기만 하세요.",
-      en: "If you know how, lift the chin, pinch the nose and give 2 breaths after every 30 pushes. If not, just keep pushing.",
+      ko: "할 줄 알면 30번마다 머리를 젖혀 턱을 들고, 코를 막고 숨을 2번 불어넣으세요. 모르면 계속 누르기만 하세요.",
+      en: "If you know how, after every 30 pushes tilt the head, lift the chin, pinch the nose and give 2 breaths. If not, just keep pushing.",
     },
     step.useAed,
     {
@@ -35,14 +35,7 @@ export const cprAdult: GuideEntry = {
       en: "Keep going until the crew takes over, or the person moves and breathes normally.",
     },
   ],
-  warnings: [
-    doNot.cprIfResponsive,
-    doNot.pauseCpr,
-    {
-      ko: "가슴에 기대지 마세요. 누른 뒤에는 가슴이 다 올라와야 해요.",
-      en: "Do not lean on the chest. Let it rise fully after each push.",
-    },
-  ],
+  warnings: [doNot.cprIfResponsive, doNot.pauseCpr],
   callWhen: [callIf.noResponse, callIf.abnormalBreathing],
   images: [
     { key: "cpr-adult-hands", step: 3 },

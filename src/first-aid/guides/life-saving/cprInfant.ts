@@ -15,8 +15,8 @@ export const cprInfant: GuideEntry = {
     step.callAndSendForAed,
     step.checkBreathing,
     {
-      ko: "단단한 바닥에 눕혀 두 손으로 가슴을 감싸고, 양 젖꼭지 사이 바로 아래에 두 엄지를 대세요.",
-      en: "On a firm surface, circle the chest with your hands, both thumbs on the breastbone just below the nipple line.",
+      ko: "단단한 바닥에 똑바로 눕혀 두 손으로 가슴을 감싸고, 젖꼭지 선 바로 아래 가슴뼈에 두 엄지를 대세요.",
+      en: "With the baby face up on a firm surface, circle the chest with your hands, both thumbs on the breastbone just below the nipple line.",
     },
     {
       ko: "두 엄지로 약 4 cm 깊이, 1분에 100~120번 속도로 30번 누르세요.",
@@ -27,13 +27,14 @@ export const cprInfant: GuideEntry = {
       en: "Lift the chin slightly, cover the mouth and nose with your mouth, and give 2 puffs, just enough to raise the chest.",
     },
     step.repeatChildCpr,
-    step.useAed,
+    {
+      ko: "자동심장충격기가 오면 119에 알리고, 켜서 안내를 따르세요. 패드는 가슴과 등에 하나씩 붙이세요.",
+      en: "When an AED arrives, tell 119, turn it on and follow the directions. Put one pad on the chest and one on the back.",
+    },
   ],
   warnings: [
     doNot.cprIfResponsive,
-    doNot.pauseCpr,
-    doNot.shakeBaby,
-    { ko: "머리를 뒤로 많이 젖히거나 숨을 세게 불지 마세요.", en: "Do not tip the head far back or blow hard." },
+    { ko: "아기를 흔들거나 머리를 많이 젖히지 마세요.", en: "Do not shake the baby or tip the head far back." },
   ],
   callWhen: [callIf.noResponse, callIf.abnormalBreathing],
   images: [{ key: "cpr-infant-thumbs", step: 3 }],

@@ -19,15 +19,16 @@ export const drowning: GuideEntry = {
       en: "Once they are out, check response and breathing for up to 10 seconds.",
     },
     {
-      ko: "반응이 없고 숨이 정상이 아니면 턱을 들고 숨을 2번 불어넣으세요. 할 줄 모르면 바로 가슴을 누르세요.",
-      en: "If they do not respond or breathe normally, lift the chin and give 2 breaths. If you do not know how, start chest pushes at once.",
+      ko: "반응과 정상 호흡이 없으면 머리를 젖혀 턱을 들고 숨을 2번 불어넣으세요. 배운 적이 없으면 바로 가슴을 누르세요.",
+      en: "With no response and no normal breathing, tilt the head, lift the chin and give 2 breaths. If untrained, start chest pushes at once.",
     },
     {
-      ko: "깨어날 때까지 가슴 압박 30번, 숨 2번으로 심폐소생술을 이어 가세요.",
-      en: "Go on with CPR, 30 pushes and 2 breaths, until they wake.",
+      ko: "가슴 압박 30번, 숨 2번으로 심폐소생술을 이어 가세요. 자동심장충격기가 오면 가슴을 닦고 쓰세요.",
+      en: "Go on with CPR, 30 pushes and 2 breaths. When an AED arrives, dry the chest and use it.",
     },
     { ko: "숨을 정상적으로 쉬면 옆으로 눕히세요.", en: "If they are breathing normally, lay them on their side." },
     { ko: "젖은 옷을 벗기고 마른 담요로 감싸세요.", en: "Swap wet clothes for a dry blanket." },
+    { ko: "괜찮아 보여도 병원에서 진료를 받으세요.", en: "Have them checked at a hospital, even if they seem fine." },
   ],
   warnings: [
     { ko: "구하려고 물에 뛰어들지 마세요.", en: "Do not jump in after them." },
@@ -45,7 +46,7 @@ export const drowning: GuideEntry = {
   ],
   images: [{ key: "head-tilt", step: 3 }],
   nextIds: ["cpr-adult", "recovery-position", "cold-injury"],
-  source: "St John Ambulance, Child drowning",
-  sourceUrl: "https://www.sja.org.uk/get-advice/first-aid-advice/breathing-difficulties/child-drowning/",
+  source: "Saudi Ministry of Health, Drowning first aid steps",
+  sourceUrl: "https://www.moh.gov.sa/en/awarenessplateform/FirstAid/Pages/Drowning.aspx",
   reviewedOn: "2027-01-07",
 };

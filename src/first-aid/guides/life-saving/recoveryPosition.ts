@@ -11,8 +11,12 @@ export const recoveryPosition: GuideEntry = {
   },
   steps: [
     {
-      ko: "숨을 정상적으로 쉬는지 먼저 확인하세요. 아니면 심폐소생술을 하세요.",
-      en: "First make sure they are breathing normally. If not, do CPR instead.",
+      ko: "스피커폰으로 119에 전화하고 숨을 확인하세요. 반응과 정상 호흡이 없으면 대신 심폐소생술을 하세요.",
+      en: "Call 119 on speaker and check their breathing. With no response and no normal breathing, do CPR instead.",
+    },
+    {
+      ko: "돌 전 아기는 머리를 받쳐 몸보다 조금 낮게 하고 옆으로 안으세요. 어린이와 어른은 다음 순서대로 하세요.",
+      en: "Hold a baby under 1 on their side in your arms, head supported and slightly low. For a child or adult, follow the next steps.",
     },
     {
       ko: "옆에 무릎을 꿇고, 가까운 쪽 팔을 몸과 직각으로 놓으세요.",
@@ -28,11 +32,7 @@ export const recoveryPosition: GuideEntry = {
     },
     { ko: "턱을 살짝 들고 입이 바닥 쪽을 향하게 하세요.", en: "Lift the chin a little, with the mouth pointing down." },
     {
-      ko: "돌 전 아기는 대신 머리를 받쳐 몸보다 조금 낮게 하고 옆으로 안으세요.",
-      en: "For a baby under 1, instead hold them on their side in your arms, head supported and slightly low.",
-    },
-    {
-      ko: "숨을 계속 지켜보세요. 이상해지면 바로 눕혀 심폐소생술을 시작하세요.",
+      ko: "숨을 계속 지켜보세요. 이상해지면 똑바로 눕혀 심폐소생술을 시작하세요.",
       en: "Keep watching the breathing. If it is no longer normal, turn them face up and start CPR.",
     },
   ],
@@ -45,7 +45,7 @@ export const recoveryPosition: GuideEntry = {
     doNot.leaveAlone,
   ],
   callWhen: [callIf.noResponse, callIf.abnormalBreathing],
-  images: [{ key: "recovery-position", step: 3 }],
+  images: [{ key: "recovery-position", step: 4 }],
   nextIds: ["cpr-adult"],
   source: "NHS (via Zana), The recovery position",
   sourceUrl: "https://zana.com/a/cpr-recovery-position.1341",

@@ -1,6 +1,5 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
-import * as doNot from "../common/doNot";
 import * as step from "../common/step";
 
 export const unresponsive: GuideEntry = {
@@ -17,16 +16,16 @@ export const unresponsive: GuideEntry = {
     },
     step.callAndSendForAed,
     {
-      ko: "턱을 들어 숨길을 열고, 가슴이 오르내리는지 10초 안에 확인하세요.",
-      en: "Lift the chin to open the airway, and watch the chest for up to 10 seconds.",
+      ko: "머리를 젖히고 턱을 들어 숨길을 연 뒤, 가슴이 오르내리는지 10초 안에 확인하세요.",
+      en: "Tilt the head and lift the chin to open the airway, and watch the chest for up to 10 seconds.",
     },
     {
       ko: "숨이 없거나, 헐떡이기만 하거나, 잘 모르겠으면 바로 심폐소생술을 시작하세요.",
       en: "If there is no breathing, only gasps, or you cannot tell, start CPR now.",
     },
     {
-      ko: "숨을 정상적으로 쉬면 옆으로 눕히세요. 목이나 등을 다쳤을 수 있으면 토할 때만 돌리세요.",
-      en: "If breathing is normal, roll them onto their side. If the neck or back may be hurt, roll only if they vomit.",
+      ko: "숨을 정상적으로 쉬면 옆으로 눕히세요. 목이나 등을 다쳤을 수 있으면 토하거나 숨길이 막힐 때만 돌리세요.",
+      en: "If breathing is normal, roll them onto their side. If the neck or back may be hurt, roll only for vomiting or a blocked airway.",
     },
     {
       ko: "구급대가 올 때까지 곁에서 숨을 계속 확인하세요.",
@@ -38,8 +37,10 @@ export const unresponsive: GuideEntry = {
       ko: "가끔 헐떡이는 것을 정상 호흡으로 여기지 마세요.",
       en: "Do not mistake occasional gasps for normal breathing.",
     },
-    doNot.giveByMouth,
-    doNot.prickOrDose,
+    {
+      ko: "손을 따거나 물, 약, 우황청심원을 먹이지 마세요.",
+      en: "Do not prick the fingers, or give water, medicine or herbal pills.",
+    },
   ],
   callWhen: [callIf.noResponse],
   images: [{ key: "head-tilt", step: 2 }],

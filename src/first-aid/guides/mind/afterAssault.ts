@@ -10,15 +10,15 @@ export const afterAssault: GuideEntry = {
   },
   steps: [
     {
-      ko: "먼저 안전한 곳으로 가세요. 지금 위험하면 112에 전화하세요.",
-      en: "Get somewhere safe first. If you are in danger now, call 112.",
+      ko: "먼저 안전한 곳으로 가세요. 지금 위험하면 112에, 많이 다쳤으면 119에 전화하세요.",
+      en: "Get somewhere safe first. Call 112 if you are in danger now, and 119 if you are badly hurt.",
     },
     {
       ko: "당신의 잘못이 아니에요. 믿을 만한 사람에게 곁에 있어 달라고 하세요.",
       en: "This is not your fault. Ask someone you trust to be with you.",
     },
     {
-      ko: "1366에 전화하면 24시간 상담과 쉼터, 해바라기센터를 연결해 줘요.",
+      ko: "1366에 전화하면 24시간 상담과 쉼터, 해바라기센터를 연결해 줘요. 외국어 상담은 1577-1366이에요.",
       en: "Call 1366 at any hour for support, shelter or a Sunflower Center. For other languages, call 1577-1366.",
     },
     {

@@ -16,6 +16,10 @@ export const mentalCrisis: GuideEntry = {
     ],
   },
   steps: [
+    {
+      ko: "누군가 다칠 위험이 있거나 도저히 진정되지 않으면 119에, 폭력이 있으면 112에도 전화하세요.",
+      en: "Call 119 if anyone may be hurt or nothing calms it, and 112 too if there is violence.",
+    },
     { ko: "소리와 사람이 적은 조용하고 안전한 곳으로 가세요.", en: "Move somewhere quiet and safe, with few people." },
     {
       ko: "본인이라면 믿을 만한 사람에게 알리고 곁에 있어 달라고 하세요.",
@@ -49,7 +53,7 @@ export const mentalCrisis: GuideEntry = {
     },
   ],
   nextIds: ["suicidal-thoughts", "confusion"],
-  source: "Mindedness, Essential first aid tips for supporting someone experiencing psychosis",
-  sourceUrl: "https://www.mindedness.life/post/essential-first-aid-tips-for-supporting-someone-experiencing-psychosis",
+  source: "NAMI (via DMIW), Responding to someone in mental health crisis",
+  sourceUrl: "https://dmiw.org/2024/08/01/responding-to-someone-in-mental-health-crisis-credit-nami",
   reviewedOn: "2027-01-07",
 };

@@ -30,7 +30,7 @@ export const panic: GuideEntry = {
   warnings: [
     { ko: "봉지를 입에 대고 숨 쉬지 마세요.", en: "Do not breathe into a bag." },
     {
-      ko: "처음 겪는 가슴 통증이나 숨참을 불안 탓으로 넘기지 마세요.",
+      ko: "처음 겪는 가슴 통증이나 호흡 곤란을 불안 탓으로 넘기지 마세요.",
       en: "Do not assume that new chest pain or breathlessness is anxiety.",
     },
     { ko: "술이나 다른 사람의 약으로 달래지 마세요.", en: "Do not calm it with alcohol or someone else's pills." },

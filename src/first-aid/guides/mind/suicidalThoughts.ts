@@ -14,6 +14,10 @@ export const suicidalThoughts: GuideEntry = {
       en: "This sounds very hard, and you do not have to carry it alone. Let's get through just this moment.",
     },
     {
+      ko: "이미 다쳤거나, 약을 많이 먹었거나, 지금 나를 지키기 어렵다면 119에 전화해 주세요.",
+      en: "If you are already hurt, have taken too much medicine, or cannot stay safe right now, please call 119.",
+    },
+    {
       ko: "109에 전화해 보세요. 24시간 이야기를 들어 줘요. 청소년은 1388도 좋아요.",
       en: "Call 109. Someone will listen, day or night. Young people can also call 1388.",
     },

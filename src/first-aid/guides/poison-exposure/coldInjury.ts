@@ -1,5 +1,6 @@
 import type { GuideEntry } from "../../guide";
 import * as doNot from "../common/doNot";
+import * as step from "../common/step";
 
 export const coldInjury: GuideEntry = {
   id: "cold-injury",
@@ -9,6 +10,11 @@ export const coldInjury: GuideEntry = {
     en: ["hypothermia", "frostbite", "freezing", "chilblains", "frozen fingers"],
   },
   steps: [
+    {
+      ko: "졸려 하거나, 말이 어눌하거나, 몸이 몹시 찬데 떨지 않으면 119에 전화하세요.",
+      en: "Call 119 if they are drowsy, slurring, or very cold but not shivering.",
+    },
+    step.cprIfNeeded,
     { ko: "따뜻한 곳으로 조심스럽게 옮기세요.", en: "Move them gently to somewhere warm." },
     { ko: "젖은 옷을 벗기고 물기를 닦으세요.", en: "Take off wet clothes and pat them dry." },
     { ko: "몸통과 머리부터 담요로 감싸세요.", en: "Wrap them in blankets, trunk and head first." },
@@ -24,8 +30,8 @@ export const coldInjury: GuideEntry = {
   ],
   warnings: [
     {
-      ko: "언 곳을 손이나 눈으로 문지르거나 난로, 핫팩에 직접 대지 마세요.",
-      en: "Do not rub frozen skin, even with snow, or put it against a heater or hot pack.",
+      ko: "언 곳을 문지르거나 난로, 핫팩에 직접 대지 마세요.",
+      en: "Do not rub frozen skin, or put it against a heater or hot pack.",
     },
     { ko: "몸을 녹이려고 술을 주지 마세요.", en: "Do not give alcohol to warm them." },
     doNot.popBlisters,
@@ -37,7 +43,7 @@ export const coldInjury: GuideEntry = {
     },
     { ko: "말이 어눌하거나, 졸려 하거나, 숨이 느릴 때", en: "They slur, grow drowsy or breathe slowly" },
   ],
-  nextIds: ["unresponsive"],
+  nextIds: ["unresponsive", "cpr-adult"],
   source: "Tacoma-Pierce County Health Department, Prevent frostbite and hypothermia",
   sourceUrl: "https://tpchd.org/healthy-places/emergency-preparedness/frostbite-and-hypothermia/",
   reviewedOn: "2027-01-07",

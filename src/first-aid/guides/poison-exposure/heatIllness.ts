@@ -1,9 +1,10 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
+import * as step from "../common/step";
 
 export const heatIllness: GuideEntry = {
   id: "heat-illness",
-  title: { ko: "더위 먹었을 때", en: "Overheating and heatstroke" },
+  title: { ko: "더위 먹었을 때·열사병", en: "Overheating and heatstroke" },
   keywords: {
     ko: ["열사병", "일사병", "열탈진", "온열 질환", "폭염", "더위"],
     en: ["heat stroke", "heat exhaustion", "sunstroke", "heat wave", "sauna", "heat"],
@@ -27,6 +28,8 @@ export const heatIllness: GuideEntry = {
       ko: "나아지거나 구급대가 올 때까지 곁에서 계속 식히세요.",
       en: "Stay and keep cooling until they recover or the crew arrives.",
     },
+    step.sideIfDrowsy,
+    step.cprIfNeeded,
   ],
   warnings: [
     { ko: "의식이 흐린 사람에게 물을 먹이지 마세요.", en: "Do not give a drink to anyone who is not fully alert." },

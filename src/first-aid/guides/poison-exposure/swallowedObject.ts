@@ -46,7 +46,7 @@ export const swallowedObject: GuideEntry = {
     callIf.severeBellyPain,
   ],
   nextIds: ["choking-child"],
-  source: "Harvard Health (via 2 Minute Medicine), Patient basics: swallowed object",
-  sourceUrl: "https://www.2minutemedicine.com/patient-basics-swallowed-object/",
+  source: "Alder Hey Children's Hospital, Swallowed something",
+  sourceUrl: "https://www.alderhey.nhs.uk/conditions/symptoms-checker/swallowed-something/",
   reviewedOn: "2027-01-07",
 };

@@ -11,6 +11,10 @@ export const afterBirth: GuideEntry = {
   },
   steps: [
     {
+      ko: "생리대가 1시간 안에 흠뻑 젖거나, 숨이 차거나, 두통이 심하거나, 쓰러질 것 같으면 119에 전화하세요.",
+      en: "Call 119 if a pad soaks through within an hour, or you are breathless, faint or have a bad headache.",
+    },
+    {
       ko: "아기를 안전한 곳에 눕히거나 다른 사람에게 맡기고 쉬세요.",
       en: "Put the baby somewhere safe or with another adult, and rest.",
     },

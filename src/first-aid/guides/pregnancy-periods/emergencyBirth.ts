@@ -11,6 +11,10 @@ export const emergencyBirth: GuideEntry = {
   steps: [
     step.call119,
     {
+      ko: "탯줄이 먼저 보이면 산모가 무릎을 꿇고 엎드려 가슴은 낮게, 엉덩이는 높게 하고 119의 안내를 따르세요.",
+      en: "If the cord shows first, have her kneel with her chest low and hips high, and follow 119.",
+    },
+    {
       ko: "따뜻한 바닥에 깨끗한 수건을 깔고 산모가 편한 자세를 잡게 하세요.",
       en: "Spread clean towels on the floor somewhere warm, and let her choose her position.",
     },
@@ -50,7 +54,7 @@ export const emergencyBirth: GuideEntry = {
     },
   ],
   nextIds: ["cpr-infant", "after-birth"],
-  source: "IFRC Global First Aid Reference Centre, Emergency childbirth",
-  sourceUrl: "https://www.globalfirstaidcentre.org/emergency-childbirth/",
+  source: "HealthPartners, Preparing for childbirth: emergency birth",
+  sourceUrl: "https://user-1mbmgix.cld.bz/HealthPartners-The-Gift-of-Motherhood/63/",
   reviewedOn: "2027-01-07",
 };

@@ -3,7 +3,10 @@ import * as doNot from "../common/doNot";
 
 export const pregnancyWarning: GuideEntry = {
   id: "pregnancy-warning",
-  title: { ko: "임신 중 출혈·진통·태동 감소", en: "Bleeding, pain or fewer movements in pregnancy" },
+  title: {
+    ko: "임신 중 위험 신호 (출혈·진통·태동 감소)",
+    en: "Warning signs in pregnancy (bleeding, pain, fewer movements)",
+  },
   keywords: {
     ko: ["임신 중 출혈", "태동", "양수", "진통", "배 뭉침", "임신중독증", "유산", "임산부"],
     en: [
@@ -20,8 +23,12 @@ export const pregnancyWarning: GuideEntry = {
   },
   steps: [
     {
-      ko: "밤이어도 지금 다니는 산부인과나 분만실에 전화하세요. 연결이 안 되면 119에 거세요.",
-      en: "Call your maternity unit now, even at night. If you cannot reach them, call 119.",
+      ko: "피나 양수가 흐르거나, 태동이 줄었거나, 심한 복통, 두통, 시야 이상이 있으면 119에 전화하세요.",
+      en: "Call 119 for bleeding, leaking fluid, fewer movements, bad belly pain, a bad headache or a change in sight.",
+    },
+    {
+      ko: "그 밖의 걱정되는 증상은 밤이어도 지금 다니는 산부인과나 분만실에 전화하세요. 연결이 안 되면 119에 거세요.",
+      en: "For any other worry, call your maternity unit now, even at night. If you cannot reach them, call 119.",
     },
     { ko: "왼쪽으로 누워 쉬세요.", en: "Lie on your left side." },
     {
@@ -60,7 +67,7 @@ export const pregnancyWarning: GuideEntry = {
     },
   ],
   nextIds: ["emergency-birth"],
-  source: "MedlinePlus, Vaginal bleeding in late pregnancy",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000627.htm",
+  source: "University Hospitals Birmingham, When to call the midwife",
+  sourceUrl: "https://www.uhb.nhs.uk/services/maternity/when-to-call-the-midwife.htm",
   reviewedOn: "2027-01-07",
 };

@@ -12,6 +12,10 @@ export const vaginalBleeding: GuideEntry = {
   },
   steps: [
     {
+      ko: "생리대가 1시간 안에 흠뻑 젖는 출혈이 이어지거나 쓰러질 것 같으면, 누워서 119에 전화하세요.",
+      en: "If you keep soaking a pad within an hour or feel about to faint, lie down and call 119.",
+    },
+    {
       ko: "생리대를 대고, 가는 간격과 핏덩이를 적어 두세요.",
       en: "Wear a pad, and note how often you change it and any clots.",
     },

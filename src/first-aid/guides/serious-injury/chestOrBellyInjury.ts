@@ -23,6 +23,10 @@ export const chestOrBellyInjury: GuideEntry = {
       en: "Press on bleeding with a cloth. If air moves through a chest wound, leave it open and follow 119.",
     },
     {
+      ko: "세게 부딪친 뒤 통증이 가라앉지 않으면 겉이 멀쩡해도 응급실로 가세요.",
+      en: "Go to an ER if pain lasts after a hard blow, even with no mark.",
+    },
+    {
       ko: "멍만 들었으면 수건에 싼 얼음을 20분 이내로 대세요.",
       en: "If it is only bruised, hold wrapped ice on it for up to 20 minutes.",
     },
@@ -49,7 +53,7 @@ export const chestOrBellyInjury: GuideEntry = {
     { ko: "기침, 구토, 소변에 피가 섞일 때", en: "There is blood in a cough, vomit or urine" },
   ],
   nextIds: ["heavy-bleeding", "cpr-adult"],
-  source: "MedlinePlus, Rib fracture: aftercare",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000539.htm",
+  source: "IFRC Global First Aid Reference Centre, Chest and abdomen injuries",
+  sourceUrl: "https://www.globalfirstaidcentre.org/chest-and-abdomen-injuries/",
   reviewedOn: "2027-01-07",
 };

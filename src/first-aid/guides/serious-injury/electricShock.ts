@@ -11,11 +11,14 @@ export const electricShock: GuideEntry = {
   },
   steps: [
     {
-      ko: "만지기 전에 차단기를 내려 전기를 끊으세요.",
-      en: "Before you touch them, switch off the power at the breaker.",
+      ko: "만지기 전에 차단기를 내려 전기를 끊으세요. 끊을 수 없으면 떨어져 있으세요.",
+      en: "Before you touch them, switch off the power at the breaker. If you cannot, stay back.",
     },
     step.call119,
-    step.cprIfNeeded,
+    {
+      ko: "전기가 끊긴 뒤, 반응이 없고 숨을 정상적으로 쉬지 않으면 심폐소생술을 시작하세요.",
+      en: "Once the power is off, start CPR if they do not respond and are not breathing normally.",
+    },
     {
       ko: "전기에서 벗어난 뒤, 덴 곳을 흐르는 시원한 물로 20분 식히세요.",
       en: "Once clear of the power, cool any burn under running water for 20 minutes.",

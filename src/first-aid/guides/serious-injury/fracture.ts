@@ -15,6 +15,10 @@ export const fracture: GuideEntry = {
       en: "Support the injured part as it lies, and keep it still.",
     },
     {
+      ko: "뼈가 보이거나, 손발 끝이 차고 파랗거나, 엉덩이나 허벅지를 다쳐 못 일어서면 119에 전화하세요.",
+      en: "Call 119 if bone shows, the hand or foot is cold and blue, or a hurt hip or thigh stops them standing.",
+    },
+    {
       ko: "상처는 깨끗한 천으로 덮고, 피가 나면 튀어나온 뼈를 피해 누르세요.",
       en: "Cover any wound with a clean cloth. Press on bleeding, but not on exposed bone.",
     },
@@ -28,7 +32,10 @@ export const fracture: GuideEntry = {
       ko: "손발 끝이 차거나 저리면 묶은 것을 느슨하게 하세요.",
       en: "Loosen the ties if fingers or toes turn cold or numb.",
     },
-    { ko: "바로 정형외과나 응급실로 가세요.", en: "Go straight to an orthopedic clinic or an ER." },
+    {
+      ko: "구급차가 필요 없다면 바로 정형외과나 응급실로 가세요.",
+      en: "If no ambulance is needed, go straight to an orthopedic clinic or an ER.",
+    },
   ],
   warnings: [
     { ko: "휜 뼈나 빠진 관절을 맞추려 하지 마세요.", en: "Do not try to straighten a bone or put a joint back." },

@@ -19,6 +19,14 @@ export const headInjury: GuideEntry = {
   },
   steps: [
     {
+      ko: "의식이 흐리거나, 경련하거나, 힘이 빠지거나, 1 m 넘게 떨어졌으면 옮기지 말고 119에 전화하세요.",
+      en: "If they are not fully awake, have a seizure or weakness, or fell over 1 m (3 feet), keep them still and call 119.",
+    },
+    {
+      ko: "의식이 흐린 채 토하면 머리와 몸을 일직선으로 유지하며 옆으로 돌리세요.",
+      en: "If they vomit while drowsy, roll them onto their side with the head and body in line.",
+    },
+    {
       ko: "하던 일을 멈추고 쉬게 하세요. 목이 아프다면 움직이지 않게 하세요.",
       en: "Have them stop and rest. If the neck hurts, keep them still.",
     },
@@ -32,8 +40,8 @@ export const headInjury: GuideEntry = {
       en: "Go to an ER after any blackout, memory gap or vomiting, or if they take a blood thinner.",
     },
     {
-      ko: "24시간 동안 어른이 곁에서 살펴 주세요. 평소처럼 깬다면 자도 괜찮아요.",
-      en: "Have an adult watch them for 24 hours. Sleep is fine if they wake as usual.",
+      ko: "집에서 지켜볼 때는 24시간 동안 어른이 곁에 있어 주세요. 평소처럼 깬다면 자도 괜찮아요.",
+      en: "If they stay home, have an adult watch them for 24 hours. Sleep is fine if they wake as usual.",
     },
   ],
   warnings: [

@@ -38,12 +38,15 @@ export const majorInjury: GuideEntry = {
       en: "Tell them to keep still, and steady the head and neck as you found them.",
     },
     {
-      ko: "토하면 머리와 몸이 일직선이 되게 함께 옆으로 돌리세요.",
-      en: "If they vomit, roll them onto their side with the head and body in line.",
+      ko: "토하거나 숨길이 막히면 머리와 몸을 일직선으로 유지하며 옆으로 돌리세요.",
+      en: "If they vomit or the airway blocks, roll them onto their side with the head and body in line.",
     },
-    step.keepWarm,
+    {
+      ko: "담요나 겉옷을 덮어 주고, 물이나 음식은 주지 마세요.",
+      en: "Cover them with a blanket or coat, and give nothing to eat or drink.",
+    },
   ],
-  warnings: [doNot.moveInjured, doNot.pullOutObject, doNot.removeHelmet, doNot.giveByMouth],
+  warnings: [doNot.moveInjured, doNot.pullOutObject, doNot.removeHelmet],
   callWhen: [
     {
       ko: "빠른 속도의 사고, 높은 곳에서의 추락, 깊이 찔린 상처일 때. 멀쩡해 보여도 거세요",
@@ -55,7 +58,8 @@ export const majorInjury: GuideEntry = {
   ],
   images: [{ key: "direct-pressure", step: 3 }],
   nextIds: ["heavy-bleeding", "spine-injury", "cpr-adult"],
-  source: "City of Minot, Emergency first aid",
-  sourceUrl: "http://minotnd.org/199/Emergency-First-Aid",
+  source: "St John Ambulance, First aid for road incidents",
+  sourceUrl:
+    "http://www.sja.org.uk/sja/what-we-do/latest-news/news-archive/news-stories-from-2017/august-2017/first-aid-for-road-incidents.aspx",
   reviewedOn: "2027-01-07",
 };

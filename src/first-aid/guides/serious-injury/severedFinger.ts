@@ -39,14 +39,14 @@ export const severedFinger: GuideEntry = {
       ko: "일부 붙어 있는 살이나 손톱을 떼어 내지 마세요.",
       en: "Do not pull off skin or a nail that is still attached.",
     },
+    { ko: "수술이 필요할 수 있으니 먹거나 마시지 마세요.", en: "Do not eat or drink, in case surgery is needed." },
   ],
   callWhen: [
     { ko: "손가락이나 발가락이 전부 또는 일부 잘렸을 때", en: "A finger or toe is partly or fully cut off" },
     callIf.bleedingWontStop,
   ],
   nextIds: ["heavy-bleeding"],
-  source: "Band-Aid Brand First Aid, Amputations",
-  sourceUrl:
-    "https://www.band-aidbrandfirstaid.com/responding-to-first-aid-situations/emergency-situations/amputations",
+  source: "IFRC Global First Aid Reference Centre, Amputation",
+  sourceUrl: "https://www.globalfirstaidcentre.org/amputation/",
   reviewedOn: "2027-01-07",
 };

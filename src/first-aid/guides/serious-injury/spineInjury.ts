@@ -13,6 +13,7 @@ export const spineInjury: GuideEntry = {
   steps: [
     { ko: "그 자세 그대로 움직이지 말라고 말해 주세요.", en: "Tell them to stay exactly as they are." },
     step.call119,
+    step.cprIfNeeded,
     {
       ko: "머리 양옆을 두 손으로 받쳐 목이 돌아가지 않게 하세요.",
       en: "Put a hand on each side of the head so the neck does not turn.",
@@ -22,7 +23,6 @@ export const spineInjury: GuideEntry = {
       en: "If they vomit or the airway blocks, get help to roll them with the head and body in line.",
     },
     step.keepWarm,
-    step.cprIfNeeded,
   ],
   warnings: [
     doNot.moveInjured,

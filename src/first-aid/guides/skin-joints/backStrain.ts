@@ -11,6 +11,10 @@ export const backStrain: GuideEntry = {
   },
   steps: [
     {
+      ko: "넘어지거나 부딪친 뒤 목이나 등의 뼈가 아프면, 무리해 움직이지 말고 먼저 진료를 받으세요.",
+      en: "If the bones of the neck or back hurt after a fall or blow, get care first and do not push yourself to move.",
+    },
+    {
       ko: "견딜 만한 만큼 걷고 일상 활동을 이어 가세요.",
       en: "Keep walking and doing daily things, as far as the pain allows.",
     },
@@ -36,7 +40,7 @@ export const backStrain: GuideEntry = {
       en: "The pain is sudden and tearing, or follows a serious accident",
     },
   ],
-  source: "MyHealth Bracknell, Back pain",
-  sourceUrl: "http://www.myhealthbracknell.info/home/i-am-ill/back-pain-2/",
+  source: "North Bristol NHS Trust, Back injuries",
+  sourceUrl: "https://www.nbt.nhs.uk/our-services/a-z-services/emergency-zone/ed-miu-patient-information/back-injuries",
   reviewedOn: "2027-01-07",
 };

@@ -32,7 +32,7 @@ export const footCare: GuideEntry = {
     callIf.sepsisSigns,
     { ko: "발이 갑자기 차가워지거나 검푸르게 변할 때", en: "The foot suddenly turns cold, blue or black" },
   ],
-  source: "MedlinePlus, Diabetes: taking care of your feet",
-  sourceUrl: "https://medlineplus.gov/ency/patientinstructions/000081.htm",
+  source: "Keeping Me Well, Athlete's foot",
+  sourceUrl: "https://keepingmewell.com/services/what-is-podiatry/athletes-foot-in-adults/",
   reviewedOn: "2027-01-07",
 };

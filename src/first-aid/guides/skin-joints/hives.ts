@@ -11,8 +11,8 @@ export const hives: GuideEntry = {
   },
   steps: [
     {
-      ko: "숨, 목소리, 입술을 먼저 살피세요. 이상하면 자가주사기가 있을 때 바로 쓰고 119에 전화하세요.",
-      en: "First check breathing, voice and lips. If any is affected, use an auto-injector if there is one and call 119.",
+      ko: "숨이 차거나, 목소리가 변하거나, 입술이 부으면 119에 전화하세요. 이때 자가주사기가 있으면 바로 쓰세요.",
+      en: "For breathlessness, a changed voice or swollen lips, call 119 and use an auto-injector at once if there is one.",
     },
     { ko: "의심되는 음식이나 물질을 멀리하세요.", en: "Stay away from the food or substance you suspect." },
     step.coolTheItch,

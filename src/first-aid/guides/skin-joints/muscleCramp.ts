@@ -29,8 +29,7 @@ export const muscleCramp: GuideEntry = {
     },
   ],
   callWhen: [callIf.legClotSigns, callIf.hardToWake],
-  source: "American Academy of Orthopaedic Surgeons (via HealthDay), Coping with a muscle cramp",
-  sourceUrl:
-    "https://consumer.healthday.com/diseases-and-conditions-information-37/muscle-problem-health-news-488/health-tip-coping-with-a-muscle-cramp-716739.html",
+  source: "MedlinePlus (via WRS Health), Muscle cramps",
+  sourceUrl: "https://ehr.wrshealth.com/live/patient_v2/instructions.php?id=2037426&iid=4038",
   reviewedOn: "2027-01-07",
 };

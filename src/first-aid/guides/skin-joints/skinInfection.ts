@@ -28,6 +28,10 @@ export const skinInfection: GuideEntry = {
       ko: "붉은 기가 번지거나, 열이 나거나, 얼굴이거나, 당뇨가 있으면 오늘 진료를 받으세요.",
       en: "See a doctor today if it spreads, is on the face, or comes with fever or diabetes.",
     },
+    {
+      ko: "몇 시간 사이에 번지거나 고열로 몸이 떨리면 바로 응급실로 가세요.",
+      en: "Go to an ER now if it spreads by the hour, or there is high fever with shaking.",
+    },
   ],
   warnings: [
     {

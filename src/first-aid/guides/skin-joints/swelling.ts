@@ -13,7 +13,10 @@ export const swelling: GuideEntry = {
       ko: "한쪽만 붓거나, 갑자기 붓거나, 임신 중이거나, 소변이 줄었으면 바로 진료를 받으세요.",
       en: "Get care now if it is one-sided or sudden, or comes with pregnancy or less urine.",
     },
-    { ko: "반지와 조이는 양말, 신발을 벗으세요.", en: "Take off rings, and tight socks or shoes." },
+    {
+      ko: "반지를 빼고 조이는 양말과 신발을 벗으세요. 반지가 안 빠지고 계속 부으면 응급실로 가세요.",
+      en: "Take off rings, and tight socks or shoes. Go to an ER if a ring is stuck and the finger keeps swelling.",
+    },
     {
       ko: "숨이 차지 않다면 쉴 때 다리를 베개 위에 올리세요.",
       en: "Unless you are breathless, rest with your legs up on pillows.",

@@ -18,14 +18,17 @@ export const anaphylaxis: GuideEntry = {
       ko: "자가주사기가 있으면 안전 캡을 빼고 허벅지 바깥쪽에 꾹 누르세요. 옷 위로도 돼요.",
       en: "If they have an auto-injector, pull off the safety cap and press it into the outer thigh. It works through clothes.",
     },
-    { ko: "주사기에 적힌 시간만큼 그대로 누르고 계세요.", en: "Hold it there for as long as its label says." },
     {
-      ko: "눕히고 다리를 올리세요. 숨이 차면 앉히고, 임신부는 왼쪽으로 눕히세요.",
-      en: "Lay them flat with legs raised. Let them sit if breathless, or lie on the left side if pregnant.",
+      ko: "주사기에 적힌 시간만큼 그대로 누른 뒤, 주사한 시각을 적어 두세요.",
+      en: "Hold it there for as long as its label says, then note the time.",
+    },
+    {
+      ko: "눕히고 다리를 올리세요. 숨이 차면 바닥에 앉히고, 임신부나 토하는 사람은 왼쪽으로 눕히세요.",
+      en: "Lay them flat with legs raised. Let them sit on the floor if breathless, or lie on the left side if pregnant or vomiting.",
     },
     { ko: "벌침이 남아 있으면 긁어서 빼세요.", en: "If a stinger is still in the skin, scrape it out." },
     {
-      ko: "5분이 지나도 낫지 않고 주사기가 하나 더 있으면 한 번 더 놓으세요.",
+      ko: "5분이 지나도 나아지지 않고 주사기가 하나 더 있으면 한 번 더 놓으세요.",
       en: "If they are no better after 5 minutes, use a second injector if there is one.",
     },
     step.cprIfNeeded,
@@ -40,7 +43,7 @@ export const anaphylaxis: GuideEntry = {
   ],
   images: [{ key: "auto-injector", step: 1 }],
   nextIds: ["cpr-adult", "recovery-position"],
-  source: "NHS, Anaphylaxis: treatment",
-  sourceUrl: "https://www.nhs.uk/conditions/anaphylaxis/treatment/",
+  source: "Anaphylaxis UK, What to do in an emergency",
+  sourceUrl: "https://anaphylaxis.org.uk/what-to-do-in-an-emergency",
   reviewedOn: "2027-01-07",
 };

@@ -1,5 +1,6 @@
 import type { GuideEntry } from "../../guide";
 import * as callIf from "../common/callIf";
+import * as step from "../common/step";
 
 export const asthmaAttack: GuideEntry = {
   id: "asthma-attack",
@@ -14,15 +15,16 @@ export const asthmaAttack: GuideEntry = {
       ko: "본인의 증상 완화 흡입기를 처방받은 대로 쓰게 하세요. 보조기구가 있으면 끼우세요.",
       en: "Help them use their own reliever inhaler as prescribed, with a spacer if there is one.",
     },
-    { ko: "천천히 고르게 숨 쉬도록 곁에서 도와주세요.", en: "Help them take slow, steady breaths." },
     {
-      ko: "숨이 찬데 흡입기가 없거나, 써도 몇 분 안에 나아지지 않으면 119에 전화하세요.",
-      en: "Call 119 if they are breathless with no inhaler, or it has not helped in a few minutes.",
+      ko: "말을 잇기 힘들거나, 숨이 찬데 흡입기가 없거나, 써도 몇 분 안에 나아지지 않으면 119에 전화하세요.",
+      en: "Call 119 if they can barely speak, are breathless with no inhaler, or it has not helped in a few minutes.",
     },
+    { ko: "천천히 고르게 숨 쉬도록 곁에서 도와주세요.", en: "Help them take slow, steady breaths." },
     {
       ko: "기다리는 동안 119의 안내대로 흡입기를 반복하세요.",
       en: "While you wait, repeat the inhaler as 119 directs.",
     },
+    step.cprIfNeeded,
     { ko: "나아졌더라도 오늘 안에 진료를 받으세요.", en: "Even if it settles, see a doctor today." },
   ],
   warnings: [

@@ -15,17 +15,21 @@ export const breathingTrouble: GuideEntry = {
       en: "Call 119 if it came on suddenly or is there at rest.",
     },
     {
-      ko: "바로 앉아 몸을 조금 앞으로 기대게 하세요. 아기는 세워 안으세요.",
+      ko: "무언가 목에 걸려 말도 기침도 못 하면 기도 막힘 처치를 시작하세요.",
+      en: "If something is stuck and they cannot speak or cough, start first aid for choking.",
+    },
+    {
+      ko: "입술이나 혀가 붓고 알레르기 자가주사기가 있으면 바로 쓰세요.",
+      en: "If the lips or tongue are swelling and they carry an auto-injector, use it now.",
+    },
+    {
+      ko: "앉혀서 몸을 조금 앞으로 숙이게 하세요. 아기는 세워 안으세요.",
       en: "Sit them up, leaning a little forward. Hold a baby upright.",
     },
     step.loosenClothes,
     {
       ko: "처방받은 흡입기나 산소가 있으면 쓰도록 도와주세요.",
       en: "Help them use their own inhaler or oxygen, if they have one.",
-    },
-    {
-      ko: "입술이나 혀가 붓고 알레르기 자가주사기가 있으면 바로 쓰세요.",
-      en: "If the lips or tongue are swelling and they carry an auto-injector, use it now.",
     },
     { ko: "곁에서 차분히 안심시키며 숨을 지켜보세요.", en: "Stay close, speak calmly and watch their breathing." },
     step.cprIfNeeded,

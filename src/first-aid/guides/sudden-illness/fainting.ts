@@ -29,6 +29,10 @@ export const fainting: GuideEntry = {
       ko: "깨어나면 충분히 누워 있다가 천천히 앉게 하세요.",
       en: "Once awake, let them rest lying down, then sit up slowly.",
     },
+    {
+      ko: "65세 이상이거나, 임신 중이거나, 심장병이 있으면 나아져도 바로 진료를 받으세요.",
+      en: "Even if they recover, get care now if they are 65 or over, pregnant or have heart disease.",
+    },
   ],
   warnings: [
     {

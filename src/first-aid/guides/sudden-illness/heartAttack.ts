@@ -12,8 +12,8 @@ export const heartAttack: GuideEntry = {
   },
   steps: [
     {
-      ko: "가슴이 조이거나 짓눌리듯 아프면 바로 119에 전화하세요.",
-      en: "If the chest feels tight, heavy or crushed, call 119 now.",
+      ko: "가슴이 조이거나 아프면 바로 119에 전화하세요. 팔, 턱, 등, 명치가 아프며 식은땀이 나거나 숨이 찰 때도요.",
+      en: "Call 119 now for chest pressure or pain, or for arm, jaw, back or upper belly pain with a cold sweat or breathlessness.",
     },
     {
       ko: "하던 일을 멈추고 등을 기대어 편히 앉게 하세요.",
@@ -32,12 +32,11 @@ export const heartAttack: GuideEntry = {
     step.cprIfNeeded,
   ],
   warnings: [
-    { ko: "체한 것으로 여기고 기다리지 마세요.", en: "Do not wait it out as indigestion." },
+    { ko: "체한 줄 알고 손을 따거나 기다리지 마세요.", en: "Do not wait it out as indigestion, or prick the fingers." },
     {
-      ko: "119가 안내하기 전에는 아스피린을 포함해 아무것도 먹이지 마세요.",
-      en: "Do not give aspirin, food or drink unless 119 says so.",
+      ko: "119의 안내 없이 아스피린, 우황청심원, 음식을 먹이지 마세요.",
+      en: "Do not give aspirin, herbal pills or food unless 119 says so.",
     },
-    doNot.prickOrDose,
     doNot.drive,
   ],
   callWhen: [

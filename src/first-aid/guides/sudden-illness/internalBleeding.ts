@@ -12,19 +12,20 @@ export const internalBleeding: GuideEntry = {
   },
   steps: [
     {
-      ko: "피가 많거나, 계속 나거나, 어지러우면 119에 전화하세요.",
-      en: "Call 119 if there is a lot of blood, it keeps coming, or they feel faint.",
+      ko: "토하거나 기침한 피가 살짝 비치는 정도를 넘거나, 출혈이 계속되거나, 어지러우면 119에 전화하세요.",
+      en: "Call 119 if they vomit or cough more than streaks of blood, keep bleeding, or feel faint.",
     },
     {
       ko: "입으로 피가 나오면 몸을 앞으로 숙여 뱉게 하세요.",
       en: "If blood comes from the mouth, lean them forward to spit it out.",
     },
     { ko: "어지러워하면 옆으로 눕히세요.", en: "If they feel faint, lay them on their side." },
+    step.cprIfNeeded,
     step.keepWarm,
     { ko: "피의 색과 양을 사진으로 남기세요.", en: "Take a photo that shows the color and amount of blood." },
     {
-      ko: "양이 적어도 오늘 진료를 받고, 피를 묽게 하는 약을 먹는다면 알리세요.",
-      en: "Even for a little blood, see a doctor today and mention any blood thinner.",
+      ko: "검은 변이나 많은 혈변은 바로 응급실로, 양이 적어도 오늘 병원에 가세요. 피를 묽게 하는 약을 먹는다면 알리세요.",
+      en: "Go to an ER now for black or very bloody stool, and see a doctor today for even a little blood. Mention any blood thinner.",
     },
   ],
   warnings: [
@@ -37,7 +38,7 @@ export const internalBleeding: GuideEntry = {
   ],
   callWhen: [callIf.gutBleeding, callIf.shock, callIf.coughingBlood],
   nextIds: ["recovery-position", "cpr-adult"],
-  source: "Mayo Clinic (via RSPP), Shock: First aid",
-  sourceUrl: "https://www.rspp.co.id/dcontent.html?id=ART-20056620&n=Shock:%20First%20aid",
+  source: "NHS, Vomiting blood",
+  sourceUrl: "http://nhs.uk/conditions/vomiting-blood/",
   reviewedOn: "2027-01-07",
 };

@@ -15,6 +15,7 @@ export const lowBloodSugar: GuideEntry = {
       ko: "의식이 흐리거나 삼키지 못하면, 아무것도 먹이지 말고 119에 전화하세요.",
       en: "If they are drowsy or cannot swallow, give nothing by mouth and call 119.",
     },
+    step.sideIfDrowsy,
     {
       ko: "앉히고, 측정기가 있으면 혈당을 재세요. 70 미만이면 낮은 거예요.",
       en: "Sit them down and test if there is a meter. Under 70 mg/dL (3.9 mmol/L) is low.",
@@ -32,7 +33,6 @@ export const lowBloodSugar: GuideEntry = {
       ko: "다시 떨어질 수 있으니 곁에 있고, 오늘 담당 의사에게 알리세요.",
       en: "Stay with them, as it can drop again, and tell their doctor today.",
     },
-    step.sideIfDrowsy,
   ],
   warnings: [
     {

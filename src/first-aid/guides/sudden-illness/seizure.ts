@@ -21,8 +21,8 @@ export const seizure: GuideEntry = {
     },
     step.loosenClothes,
     {
-      ko: "떨림이 멎고 숨을 쉬면 옆으로 눕히세요.",
-      en: "When the jerking stops and they are breathing, roll them onto their side.",
+      ko: "토하거나 침이 고이면 바로 옆으로 돌리세요. 떨림이 멎고 숨을 정상적으로 쉴 때도 옆으로 눕히세요.",
+      en: "Turn them onto their side at once if they vomit or drool, and otherwise when the jerking stops and breathing is normal.",
     },
     {
       ko: "떨림이 멎었는데 반응도 정상 호흡도 없으면 심폐소생술을 시작하세요.",
@@ -48,9 +48,10 @@ export const seizure: GuideEntry = {
       ko: "다쳤거나, 물속이었거나, 임신 중이거나, 당뇨가 있을 때",
       en: "They are hurt, were in water, are pregnant or have diabetes",
     },
+    { ko: "열이 나거나 돌 전 아기일 때", en: "They have a fever, or are under 1 year old" },
   ],
   nextIds: ["recovery-position", "cpr-adult"],
-  source: "UC Epilepsy Center, If you witness someone having a seizure",
-  sourceUrl: "http://ucepilepsycenter.com/if-you-witness-someone-having-seizure/",
+  source: "CDC (via UNT Web Archive), First aid for seizures",
+  sourceUrl: "https://webarchive.library.unt.edu/web/20121007032603/http://www.cdc.gov/epilepsy/basics/first_aid.htm",
   reviewedOn: "2027-01-07",
 };

@@ -23,12 +23,12 @@ export const stroke: GuideEntry = {
   },
   steps: [
     {
-      ko: "웃어 보게, 두 팔을 들어 보게, 말해 보게 하세요.",
-      en: "Ask them to smile, raise both arms and say a sentence.",
+      ko: "웃어 보고, 두 팔을 들고, 짧은 문장을 말해 보라고 하세요.",
+      en: "Ask them to smile, raise both arms and say a short sentence.",
     },
     {
-      ko: "한쪽이 처지거나 말이 이상하면, 하나뿐이어도 바로 119에 전화하세요.",
-      en: "If one side droops or speech is wrong, call 119 now. One sign is enough.",
+      ko: "한쪽이 처지거나 말이 이상하면 바로 119에 전화하세요. 갑작스러운 심한 두통, 시야 이상, 비틀거림도 마찬가지예요.",
+      en: "Call 119 now if one side droops or speech is wrong. Do the same for a sudden severe headache, change in sight or loss of balance.",
     },
     { ko: "마지막으로 멀쩡했던 시각을 적어 두세요.", en: "Note the last time they were seen well." },
     {
@@ -44,8 +44,10 @@ export const stroke: GuideEntry = {
       en: "Do not give food, drink or medicine, not even aspirin or blood pressure pills.",
     },
     doNot.prickOrDose,
-    doNot.drive,
-    { ko: "자고 나면 낫겠지 하고 기다리지 마세요.", en: "Do not let them sleep it off." },
+    {
+      ko: "나아지기를 기다리거나 직접 운전해 가지 마세요.",
+      en: "Do not wait for it to pass, or drive to the hospital yourself.",
+    },
   ],
   callWhen: [
     callIf.strokeSigns,
@@ -54,7 +56,8 @@ export const stroke: GuideEntry = {
     { ko: "이런 증상이 있다가 사라졌을 때도", en: "Any of these came and then went away" },
   ],
   nextIds: ["recovery-position", "cpr-adult"],
-  source: "St John Ambulance Northern Ireland, First aid tip: strokes",
-  sourceUrl: "https://sjani.org/news/first-aid-tip-strokes",
+  source: "Penn Medicine, If someone is having a stroke: 3 things to do and 3 things not to do",
+  sourceUrl:
+    "https://www.pennmedicine.org/updates/blogs/neuroscience-blog/2019/april/if-someone-is-having-a-stroke-3-things-to-do-and-3-things-not-to-do",
   reviewedOn: "2027-01-07",
 };

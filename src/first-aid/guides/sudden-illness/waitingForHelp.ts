@@ -17,8 +17,8 @@ export const waitingForHelp: GuideEntry = {
     },
     step.loosenClothes,
     {
-      ko: "곁에서 말을 걸며 반응과 숨을 계속 살피세요.",
-      en: "Stay with them, keep talking, and watch their response and breathing.",
+      ko: "곁에서 말을 걸며 반응과 숨을 계속 살피세요. 나빠지면 바로 119에 전화하세요.",
+      en: "Stay with them, keep talking, and watch their response and breathing. Call 119 at once if they get worse.",
     },
     step.sideIfDrowsy,
     step.cprIfNeeded,
@@ -31,7 +31,14 @@ export const waitingForHelp: GuideEntry = {
       en: "Bring their ID and medicines, and tell the staff when it began.",
     },
   ],
-  warnings: [doNot.giveByMouth, doNot.prickOrDose, doNot.drive],
+  warnings: [
+    {
+      ko: "119나 의료진의 안내 없이 물, 음식, 약을 먹이지 마세요.",
+      en: "Do not give food, drink or pills unless 119 or the medical staff say so.",
+    },
+    doNot.prickOrDose,
+    doNot.drive,
+  ],
   callWhen: [
     callIf.hardToBreathe,
     callIf.hardToWake,
@@ -42,7 +49,7 @@ export const waitingForHelp: GuideEntry = {
     },
   ],
   nextIds: ["recovery-position", "cpr-adult"],
-  source: "Mayo Clinic (via RSPP), Shock: First aid",
-  sourceUrl: "https://www.rspp.co.id/dcontent.html?id=ART-20056620&n=Shock:%20First%20aid",
+  source: "Northern Ireland Ambulance Service, What to do before help arrives",
+  sourceUrl: "https://nias.hscni.net/calling-999/what-happens-when-you-call/what-to-do-before-help-arrives/",
   reviewedOn: "2027-01-07",
 };
