@@ -1,5 +1,5 @@
-import { groupBy } from "es-toolkit/array";
-import { once } from "es-toolkit/function";
+import { groupBy, uniq } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
 import Fuse from "fuse.js";
 import { readdirSync } from "node:fs";
 import path from "node:path";
@@ -11,21 +11,21 @@ import { DATA_DIR, rate, readRows } from "./rows";
 
 export type Phrase = { text: string; lang: string; label: string };
 
-/** The settings that did best on the tuning phrases. Without token search, Fuse.js finds little in a sentence. */
-const fuse = once(
-  () =>
-    new Fuse(SYMPTOMS, {
-      keys: ["name.ko", "name.en", "synonyms"],
-      useTokenSearch: true,
-      ignoreLocation: true,
-      threshold: 0.3,
-    }),
-);
+/** The best of a sweep on the tuning phrases: one record a phrase, token search, and a threshold for each language. */
+const FUSE_THRESHOLD = { ko: 0.5, en: 0.2 };
 
-export const searchWithFuse = (text: string) =>
-  fuse()
-    .search(normalize(text), { limit: MAX_SUGGESTIONS })
-    .map(({ item }) => item.id);
+const fuse = memoize((threshold: number) => {
+  const records = SYMPTOMS.flatMap(({ id, name, synonyms }) =>
+    [name.ko, name.en, ...synonyms].map((text) => ({ id, text })),
+  );
+  return new Fuse(records, { keys: ["text"], useTokenSearch: true, ignoreLocation: true, threshold });
+});
+
+export function searchWithFuse(text: string): string[] {
+  const query = normalize(text);
+  const found = fuse(FUSE_THRESHOLD[/[가-힣]/.test(query) ? "ko" : "en"]).search(query);
+  return uniq(found.map(({ item }) => item.id)).slice(0, MAX_SUGGESTIONS);
+}
 
 const searchWithOurs = (text: string) => searchSymptoms(text).map(({ symptomId }) => symptomId);
 

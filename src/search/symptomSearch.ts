@@ -1,6 +1,7 @@
 import { once } from "es-toolkit/function";
 import { SYMPTOMS } from "../catalog";
 import { MAX_SUGGESTIONS } from "../contracts/suggestSymptoms";
+import { normalize } from "./normalize";
 import { createCatalogIndex } from "./symptoms/engine/catalogIndex";
 import { denialsIn, respects } from "./symptoms/engine/denial";
 import { createLexicon } from "./symptoms/engine/lexicon";
@@ -8,7 +9,7 @@ import { quote } from "./symptoms/engine/quote";
 import { rank } from "./symptoms/engine/rank";
 import { createSignFinder } from "./symptoms/engine/signs";
 import { createSpeller } from "./symptoms/engine/speller";
-import { toPassage, wordsOf } from "./symptoms/engine/passage";
+import { splitWords, toPassage } from "./symptoms/engine/passage";
 import { CONCEPTS, SIGNS } from "./symptoms/vocabulary";
 
 export type SymptomMatch = {
@@ -22,7 +23,7 @@ const CHARACTERS_READ = 1500;
 
 const engine = once(() => {
   const signs = createSignFinder(SIGNS);
-  const lexicon = createLexicon(CONCEPTS, signs.expressions);
+  const lexicon = createLexicon(CONCEPTS, signs.expressions, signs.fragments);
   const catalog = createCatalogIndex(SYMPTOMS);
   return { signs, lexicon, catalog, respell: createSpeller([...lexicon.words, ...catalog.words]) };
 });
@@ -34,7 +35,8 @@ export function prepareSearch(): void {
 
 /** The symptoms that a text describes, best first. */
 export function searchSymptoms(text: string): SymptomMatch[] {
-  const typed = wordsOf(text.slice(0, CHARACTERS_READ));
+  const normalized = normalize(text.slice(0, CHARACTERS_READ));
+  const typed = splitWords(normalized);
   if (typed.length === 0) return [];
   const { signs, lexicon, catalog, respell } = engine();
 
@@ -43,8 +45,10 @@ export function searchSymptoms(text: string): SymptomMatch[] {
   const reading = meant.some((word, at) => word !== typed[at]) ? lexicon.read(toPassage(meant)) : asTyped;
 
   const denials = denialsIn(reading);
-  const clues = [...signs.cluesIn(reading), ...catalog.cluesIn(reading)].filter((clue) => respects(denials, clue));
-  return rank(clues, reading)
+  const clues = [...signs.cluesIn(reading), ...catalog.phrasesIn(reading), ...catalog.completionsOf(asTyped)];
+  const undenied = clues.filter(({ spans }) => respects(denials, spans));
+  const mentions = reading.mentions.filter((mention) => respects(denials, [mention]));
+  return rank(undenied, { ...reading, mentions })
     .slice(0, MAX_SUGGESTIONS)
-    .map((clue) => ({ symptomId: clue.symptomId, matched: quote(clue, typed, reading) }));
+    .map((clue) => ({ symptomId: clue.symptomId, matched: quote(clue, normalized, reading) }));
 }

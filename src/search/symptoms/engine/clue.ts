@@ -10,8 +10,8 @@ export const WEIGHT = {
   outranks: 14,
   means: 10,
   phraseInside: 9,
-  startOfName: 7,
   suggests: 6,
+  startOfName: 5.5,
   startOfSynonym: 4.5,
   hints: 3,
 };

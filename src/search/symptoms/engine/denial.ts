@@ -1,48 +1,52 @@
 import type { Span } from "../../crisis/engine/units";
-import { BODY } from "../vocabulary/body";
-import { BEFORE_A_KOREAN_DENIAL, INSIDE_A_DENIED_LIST, AFTER_AN_ENGLISH_DENIAL } from "../vocabulary/grammar";
-import type { Clue } from "./clue";
-import type { Mention, Reading } from "./lexicon";
+import { AFTER_AN_ENGLISH_DENIAL, BEFORE_A_KOREAN_DENIAL, INSIDE_A_DENIED_LIST } from "../vocabulary/grammar";
+import { isBodyPart, type Mention, type Reading } from "./lexicon";
 import { listOf } from "./notation";
 import { overlap } from "./passage";
 
-type Denial = { negation: Span; denied: Span[] };
+/** In "my chest doesn't hurt", "hurt" is denied and "chest" is the subject. */
+type Denial = { negation: Span; denied: Span[]; subject?: Span };
 
 const reachesForward = new Set(listOf(AFTER_AN_ENGLISH_DENIAL));
 const reachesBack = new Set(listOf(BEFORE_A_KOREAN_DENIAL));
-const continuesList = new Set(listOf(INSIDE_A_DENIED_LIST));
+const continuesList = new Set([...listOf(INSIDE_A_DENIED_LIST), ","]);
 
 /** The mentions that a negation reaches, going outwards from it: "no fever or chills", "열이나 기침은 없어요". */
 function reachedFrom(negation: Mention, outwards: Mention[], bridges: Set<string>, { units }: Reading): Mention[] {
-  const reached: Mention[] = [];
-  for (const mention of outwards) {
-    const last = reached.at(-1) ?? negation;
-    const between = units.slice(Math.min(last.end, mention.end), Math.max(last.start, mention.start));
-    if (!between.every(({ spelling }) => (last === negation ? bridges : continuesList).has(spelling))) break;
+  let reached = 0;
+  let awaitsOr = false;
+  for (const [at, mention] of outwards.entries()) {
+    const last = outwards[at - 1] ?? negation;
+    const [earlier, later] = last.start < mention.start ? [last, mention] : [mention, last];
+    const between = units.slice(earlier.end, later.start).map(({ spelling }) => spelling);
+    if (!between.every((word) => (at === 0 ? bridges : continuesList).has(word))) break;
     // "no chest pain" is one thing denied, but "no fever headache" is a list with its comma left out.
-    const earlier = last.start < mention.start ? last : mention;
-    if (last !== negation && between.length === 0 && !earlier.meanings.some(startsACompound)) break;
-    reached.push(mention);
+    if (at > 0 && between.length === 0 && !isBodyPart(earlier) && !isBodyPart(later)) break;
+    // Past a comma, only an "or" shows that the denial goes on: "no fever, cough or rash", but "no fever, cough".
+    awaitsOr = !between.includes("or") && (awaitsOr || between.includes(","));
+    if (!awaitsOr) reached = at + 1;
   }
-  return reached;
+  return outwards.slice(0, reached);
 }
 
-const startsACompound = (meaning: string) => meaning in BODY || meaning === "PAIN";
-
 export function denialsIn(reading: Reading): Denial[] {
-  const { mentions } = reading;
+  const mentions = reading.mentions.filter(({ meanings }) => meanings.some((meaning) => meaning !== "EVERYDAY"));
   return mentions.flatMap((negation, at) => {
     const denied = negation.meanings.includes("DENIES_NEXT")
       ? reachedFrom(negation, mentions.slice(at + 1), reachesForward, reading)
       : negation.meanings.includes("DENIES_PREVIOUS")
         ? reachedFrom(negation, mentions.slice(0, at).reverse(), reachesBack, reading)
         : [];
-    return denied.length > 0 ? [{ negation, denied }] : [];
+    if (denied.length === 0) return [];
+    const before = mentions.slice(0, at).findLast((mention) => !denied.includes(mention));
+    return { negation, denied, subject: before && isBodyPart(before) ? before : undefined };
   });
 }
 
 /** A clue takes a denial whole or not at all: "no appetite" is a complaint, and the "fever" of "no fever" is not. */
-export function respects(denials: Denial[], { spans }: Clue): boolean {
-  const uses = (span: Span) => spans.some((own) => overlap(own, span));
-  return denials.every(({ negation, denied }) => uses(negation) === denied.some(uses));
+export function respects(denials: Denial[], spans: Span[]): boolean {
+  const uses = (span?: Span) => !!span && spans.some((own) => overlap(own, span));
+  return denials.every(({ negation, denied, subject }) =>
+    uses(negation) ? uses(denied[0]) : !denied.some(uses) && !(spans.length === 1 && uses(subject)),
+  );
 }

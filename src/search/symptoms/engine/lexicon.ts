@@ -1,19 +1,24 @@
 import { createDictionary, type Word } from "../../crisis/engine/dictionary";
-import { isHangul } from "../../crisis/engine/korean";
+import { bySound, isHangul } from "../../crisis/engine/korean";
 import type { Span } from "../../crisis/engine/units";
+import { BODY } from "../vocabulary/body";
 import { FILLERS, JOINING_SYLLABLES, PARTICLE_STARTS } from "../vocabulary/grammar";
 import { listOf, slotsOf } from "./notation";
-import type { Passage } from "./passage";
+import type { Passage, PlacedUnit } from "./passage";
 
 /** A stretch of the text, with every concept and expression that it stands for. */
 export type Mention = Span & { meanings: string[] };
-export type Reading = Passage & { mentions: Mention[] };
+export type Reading = Passage & { mentions: Mention[]; fragments: Mention[] };
 
-type Entry = { meaning: string; rest: string[][] };
+type Entry = { meaning: string; isFragment: boolean; rest: string[][] };
 
 const MOST_FILLERS_IN_A_ROW = 3;
+/** More syllables than this in a row are several words typed without spaces. */
+const LONGEST_KOREAN_WORD = 6;
 
 const fillers = new Set(listOf(FILLERS));
+
+export const isBodyPart = ({ meanings }: Mention) => meanings.some((meaning) => meaning in BODY);
 
 /** Where the remaining words of an expression end if they come next, or else -1. */
 function endOf(rest: string[][], wordsAt: Word[][], at: number, fillersLeft = MOST_FILLERS_IN_A_ROW): number {
@@ -28,57 +33,72 @@ function endOf(rest: string[][], wordsAt: Word[][], at: number, fillersLeft = MO
   return end;
 }
 
+/** The "인데" of "학생인데" only sounds like "인대". */
+const onlySoundsLike = ({ listed, start, end }: Word, units: PlacedUnit[]) =>
+  units
+    .slice(start, end)
+    .some(
+      ({ text, spelling }, at) => at < listed.length && spelling !== listed[at] && text === bySound(listed.charAt(at)),
+    );
+
 /** Tells a Korean word from an accident of spelling, such as the 배 of 택배 or the 이명 of "이 명치". */
-function isRealWord({ units }: Passage, wordsAt: Word[][], word: Word, followsMention: boolean): boolean {
+function isRealWord({ units, words }: Passage, wordsAt: Word[][], word: Word, followsMention: boolean): boolean {
   const [before, first, next] = [units[word.start - 1], units[word.start], units[word.end]];
   if (!first || !isHangul(word.listed)) return true;
   const endsWell = !next || next.startsWord || PARTICLE_STARTS.includes(next.spelling) || !!wordsAt[word.end]?.length;
 
   if (first.word !== units[word.end - 1]?.word) return first.startsWord && (word.end - word.start > 2 || endsWell);
-  if (word.listed.length > 1) return true;
-  const runsOn = followsMention || JOINING_SYLLABLES.includes(before?.spelling ?? "");
+  if (word.end - word.start > 1) return first.startsWord || !onlySoundsLike(word, units);
+  const isUnspaced = (words[first.word]?.text.length ?? 0) > LONGEST_KOREAN_WORD;
+  const runsOn = isUnspaced || followsMention || JOINING_SYLLABLES.includes(before?.spelling ?? "");
   const startsWell = first.startsWord || (runsOn && !PARTICLE_STARTS.includes(first.spelling));
-  return first.spelling === word.listed && startsWell && endsWell;
+  const isVerb = word.listed.length > 1;
+  return startsWell && (isVerb || (first.spelling === word.listed && endsWell));
 }
 
-/** Reads a text as mentions of concepts. The longest expression wins, so "blood pressure" is not about blood. */
-export function createLexicon(concepts: Record<string, string>, expressions: string[]) {
+/**
+ * Reads a text as mentions of concepts. The longest expression wins, so "blood pressure" is not about blood.
+ * `fragments` mean nothing alone, so they hide nothing: the "hurts me" of "my back hurts me" is still a pain.
+ */
+export function createLexicon(concepts: Record<string, string>, expressions: string[], fragments: string[]) {
   const entriesByFirstWord = new Map<string, Entry[]>();
   const words = new Set(fillers);
 
-  function add(expression: string, meaning: string) {
+  function add(expression: string, meaning: string, isFragment = false) {
     const slots = slotsOf(expression);
-    const entry = { meaning, rest: slots.slice(1) };
+    const entry = { meaning, isFragment, rest: slots.slice(1) };
     for (const word of slots[0] ?? []) entriesByFirstWord.set(word, [entry].concat(entriesByFirstWord.get(word) ?? []));
-    for (const word of slots.flat()) words.add(word);
+    for (const slot of slots) for (const word of slot) words.add(word);
   }
   for (const [concept, list] of Object.entries(concepts)) for (const entry of listOf(list)) add(entry, concept);
   for (const expression of expressions) add(expression, expression);
+  for (const fragment of fragments) add(fragment, fragment, true);
   const lookUp = createDictionary(words);
 
-  function longestAt(passage: Passage, wordsAt: Word[][], start: number, followsMention: boolean): Mention {
-    let longest: Mention = { start, end: start + 1, meanings: [] };
-    for (const word of wordsAt[start] ?? []) {
-      const entries = entriesByFirstWord.get(word.listed);
-      if (!entries || !isRealWord(passage, wordsAt, word, followsMention)) continue;
-      for (const { meaning, rest } of entries) {
-        const end = endOf(rest, wordsAt, word.end);
-        if (end > longest.end) longest = { start, end, meanings: [] };
-        if (end === longest.end) longest.meanings.push(meaning);
-      }
-    }
-    return longest;
+  function entriesAt(passage: Passage, wordsAt: Word[][], start: number, followsMention: boolean) {
+    return (wordsAt[start] ?? [])
+      .filter((word) => entriesByFirstWord.has(word.listed) && isRealWord(passage, wordsAt, word, followsMention))
+      .flatMap(({ listed, end }) =>
+        (entriesByFirstWord.get(listed) ?? []).map((entry) => ({ entry, end: endOf(entry.rest, wordsAt, end) })),
+      )
+      .filter(({ end }) => end > start);
   }
 
   function read(passage: Passage): Reading {
     const wordsAt = lookUp(passage.units);
-    const mentions: Mention[] = [];
+    const reading: Reading = { ...passage, mentions: [], fragments: [] };
     for (let start = 0; start < passage.units.length;) {
-      const mention = longestAt(passage, wordsAt, start, mentions.at(-1)?.end === start);
-      if (mention.meanings.length > 0) mentions.push(mention);
-      start = mention.end;
+      const found = entriesAt(passage, wordsAt, start, reading.mentions.at(-1)?.end === start);
+      const whole = found.filter(({ entry }) => !entry.isFragment);
+      const longest = Math.max(start + 1, ...whole.map(({ end }) => end));
+      const meanings = whole.filter(({ end }) => end === longest).map(({ entry }) => entry.meaning);
+      if (meanings.length > 0) reading.mentions.push({ start, end: longest, meanings });
+      for (const { entry, end } of found) {
+        if (entry.isFragment && end >= longest) reading.fragments.push({ start, end, meanings: [entry.meaning] });
+      }
+      start = longest;
     }
-    return { ...passage, mentions };
+    return reading;
   }
 
   return { words, read };

@@ -1,8 +1,5 @@
 import { bySound, isHangul } from "../../crisis/engine/korean";
 import type { Span, Unit } from "../../crisis/engine/units";
-import { normalize } from "../../normalize";
-import { CLAUSE_ENDINGS } from "../vocabulary/grammar";
-import { listOf } from "./notation";
 
 /** A Korean syllable, an English word, a number or a mark, with the index of its word and its place in the text. */
 export type PlacedUnit = Unit & { spelling: string; word: number; place: number };
@@ -16,20 +13,19 @@ const HALF_NEAR = 6;
 const FAR_APART = 0.45;
 
 const WORD = /[가-힣]+|[a-z]+(?:'[a-z]+)*|\d+(?:\.\d+)?|[.,!?;]+/g;
-const CONTRACTION = /'(?:s|m|re|ve|ll|d)$|'/g;
-
-const clauseEndings = new Set(listOf(CLAUSE_ENDINGS));
+const CONTRACTION = /['’](?:(?:s|m|re|ve|ll|d)\b)?/g;
+const CLAUSE_END = /.[고데며]$|[^에]서$|지만$|^(?:but|because|although|though|however|also|plus)$/;
+/** Korean is often typed without full stops. */
+const SENTENCE_END = /.요$|니다$/;
 
 export const isMark = (word: string) => ".,!?;".includes(word.charAt(0));
 export const splitWords = (normalized: string): string[] => normalized.match(WORD) ?? [];
-export const wordsOf = (text: string) => splitWords(normalize(text));
 /** "son's" → "son", "can't" → "cant". */
 export const withoutApostrophe = (word: string) => word.replace(CONTRACTION, "");
 
 function pauseAfter(word: string): number {
-  if (isMark(word)) return word === "," ? WIDTH.clauseEnd : WIDTH.sentenceEnd;
-  const endsInConnective = word.length > 1 && clauseEndings.has(word.slice(-1)) && !word.endsWith("에서");
-  return (isHangul(word) ? endsInConnective : clauseEndings.has(word)) ? WIDTH.clauseEnd : 0;
+  if (word === "," || CLAUSE_END.test(word)) return WIDTH.clauseEnd;
+  return isMark(word) || SENTENCE_END.test(word) ? WIDTH.sentenceEnd : 0;
 }
 
 export function toPassage(typed: string[]): Passage {
@@ -68,7 +64,3 @@ export function distance({ units }: Passage, a: Span, b: Span): number {
 
 /** How surely words this far apart belong together, up to 1. */
 export const nearness = (words: number) => FAR_APART + (1 - FAR_APART) / (1 + (words / HALF_NEAR) ** 2);
-
-/** A text of a few words is a search term, where every word is meant; a longer one is a story. */
-export const isTerse = ({ units }: Passage, words = 3) =>
-  (units.findLast(({ text }) => !isMark(text))?.place ?? 0) < words;

@@ -1,30 +1,37 @@
 import { groupBy } from "es-toolkit/array";
 import type { Span } from "../../crisis/engine/units";
-import { CIRCUMSTANCES, OFTEN_SECONDARY } from "../vocabulary/circumstances";
+import { CIRCUMSTANCES, MOST_COMMON, OFTEN_SECONDARY } from "../vocabulary/circumstances";
 import type { Clue } from "./clue";
-import type { Reading } from "./lexicon";
-import { isTerse, overlap } from "./passage";
+import { isBodyPart, type Reading } from "./lexicon";
+import { overlap } from "./passage";
 
 /** What a clue loses when a stronger clue for another symptom has used all its words. */
 const EXPLAINED_AWAY = 0.45;
 /** What a further clue, from other words, adds to a symptom's best. */
 const SUPPORT = 0.2;
 /** People name their main complaint first. The last words of a text are worth this much less. */
-const SAID_LAST = 0.15;
-const SECONDARY = 0.88;
+const SAID_LAST = 0.2;
+const SECONDARY = 0.82;
+const COMMON = { whileTyping: 1.35, inATie: 1.02 };
 const CIRCUMSTANCE = { named: 1.3, absent: 0.5 };
-/** A story has to say more than a search term before anything is suggested. */
-const LEAST_TO_LEAD = { terse: 2, story: 4.2 };
-const LEAST_TO_FOLLOW = 1;
+/** Hints alone suggest nothing, unless the text is a single word or is plainly about the body. */
+const MORE_THAN_HINTS = 3.9;
+const LEAST_WORTH_SHOWING = 1;
 
 const strongestFirst = (clues: Clue[]) => [...clues].sort((a, b) => b.weight - a.weight);
 const scaled = (clue: Clue, by: number): Clue => ({ ...clue, weight: clue.weight * by });
 const shareUsed = (spans: Span[], used: Span[]) =>
   spans.filter((span) => used.some((other) => overlap(span, other))).length / spans.length;
 
+const namesTheBody = ({ mentions }: Reading) =>
+  mentions.some((mention) => isBodyPart(mention) && !mention.meanings.includes("HOMONYM"));
+
 function byProminence(clue: Clue, { units }: Reading): Clue {
+  const isCommon = MOST_COMMON.includes(clue.symptomId);
+  if (clue.phrase) return scaled(clue, isCommon ? COMMON.whileTyping : 1);
   const lateness = Math.min(...clue.spans.map(({ start }) => start)) / units.length;
-  return scaled(clue, (1 - SAID_LAST * lateness) * (OFTEN_SECONDARY.includes(clue.symptomId) ? SECONDARY : 1));
+  const standing = OFTEN_SECONDARY.includes(clue.symptomId) ? SECONDARY : isCommon ? COMMON.inATie : 1;
+  return scaled(clue, (1 - SAID_LAST * lateness) * standing);
 }
 
 /** In "my belly hurts and my head spins", the belly takes "hurts", which leaves little for a headache. */
@@ -64,8 +71,9 @@ function combine(clues: Clue[]): Clue[] {
 
 /** The best clue of each symptom worth suggesting, likeliest first. */
 export function rank(clues: Clue[], reading: Reading): Clue[] {
-  const weighed = inCircumstances(explainAway(clues), reading).map((clue) => byProminence(clue, reading));
+  const weighed = inCircumstances(explainAway(clues.map((clue) => byProminence(clue, reading))), reading);
   const ranked = strongestFirst(Object.values(groupBy(weighed, ({ symptomId }) => symptomId)).flatMap(combine));
-  const isConvincing = (ranked[0]?.weight ?? 0) >= LEAST_TO_LEAD[isTerse(reading) ? "terse" : "story"];
-  return isConvincing ? ranked.filter(({ weight }) => weight >= LEAST_TO_FOLLOW) : [];
+  const isConvincing =
+    (ranked[0]?.weight ?? 0) >= MORE_THAN_HINTS || reading.words.length === 1 || namesTheBody(reading);
+  return isConvincing ? ranked.filter(({ weight }) => weight >= LEAST_WORTH_SHOWING) : [];
 }

@@ -1,9 +1,11 @@
-import { minBy, uniq } from "es-toolkit/array";
+import { difference, minBy, partition, uniq } from "es-toolkit/array";
+import { BODY } from "../vocabulary/body";
+import { FUNCTIONS } from "../vocabulary/functions";
 import { STRENGTHS, type Signs } from "../vocabulary/notation";
 import { WEIGHT, type Clue } from "./clue";
-import type { Mention, Reading } from "./lexicon";
+import { isBodyPart, type Mention, type Reading } from "./lexicon";
 import { isConcept, listOf, partsOf, type Part } from "./notation";
-import { distance, nearness } from "./passage";
+import { distance, nearness, overlap } from "./passage";
 
 type Sign = { symptomId: string; weight: number; parts: Part[] };
 
@@ -11,11 +13,23 @@ type Sign = { symptomId: string; weight: number; parts: Part[] };
 const CLOSE = 2;
 /** Each further part makes a sign more particular: "blood + stool" says more than "stool". */
 const BONUS_PER_PART = 0.08;
+const BELONGS_ELSEWHERE = 0.75;
 
 function indexBy<Item>(items: Item[], keysOf: (item: Item) => string[]): Map<string, Item[]> {
   const index = new Map<string, Item[]>();
   for (const item of items) for (const key of keysOf(item)) index.set(key, (index.get(key) ?? []).concat([item]));
   return index;
+}
+
+const expressionsIn = (signs: Sign[]) =>
+  uniq(signs.flatMap(({ parts }) => parts.flatMap(({ anyOf }) => anyOf))).filter((name) => !isConcept(name));
+
+/** In "배가 아파요 생리는 끝났고요", the pain is the belly's and not the period's. */
+function belongsElsewhere([subject, ...rest]: Mention[], reading: Reading): boolean {
+  const sensation = rest[0];
+  if (!sensation || !subject?.meanings.some((meaning) => meaning in BODY || meaning in FUNCTIONS)) return false;
+  const rivals = reading.mentions.filter((other) => isBodyPart(other) && other !== subject && !rest.includes(other));
+  return rivals.some((rival) => distance(reading, rival, sensation) + CLOSE < distance(reading, subject, sensation));
 }
 
 /** Follows a sign from a mention of its first part to the nearest mention of each next part. */
@@ -25,13 +39,16 @@ function follow({ symptomId, weight, parts }: Sign, first: Mention, reading: Rea
   for (const { anyOf, mustBeClose } of parts.slice(1)) {
     const anchors = mustBeClose ? spans.slice(-1) : spans;
     const away = (mention: Mention) => Math.min(...anchors.map((anchor) => distance(reading, anchor, mention)));
-    const candidates = anyOf.flatMap((meaning) => said.get(meaning) ?? []).filter((found) => !spans.includes(found));
+    const candidates = anyOf
+      .flatMap((meaning) => said.get(meaning) ?? [])
+      .filter((found) => !spans.some((span) => overlap(span, found)));
     const nearest = minBy(candidates, away);
     if (!nearest || (mustBeClose && away(nearest) > CLOSE)) return [];
     apart += away(nearest);
     spans.push(nearest);
   }
-  return [{ symptomId, spans, weight: weight * nearness(apart) * (1 + BONUS_PER_PART * (spans.length - 1)) }];
+  const sureness = nearness(apart) * (belongsElsewhere(spans, reading) ? BELONGS_ELSEWHERE : 1);
+  return [{ symptomId, spans, weight: weight * sureness * (1 + BONUS_PER_PART * (spans.length - 1)) }];
 }
 
 /** Finds the vocabulary's signs, such as a body part near a sensation, among a text's mentions. */
@@ -46,17 +63,18 @@ export function createSignFinder(vocabulary: Signs) {
     ),
   );
   const signsStartingWith = indexBy(signs, ({ parts }) => parts[0]?.anyOf ?? []);
-  const meanings = uniq(signs.flatMap(({ parts }) => parts.flatMap(({ anyOf }) => anyOf)));
+  const [alone = [], inPairs = []] = partition(signs, ({ parts }) => parts.length === 1).map(expressionsIn);
 
   function cluesIn(reading: Reading): Clue[] {
-    const said = indexBy(reading.mentions, (mention) => mention.meanings);
+    const mentions = [...reading.mentions, ...reading.fragments];
+    const said = indexBy(mentions, ({ meanings }) => meanings);
     const isSaid = ({ anyOf }: Part) => anyOf.some((meaning) => said.has(meaning));
-    return reading.mentions.flatMap((mention) =>
+    return mentions.flatMap((mention) =>
       uniq(mention.meanings.flatMap((meaning) => signsStartingWith.get(meaning) ?? []))
         .filter(({ parts }) => parts.every(isSaid))
         .flatMap((sign) => follow(sign, mention, reading, said)),
     );
   }
 
-  return { expressions: meanings.filter((meaning) => !isConcept(meaning)), cluesIn };
+  return { expressions: alone, fragments: difference(inPairs, alone), cluesIn };
 }

@@ -3,11 +3,12 @@ import { memoize } from "es-toolkit/function";
 import SearchableMap from "minisearch/SearchableMap";
 import { isHangul } from "../../crisis/engine/korean";
 import type { Reading } from "./lexicon";
-import { isTerse, overlap } from "./passage";
+import { overlap } from "./passage";
 import { stemOf, toLetters } from "./terms";
 
 /** The fewest letters in which one slip, and two, are forgiven. A story has too many innocent words to be lenient. */
 const SHORTEST_WITH_SLIPS = { terse: [5, 7], story: [7, 10] };
+const MOST_WORDS_WHEN_TERSE = 3;
 const SHORTEST_WITH_A_FUMBLE = 4;
 const MOST_EDITS = 2;
 
@@ -44,7 +45,7 @@ export function createSpeller(knownWords: string[]): (reading: Reading) => strin
   }
 
   return (reading) => {
-    const shortest = SHORTEST_WITH_SLIPS[isTerse(reading) ? "terse" : "story"];
+    const shortest = SHORTEST_WITH_SLIPS[reading.words.length <= MOST_WORDS_WHEN_TERSE ? "terse" : "story"];
     return reading.words.map((word) =>
       reading.mentions.some((mention) => overlap(mention, word)) ? word.text : correct(word.text, shortest),
     );

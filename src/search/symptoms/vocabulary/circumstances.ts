@@ -28,4 +28,36 @@ export const CIRCUMSTANCES: Circumstance[] = [
 ];
 
 /** These come along with many complaints, so they give way to another that is named beside them. */
-export const OFTEN_SECONDARY = ["fatigue", "insomnia", "anxiety", "loss-of-appetite", "itching", "body-aches"];
+export const OFTEN_SECONDARY = [
+  "fatigue",
+  "insomnia",
+  "anxiety",
+  "loss-of-appetite",
+  "itching",
+  "body-aches",
+  "joint-pain",
+  "boil-or-lump",
+  "common-cold",
+  "medicine-side-effect",
+];
+
+/** These win a tie, and come first while a word is half typed. */
+export const MOST_COMMON = [
+  "fever",
+  "common-cold",
+  "headache",
+  "dizziness",
+  "red-eye",
+  "ear-pain",
+  "runny-stuffy-nose",
+  "sore-throat",
+  "toothache",
+  "chest-pain",
+  "shortness-of-breath",
+  "cough",
+  "abdominal-pain",
+  "nausea-vomiting",
+  "diarrhea",
+  "back-pain",
+  "rash",
+];

@@ -1,6 +1,6 @@
-import { BODY } from "./body";
+import { BODY, SIDES } from "./body";
 import { EVENTS } from "./events";
-import { EVERYDAY } from "./everyday";
+import { EVERYDAY, HOMONYM } from "./everyday";
 import { FUNCTIONS } from "./functions";
 import { NEGATIONS } from "./grammar";
 import type { Signs } from "./notation";
@@ -14,14 +14,25 @@ import { LIMBS_AND_SKIN } from "./signs/limbs-skin";
 import { PELVIS_AND_CHILDREN } from "./signs/pelvis-children";
 import { WHOLE_BODY } from "./signs/whole-body";
 
-export const CONCEPTS = { ...BODY, ...FUNCTIONS, ...SENSATIONS, ...EVENTS, ...PEOPLE, ...NEGATIONS, EVERYDAY };
+export const CONCEPTS = {
+  ...BODY,
+  ...SIDES,
+  ...FUNCTIONS,
+  ...SENSATIONS,
+  ...EVENTS,
+  ...PEOPLE,
+  ...NEGATIONS,
+  EVERYDAY,
+  HOMONYM,
+};
 
+/** Of two symptoms with equal signs, the one listed first leads. */
 export const SIGNS: Signs = {
+  ...LIMBS_AND_SKIN,
+  ...EYES_EARS_NOSE_MOUTH,
   ...HEAD_AND_MIND,
   ...CHEST_AND_BELLY,
   ...WHOLE_BODY,
-  ...EYES_EARS_NOSE_MOUTH,
-  ...LIMBS_AND_SKIN,
   ...PELVIS_AND_CHILDREN,
   ...INJURIES_AND_EXPOSURE,
 };

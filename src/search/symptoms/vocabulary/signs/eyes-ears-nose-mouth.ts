@@ -2,7 +2,7 @@ import type { Signs } from "../notation";
 
 export const EYES_EARS_NOSE_MOUTH: Signs = {
   "red-eye": {
-    means: `충혈, 눈곱, 눈꼽, 결막염, 눈병, bloodshot, conjunctivitis, pinkeye
+    means: `충혈, 눈곱, 눈꼽, 결막염, 눈병, bloodshot, conjunctivitis, pinkeye, 토끼눈
       EYE + RED | 충혈 | 핏줄 | 실핏줄 | 핏발 | BLOOD | PUS | DISCHARGE | INFLAMED | crusty | sticky | goopy
         | glued | stuck shut/together`,
     hints: "EYE",
@@ -15,9 +15,12 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     hints: "EYE",
   },
   "blurred-vision": {
+    outranks: `vision | sight | eyesight + foggy | BLURRY
+      SEE & NOT + clearly | properly | well | far | 멀리 | 선명`,
     means: `복시, 침침, 노안, blurry, blurred, blurriness, diplopia
       SEE | EYE + BLURRY
-      시력 + LOW | 저하 | 나빠지다`,
+      시력 + LOW | 저하 | 나빠지다
+      look | appear | seem & BLURRY`,
     suggests: `SEE & NOT
       vision | eyesight | visual + UNWELL | change | worse | disturbance`,
     hints: "EYE, vision, 시력",
@@ -37,8 +40,10 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       SEE & spots | dots | speck | stars`,
   },
   "itchy-dry-eyes": {
+    outranks: "EYE + 모래 + 것처럼 | 듯",
     means: `안구건조, 인공눈물
-      EYE + ITCH | DRY | BURNING | 눈물 | 시리다 | 피로 | 비비다 | watery | water | scratchy | tired`,
+      EYE + ITCH | DRY | BURNING | 눈물 | 시리다 | 피로 | 비비다 | watery | water | scratchy | tired
+      EYE + sandpaper | 까끌 | 깔깔 | tear`,
     hints: "EYE",
   },
   stye: {
@@ -74,17 +79,25 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     suggests: "EAR + 터지다 | 축축 | burst | wet",
   },
   "hearing-loss": {
-    means: `난청, 귀지, 귀먹다, deaf, deafness, earwax, wax
+    outranks: `가는귀
+      볼륨 | 소리 | volume + 키우다 | 높이다 | turn up
+      EAR + 물 들어가다/차다 | water in + 먹먹 | 멍멍 | BLOCKED | muffled`,
+    means: `난청, 귀지, 귀먹다, deaf, deafness, earwax, wax, muffled, hard of hearing, 되묻다
       HEAR & NOT | LOW | LESS | muffled
       EAR + BLOCKED | 먹먹 | 멍멍 | 멍하다 | 어둡다 | muffled | full | underwater
-      EAR + HEAR & NOT`,
+      EAR + HEAR & NOT
+      ask + repeat
+      말소리 + 웅웅 | 작게
+      EAR + 물 들어가다/차다 | water in`,
     hints: "EAR",
   },
   tinnitus: {
     outranks: "EAR & NOISE",
     means: `이명, 귀울림, 삐 소리, tinnitus, high pitched
-      EAR + NOISE`,
+      EAR + NOISE
+      EAR + cricket | static | 귀뚜라미 | beep | whistle`,
     suggests: "ringing, buzzing",
+    hints: "EAR",
   },
   "object-in-ear-or-nose": {
     outranks: "EAR | NOSE + OBJECT | INSECT | 휴지 | 뭐 | 뭘 | something + WENT_IN | STUCK | crawl | up",
@@ -92,8 +105,10 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       EAR | NOSE & 들어가다 | 넣다 | stuck`,
   },
   "runny-stuffy-nose": {
+    outranks: "NOSE + BREATH & NOT",
     means: `콧물, 코막힘, 비염, 재채기, 훌쩍, 코맹맹, 후비루, sneeze, snot, snotty, rhinitis, hay fever, hayfever
-      sniffle, postnasal, congestion, congested, stuffed/bunged up
+      sniffle, postnasal, congestion, congested, stuffed/bunged up, blow nose, 코 풀다, 코찔찔, 냄새 못 맡다
+      후각, sense of smell
       NOSE + BLOCKED | ITCH | 흐르다 | 줄줄 | runny | run | drip | stream`,
     hints: "NOSE, 코감기, sinus",
   },
@@ -102,10 +117,12 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     means: `누런/노란 콧물/코
       FACE | NOSE + PAIN | TIGHT`,
     suggests: "TIGHT + behind eye | forehead",
+    hints: "FACE, NOSE",
   },
   nosebleed: {
     outranks: `코피, nosebleed, epistaxis
-      NOSE & BLOOD`,
+      NOSE & BLOOD
+      blow nose | 코 풀다 + BLOOD`,
     means: "NOSE + BLOOD",
     hints: "NOSE",
   },
@@ -113,24 +130,30 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     outranks: "THROAT + PAIN | BURNING + SWALLOW | 침",
     means: `인후통, 인후염, 편도염, 편도선염, 인두염, 목감기, tonsillitis, strep, pharyngitis
       THROAT + PAIN | BURNING | SWOLLEN | INFLAMED | 칼칼 | 깔깔 | 까끌 | 컬컬 | scratchy | glass
-      SWALLOW + PAIN | BURNING`,
+      SWALLOW + PAIN | BURNING
+      throat | tonsil | 목구멍 | 편도 + soar | RED`,
     suggests: `THROAT + ITCH | DRY | UNWELL | tickle
       THROAT + COUGH | PHLEGM | 감기 | 콧물 | 열`,
     hints: "THROAT",
   },
   hoarseness: {
     means: `목 쉬다/잠기다, 쉰 소리/목소리, 후두염, 성대결절, hoarse, hoarseness, laryngitis, raspy, croaky, husky
+      whisper, frog in throat, croak
       VOICE + NOT | 쉬다 | 쉬었 | 잠기다 | 갈라지다 | 변하다 | 가다 | 허스키 | 걸걸 | 이상하다 | gone
         | is/has gone | crack | rough | weak | whisper`,
     hints: "VOICE",
   },
   "trouble-swallowing": {
-    means: `연하곤란, dysphagia, lump in throat
+    outranks: "THROAT + STUCK + 느낌이 | 느낌 | 이물감 | feeling | sensation",
+    means: `안 넘어가다, 연하곤란, dysphagia, lump in throat
       SWALLOW & NOT
       wont/not/doesnt go down + EAT
       EAT | 알약 | pill + STUCK | stick + THROAT | CHEST
-      THROAT + 이물감 | 매핵기`,
-    suggests: `SWALLOW + PAIN | UNWELL
+      THROAT + 이물감 | 매핵기
+      EAT + STUCK + down | 내려가다
+      EAT | pill | tablet + get down + NOT`,
+    suggests: `밥 안 넘어가다
+      SWALLOW + PAIN | UNWELL
       THROAT + STUCK | TIGHT | BLOCKED`,
   },
   "bone-in-throat": {
@@ -144,6 +167,7 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
   toothache: {
     means: `치통, 충치, 치수염, 이 아프다/시리다/쑤시다, toothache, cavity
       TOOTH + PAIN | INFLAMED | 썩다 | 찌릿 | sensitive | sensitivity | abscess | hole | rotten`,
+    suggests: "CHEW + PAIN",
     hints: "TOOTH, 치과, dentist",
   },
   "dental-injury": {
@@ -162,13 +186,16 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     outranks: `구내염, 혓바늘, 입병, 아구창, canker, cold sore, canker sore
       MOUTH | LIP + ULCER | BLISTER`,
     means: `MOUTH + PAIN | BURNING | SPOTS | INFLAMED | 하얗다 | white
-      LIP + 부르트다 | 트다 | 갈라지다 | crack`,
-    hints: "MOUTH, ULCER",
+      LIP + 부르트다 | 트다 | 갈라지다 | crack
+      LIP + sore | 하얗다 | 염증
+      MOUTH | LIP + 구멍 | hole`,
+    hints: "MOUTH, ULCER, LIP",
   },
   "jaw-pain": {
     means: `턱관절, 이갈이, tmj, lockjaw, bruxism, grind/clench teeth, teeth grinding/clenching
       JAW + PAIN | STIFF | CLICK | TIGHT | 빠지다 | clench | lock | stuck
       MOUTH + 벌어지다 | 벌리다 | 다물어지다 | open & NOT`,
+    suggests: "CHEW + PAIN | CLICK",
     hints: "JAW",
   },
 };

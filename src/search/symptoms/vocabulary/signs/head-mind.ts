@@ -4,25 +4,37 @@ export const HEAD_AND_MIND: Signs = {
   headache: {
     means: `두통, 편두통, 지끈, 골 때리다, headache, migraine, migrane, cephalgia
       HEAD + PAIN | TIGHT | 깨지다 | 터지다 | 띵 | 띵하다 | 울리다 | 찌릿 | 찡하다 | burst | explode | split
-        | pound | bang | thump`,
+        | pound | bang | thump
+      HEAD + 피 쏠리다`,
     suggests: "HEAD + UNWELL",
     hints: "HEAD",
   },
   dizziness: {
+    outranks: "일어나다 | 일어서다 | stand up + 캄캄 | 깜깜 | 핑 | 하얘지다 | go black",
     means: `어지럽다, 어지럼, 어지러움, 어질, 어찔, 아찔, 현기증, 빙빙, 빙글, 핑 돌다, 핑핑, 이석증, 메니에르, 휘청
       비틀거리다, 비틀비틀, 천장/세상/하늘/머리 돌다, dizzy, dizziness, vertigo, lightheaded, lightheadedness
       light headed/headedness/head, woozy, giddy, spin, unsteady, wobbly, off balance, head rush, equilibrium
-      feel/felt faint
+      feel/felt faint, 붕 뜨다, 한쪽 쏠리다, 땅/바닥 꺼지다/흔들리다/울렁, 배 탄 것/거/듯, 쓰러질 것/거/듯
+      going/about/gonna to faint/pass, might/nearly/almost faint, might/nearly/almost pass out
+      going/about to pass out, on boat, like drunk, sea legs, 몸 돌다, 도는 것/거/느낌, unbalanced, imbalance
+      disequilibrium, 평형
       중심 | 균형 | balance | coordination & NOT
-      HEAD + swim`,
+      HEAD + swim
+      room/world/everything/ceiling + spin | round | tilt | sway | moving
+      HEAD & 핑 | 돌다`,
     suggests: `빈혈, 저혈압, 멀미, anemia, balance, sway, stagger
       BLOOD_PRESSURE + LOW`,
+    hints: "HEAD, faint, 기절, 실신",
   },
   fainting: {
     outranks: `기절, 실신, 졸도, 혼절, 까무러치다, 정신/의식 잃다, fainted, fainting, syncope, pass/black out
       lost/lose consciousness, loss of consciousness`,
-    means: "쓰러지다, faint, blackout, collapse, keel over",
-    suggests: `went black
+    means: `쓰러지다, faint, blackout, collapse, keel over
+      next thing + floor | ground
+      woke | came to + on floor/ground
+      next thing + on floor/ground`,
+    suggests: `went black, 쓰러질 것/거/듯, going/about/gonna to faint/pass, might/nearly/almost faint
+      might/nearly/almost pass out, going/about to pass out
       눈앞 + 캄캄 | 깜깜 | 하얘지다 | 노래지다`,
   },
   confusion: {
@@ -34,12 +46,14 @@ export const HEAD_AND_MIND: Signs = {
       make sense | recognize | recognise | think straight/clearly | know where & NOT`,
     suggests: `멍하다, 정신 없다, 헷갈리다
       집중 | concentrate | concentration | focus | thinking & NOT`,
+    hints: "치매, memory, dementia",
   },
   seizure: {
     outranks: `뇌전증, 간질, 열성 경련, 열경련, 경기 하다/일으키다, 거품 물다, seizure, convulsion, convulse, epilepsy
       epileptic, seizing, had/having fit, foaming
       EYE + 뒤집히다 | 돌아가다 | roll back
-      WHOLE_BODY | CHILD + 경련`,
+      WHOLE_BODY | CHILD + 경련
+      STIFF + SHAKE + LIMB | WHOLE_BODY | EYE`,
     means: `발작, fitting
       WHOLE_BODY + jerk
       STIFF + SHAKE`,
@@ -49,7 +63,9 @@ export const HEAD_AND_MIND: Signs = {
     outranks: `편마비, 반신마비, 반신불수, 뇌졸중, 뇌졸증, 중풍, 뇌경색, 풍 오다/맞다, stroke, hemiplegia, tia
       ONE_SIDE + WEAK`,
     means: `LEFT_OR_RIGHT + WEAK
-      ONE_SIDE | LEFT_OR_RIGHT + MOVE & NOT
+      ONE_SIDE + MOVE & NOT
+      LEFT_OR_RIGHT & ARM | LEG + 움직이다 | move & NOT
+      왼팔 | 오른팔 + 움직이다 & NOT
       ARM | HAND + WEAK`,
     suggests: `마비, paralysis, 떨어뜨리다, keep dropping
       LEG + WEAK
@@ -59,7 +75,8 @@ export const HEAD_AND_MIND: Signs = {
     outranks: "어눌, 실어증, 구음장애, 혀 꼬이다/꼬부라지다/굳다, slur, aphasia, garbled",
     means: `stutter, stammer, mumble
       SPEAK & NOT | 꼬이다 | 새다 | 더듬다 | 뭉개지다 | 이상하다 | 부정확 | 둔하다 | jumbled | wrong | find
-        | mix`,
+        | mix
+      SPEAK + jumbled | mixed up | gibberish | 꼬이다 | 더듬다 | 어둔`,
   },
   "facial-droop": {
     outranks: `구안와사, 와사풍, palsy
@@ -73,12 +90,16 @@ export const HEAD_AND_MIND: Signs = {
       EYELID + DROOP`,
   },
   "numbness-tingling": {
-    means: `NUMB, 신경통, 말초신경, neuropathy, paresthesia, nerve pain/damage
-      LIMB | FACE | LIP + NUMB`,
-    suggests: `마비, zap, nerve
+    means: `NUMB, 신경통, 말초신경, neuropathy, paresthesia, nerve pain/damage, 마취한 것/듯
+      LIMB | FACE | LIP + NUMB
+      HAND | FOOT + 찌릿찌릿
+      LIMB + 전기 오다/통하다/흐르다 | buzz | electric | asleep | dead
+      손발 & 찌릿`,
+    suggests: `마비, zap, nerve, 찌릿, 전기 오다/통하다/흐르다
       FOOT | HAND | SKIN + BURNING
       FEELING & NOT
       LIMB + fall/fell asleep`,
+    hints: "FEELING",
   },
   tremor: {
     means: `수전증, 손떨림, 파킨슨, tremor, parkinson, shakes, tic
@@ -88,10 +109,13 @@ export const HEAD_AND_MIND: Signs = {
   "memory-problem": {
     means: `건망증, 치매, 깜빡깜빡, 깜박깜박, 까먹다, 잊어버리다, 잊어먹다, 알츠하이머, 길 잃다, 같은 말/질문
       forgetful, forgetfulness, forget, amnesia, dementia, alzheimer, memory, 기억력, same question
+      했던 얘기/말, 생각 안 나다, 생각나다 않다, repeat himself/herself/myself, senior moment, mind go blank
+      lose track/train
       REMEMBER & NOT | LOW | 가물가물
       OFTEN + 깜빡 | 깜박 | 잊다 | 잃어버리다 | misplace`,
     suggests: `깜빡, cognitive, fog, foggy
-      집중 | 집중력 | concentrate | concentration & NOT | LOW`,
+      집중 | 집중력 | concentrate | concentration & NOT | LOW
+      잊다 | 잃어버리다 + ELDER`,
   },
   unresponsive: {
     outranks: `의식불명, 혼수, 무의식, unconscious, unresponsive, coma, out cold
@@ -105,35 +129,58 @@ export const HEAD_AND_MIND: Signs = {
     outranks: "공황, 공황 발작/장애, panic, panic/anxiety attack",
     means: `불안, 초조, 조마조마, 안절부절, 과호흡, 강박, 노이로제, anxiety, anxious, nervous, nervousness, panicky
       agitated, agitation, restless, restlessness, on edge, dread, doom, hyperventilate, jittery, overthink
-      racing thought/mind, mind race`,
+      racing thought/mind, mind race, 공포감, 불안감, 공포증, phobia, nerves, keyed up, wound up
+      마음 불편/졸이다, 신경 곤두서다, 화병, 홧병, 트라우마, ptsd, ocd, cant/cannot relax/calm
+      feel/always/constantly scared/afraid/frightened/terrified/worried, wont/cant switch off, butterflies
+      something bad/terrible/awful + happen
+      죽을 것/거 + 공포 | 두렵다 | 무섭다
+      긴장 | 걱정 + 너무 | 많이 | 심하다 | 항상 | SHAKE`,
     suggests: `긴장, 스트레스, 두렵다, 공포, 예민, 걱정 많다, stress, worrying, fear, tense, overwhelmed, irritable
       irritability, freak out, uneasy, edgy, jumpy`,
-    hints: "걱정, 무섭다, 겁 나다, worry, scared, afraid",
+    hints: "걱정, 무섭다, 겁 나다, worry, scared, afraid, 두근, palpitation, 우울, depression, depressed",
   },
   "low-mood": {
     means: `우울, 무기력, 울적, 슬프다, 공허, 허무, 절망, 번아웃, 조울, 아무것도 하기 싫다
       기분 가라앉다/처지다/다운, 눈물만, 만사 귀찮다, 사는 게, depressed, depression, depressive, sad, sadness
       hopeless, hopelessness, worthless, miserable, despair, apathy, apathetic, anhedonia, tearful, weepy
-      unmotivated, moody, moodiness, mood, feel/felt down/low/empty/blue, crying spell
+      unmotivated, moody, moodiness, mood, feel/felt down/low/empty/blue, crying spell, misery, 쓸모 없다
+      의미 없다, 자존감, 죄책감, 자책, 비참, 서럽다, 침울, 허전, 상실감, 무가치, 살맛
+      마음 아프다/힘들다/무겁다/괴롭다, 기분 안 좋다, 멘탈, been/am/im/i/so down/low, like failure/burden
+      hate myself/life, heartbroken, heartbreak, broken heart, grief, grieving, gloomy, no point, pointless
+      dont care about, emotional/emotionally pain/numb/hurt/flat, low spirits, down in dumps, cry easily
+      cry all time
       의욕 | 흥미 | 재미 | 낙이 | 희망 | 즐겁다 & NOT | LOW
-      motivation | interest | enjoy | joy | pleasure | emotion & NOT`,
-    suggests: "외롭다, 눈물, 감정 기복, 짜증, cry, lonely, emotional, unhappy, irritable, irritability, anger, angry",
+      motivation | interest | enjoy | joy | pleasure | emotion & NOT
+      매일 | 맨날 | 혼자 | 이유 없다 & 울다 | 울어 | 눈물`,
+    suggests: `외롭다, 눈물, 감정 기복, 짜증, cry, lonely, emotional, unhappy, irritable, irritability, anger, angry
+      울고 싶다, 괴롭다, 화 나다, 감정, 울컥, 사람 만나다 기 싫다, useless, guilty, withdrawn, temper, rage
+      cranky, grumpy`,
+    hints: "불안, anxiety",
   },
   insomnia: {
     means: `불면, 불면증, 뒤척이다, 뜬눈, 잠 설치다, 밤 새우다, insomnia, sleepless, sleeplessness, toss and turn
-      wide/lie/lying/lay/stay/keep/kept awake, up night
+      wide/lie/lying/lay/stay/keep/kept awake, up night, 말똥말똥, hour of sleep, hour sleep, 선잠, 잠귀
+      수면장애, 밤낮 바뀌다, 날밤, 꼴딱
       SLEEP & NOT | disturbed | disturbance | broken | interrupted | restless | little | deprivation
       WAKE & OFTEN
-      NIGHT + 깨요 | 깨서 | 깹니다 | 깨고 | awake`,
-    suggests: "악몽, 가위 눌리다, nightmare, dream",
-    hints: "수면제, 잠, 수면, sleep",
+      NIGHT + 깨요 | 깨서 | 깹니다 | 깨고 | awake
+      금방 | 일찍 | early & WAKE
+      잠들다 | get/getting to sleep | fall asleep + 걸리다 | take | hours | forever | ages
+      WAKE + every night | middle of night | 1~5 am
+      SLEEP + 이루다 | decent | wink + NOT`,
+    suggests: `악몽, 가위 눌리다, nightmare, dream
+      NIGHT + WAKE
+      잠 | sleep + NOT`,
+    hints: "수면제, 잠, 수면, sleep, SLEEP",
   },
   "self-harm-thoughts": {
     outranks: `자살, 자해, 죽고/사라지고/없어지고/끝내고/뛰어내리고/죽어버리고 싶다, 살기 싫다, 살고 싶다 않다, 극단적
       유서, 손목 긋다, 살 이유 없다, 목숨, 죽는 게 낫다, 죽을 생각, suicide, suicidal, self harm
-      kill/hurt/harm/cut myself/himself/herself, want/wanna to die, wanna die, end life/all
+      kill/harm/cutting/hurting myself/himself/herself, want/wanna to die, wanna die, end life/all
       better off dead/without, wish i dead, thought of death/dying, dont want to live/exist
-      dont want to be here/alive, no reason/point to/in live`,
+      dont want to be here/alive, no reason/point to/in live
+      cut myself/himself/herself | hurt myself + want | wanna | urge | purpose | deliberately | again | think`,
+    suggests: "cut myself/himself/herself, hurt myself",
   },
   hallucinations: {
     outranks: `환청, 환각, 환시, 망상, 헛것, 헛게, 조현, 도청, 감시, 미행, hallucinate, hallucination, delusion

@@ -5,13 +5,16 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: "CUT + BLADE",
     means: `베이다, 베었, 열상, gash, laceration, need stitches, 꿰매야
       CUT + LIMB | FACE | HEAD | LIP | JAW | SKIN | BLOOD | 깊다 | deep | chin | eyebrow
-      BLADE + BLOOD | INJURED`,
-    suggests: "CUT, 상처, wound",
-    hints: "BLOOD",
+      BLADE + BLOOD | INJURED
+      BLADE + 비었어
+      cut myself/himself/herself + BLADE | cooking | shaving | accidentally | deep | chopping`,
+    suggests: "CUT, 상처, wound, cut myself/himself/herself",
+    hints: "BLOOD, WOUND",
   },
   scrape: {
     outranks: `까지다 고/서/었, 까졌, 까져, 까진, 까짐, 쓸리다, 찰과상, 긁히다, 생채기, 갈렸, scrape, graze, skinned
-      abrasion, road rash, carpet/rug/friction burn, scuff`,
+      abrasion, road rash, carpet/rug/friction burn, scuff
+      껍질 | 살갗 | 피부 + 벗겨지다 + FELL`,
     means: `scratched
       SKIN + 벗겨지다`,
     hints: "WOUND, FELL, scratch",
@@ -41,12 +44,14 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   burn: {
     outranks: `화상, 데이다, 데었, 데어서, 뎄, 디었, 덴 데/곳/자리/부위, scald
       HOT_THING + burn | burnt | 쏟다 | 엎다 | 닿다 | 튀다 | spill | spilt | splash | touch | grab | BLISTER
-      burned | burnt & LIMB | myself | MOUTH`,
+      burned | burnt & LIMB | myself | MOUTH
+      HOT_THING + 만지다 | 잡다 | 짚다`,
     means: "a burn, degree/chemical burn",
     suggests: "burned, burnt, burns",
   },
   "ankle-sprain": {
-    outranks: "ANKLE | FOOT + TWISTED | 돌아가다 | turned",
+    outranks: `ANKLE | FOOT + TWISTED | 돌아가다 | turned
+      ANKLE + SWOLLEN | PAIN + landed | FELL | 착지`,
     means: `접질리다, 접지르다, 겹질리다, 염좌, sprain
       ANKLE + INJURED`,
     suggests: `삐었, 삐끗, 삔, 인대, ligament
@@ -56,8 +61,9 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "suspected-fracture": {
     outranks: `골절, 탈구, 탈골, fracture, dislocate
       LIMB | BONE | RIB | HIP | NOSE | SHOULDER + 부러지다 | 뿌러지다 | 금 가다 | broke | broken | break
-      LIMB | BONE + 휘다 | 휘어 | 변형 | deformed | bent | angle | out of place/socket`,
-    means: `부러지다, 금 가다, 어깨/팔 빠지다
+      LIMB | BONE + 휘다 | 휘어 | 변형 | deformed | bent | angle | out of place/socket
+      금 가다 + SWOLLEN + STRUCK | FELL`,
+    means: `부러지다, 금 가다, 어깨/팔 빠지다, 뿌라지다, 부라지다, 뿌러지다
       BONE + LUMP | BROKEN
       FELL + LIMB + SWOLLEN | snap | crack
       FELL + MOVE | WALK & NOT`,
@@ -72,7 +78,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "head-injury": {
     outranks: `뇌진탕, concussion, concussed
       HEAD + STRUCK | INJURED
-      HEAD + STRUCK + FELL`,
+      HEAD + STRUCK + FELL
+      FELL + on/onto head | head first | 머리부터`,
     means: `knocked out, goose egg
       HEAD + FELL | CUT | 혹 | bump | BLOOD`,
   },
@@ -91,7 +98,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: "ELDER + FELL",
     means: `FELL
       FELL + 계단 | 사다리 | 화장실 | 욕실 | 빙판 | 못 일어나다 | stairs | ladder | shower | ice | roof
-        | cant get up`,
+        | cant get up
+      사다리 + 떨어지다`,
   },
   "traffic-accident": {
     outranks: `교통사고, 접촉사고, 추돌, 뺑소니, rear ended, fender bender, run/ran over, collision
@@ -146,7 +154,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "alcohol-poisoning": {
     outranks: `알코올/알콜 중독, alcohol poisoning
       ALCOHOL + 의식 | 인사불성 | 정신 못 차리다 | 정신/의식 잃다 | 깨우다 | 쓰러지다 | 못 가누다
-        | unconscious | unresponsive | pass out | wont/not/cant wake`,
+        | unconscious | unresponsive | pass out | wont/not/cant wake
+      ALCOHOL + 의식 | 반응 | conscious | respond | responsive & NOT`,
     means: "만취, 인사불성, 고주망태, 꽐라, drunk, wasted, intoxicated",
     suggests: "ALCOHOL + VOMIT | TOO_MANY",
     hints: "ALCOHOL",
@@ -159,7 +168,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "smoke-or-gas": {
     outranks: `일산화탄소, 연탄, 번개탄, monoxide, fumes, co alarm/detector
       연기 | 가스 | 매연 | 유독가스 | smoke | gas | fume + 마시다 | 들이마시다 | 맡다 | 흡입 | 새다 | 누출
-        | 중독 | 냄새 | inhale | inhalation | breathe | leak | smell`,
+        | 중독 | 냄새 | inhale | inhalation | breathe | leak | smell
+      난로 | 보일러 | 숯 | 히터 | heater | boiler | charcoal | generator + 두통 | 어지럽다 | headache | dizzy`,
     means: `화재, 불 나다, house/kitchen fire
       CHEMICAL + 냄새 | 맡다 | 섞다 | mix | inhale
       난로 | 보일러 | 숯 | heater | boiler | charcoal + 두통 | 어지럽다 | headache | dizzy`,
@@ -179,8 +189,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   },
   "electric-shock": {
     outranks: `감전, 벼락, 낙뢰, electrocute, electrocution, lightning, electric/electrical shock/burn
-      콘센트 | 전선 | 플러그 | 멀티탭 | 누전 | outlet | socket | wire | plug | cord + NUMB | 전기 | 젓가락
-        | shock | zap | jolt`,
+      콘센트 | 전선 | 플러그 | 멀티탭 | 누전 | outlet | socket | wire | plug | cord + NUMB | 찌릿 | 전기
+        | 전기 오다/통하다/흐르다 | 젓가락 | shock | zap | jolt`,
     suggests: "shocked, 전기",
   },
   drowning: {

@@ -2,7 +2,9 @@ import type { Signs } from "../notation";
 
 export const LIMBS_AND_SKIN: Signs = {
   "neck-pain": {
+    outranks: "turn/move head + PAIN | NOT",
     means: `목 디스크, 거북목, 일자목, 낙침, 잠 잘못 자다, 목 뻐근/결리다/뻣뻣/땡기다/당기다, torticollis, neckache
+      turn/move head
       NECK + PAIN | STIFF | CRAMP | 뻐근 | 결리다
       NECK + MOVE & NOT
       NECK + PAIN + MOVE | SHOULDER | 숙이다 | 젖히다 | 베개 | 자세`,
@@ -15,9 +17,9 @@ export const LIMBS_AND_SKIN: Signs = {
       threw/throw/put/thrown back out, threw/throw out back, did/done back in
       BACK + PAIN | STIFF | CRAMP | TWISTED | 나가다 | 찌릿 | went/gone out
       BACK + MOVE & NOT`,
-    suggests: `담, 담 걸리다/오다/들다/결리다
+    suggests: `담, 담 걸리다/오다/들다/결리다, because of back, bad back
       BACK & UNWELL | TIGHT | BURNING | NOT`,
-    hints: "BACK",
+    hints: "BACK, FLANK",
   },
   "shoulder-pain": {
     means: `오십견, 회전근개, rotator
@@ -75,7 +77,8 @@ export const LIMBS_AND_SKIN: Signs = {
     hints: "FOOT, ANKLE",
   },
   "joint-pain": {
-    outranks: "통풍, gout",
+    outranks: `통풍, gout
+      JOINT & PAIN | SWOLLEN | STIFF + 여기저기 | 온몸 | 마디마디 | every | multiple`,
     means: `관절통, 관절염, 류마티스, 류머티즘, arthritis, arthritic, arthralgia, rheumatoid, rheumatism
       JOINT + PAIN | STIFF | SWOLLEN | INFLAMED | CLICK | UNWELL`,
     suggests: "tendonitis, tendinitis, bursitis, stiffness",
@@ -86,35 +89,47 @@ export const LIMBS_AND_SKIN: Signs = {
     outranks: "LIMB | MUSCLE & CRAMP",
     means: `쥐 나다/내리다, 근육경련, 근경련, charley/charlie horse
       LIMB | MUSCLE + CRAMP
-      LIMB + 쥐 나다/내리다`,
-    suggests: `CRAMP, 담 걸리다/오다/들다/결리다
+      LIMB + 쥐 나다/내리다
+      LEG | MUSCLE | FOOT + seize/lock up`,
+    suggests: `CRAMP, 담 걸리다/오다/들다/결리다, cramps, cramping
       MUSCLE + SHAKE | TIGHT | STIFF`,
+    hints: "MUSCLE",
   },
   "leg-swelling": {
     means: `하지정맥류, 정맥류, 혈전, 양말 자국, 코끼리 다리, dvt, varicose, cankles
       LEG | ANKLE | FOOT + SWOLLEN
       LEG + SWOLLEN + ONE_SIDE | PAIN
       LEG + clot
-      one leg + SWOLLEN`,
-    hints: "SWOLLEN",
+      one leg + SWOLLEN
+      LEG | ANKLE | FOOT + 누르다 | press + 들어가다 | 자국 | dent
+      LEG | ANKLE | FOOT + fluid | 코끼리`,
+    hints: "SWOLLEN, LEG, ANKLE",
   },
   rash: {
     means: `발진, 습진, 피부염, 아토피, 땀띠, 건선, 옻, 풀독, 쇳독, rash, eczema, dermatitis, psoriasis
       poison ivy/oak, ringworm
-      SPOTS + RED | ITCH | SKIN | WHOLE_BODY`,
-    suggests: `SPOTS, 각질, flaky, scaly
-      SKIN | FACE + RED | DRY | UNWELL | BURNING | 뒤집어지다 | peel`,
-    hints: "SKIN, hives, 두드러기",
+      SPOTS + RED | ITCH | SKIN | WHOLE_BODY
+      RED & 자국 | 올라오다 | 일어나다 | 돋다 | 점 | mark | ring
+      SPOTS + LIMB | BACK | BELLY | NECK | CHEST`,
+    suggests: `SPOTS, 각질, flaky, scaly, 피부병, 피부 질환, 버짐, 짓무르다, 접촉성, 지루성, 주사비
+      skin condition/reaction/eruption, rosacea, impetigo
+      SKIN | FACE + RED | DRY | UNWELL | BURNING | 뒤집어지다 | peel
+      LIMB | BACK | BELLY | NECK | CHEST | HIP | WHOLE_BODY | ARMPIT | GROIN + RED`,
+    hints: "SKIN, hives, 두드러기, ITCH",
   },
   hives: {
-    outranks: "두드러기, 두드레기, 두더러기, 담마진, 팽진, hives, urticaria, welt, wheal, weal, nettle rash",
-    means: "ITCH + 부풀다 | raised | 모기 물린 것/거 처럼/같다",
-    hints: "SPOTS, 두드러기 같은, 알레르기, allergic",
+    outranks: `두드러기, 두드레기, 두더러기, 담마진, 팽진, hives, urticaria, welt, wheal, weal, nettle rash
+      모기 물린 것/거 처럼/같다
+      ITCH + 부풀다 | raised
+      SKIN + 부풀다 + 지도 | 없어지다 | 가라앉다 | 사라지다`,
+    means: `ITCH + 부풀다 | raised | 모기 물린 것/거 처럼/같다
+      SKIN + 부풀다`,
+    hints: "SPOTS, 두드러기 같은, 알레르기, allergic, ITCH, rash, 발진",
   },
   itching: {
     means: `ITCH, 소양증, pruritus, 옴, scabies
       SKIN | WHOLE_BODY + ITCH | crawl`,
-    hints: "SKIN",
+    hints: "SKIN, rash, 발진",
   },
   blisters: {
     outranks: "대상포진, shingles, zoster",
@@ -130,19 +145,22 @@ export const LIMBS_AND_SKIN: Signs = {
     suggests: "RED + SWOLLEN",
   },
   "boil-or-lump": {
-    means: `종기, 농양, 낭종, 피지낭종, 지방종, 모낭염, 부스럼, 뾰루지, boil, abscess, cyst, lipoma, carbuncle
-      ingrown hair
-      LUMP + SKIN | PUS | BACK | HIP | LIMB`,
-    suggests: `혹, 멍울, 몽우리, 사마귀, lump, wart
-      LUMP + PAIN | RED`,
+    means: `종기, 농양, 낭종, 피지낭종, 지방종, 모낭염, 부스럼, boil, abscess, cyst, lipoma, carbuncle, ingrown hair
+      LUMP + SKIN | PUS | BACK | HIP | LIMB
+      HIP | BACK | ARMPIT | GROIN | LEG | SKIN + 곪다 | 고름 | pus`,
+    suggests: `혹, 멍울, 몽우리, 사마귀, lump, wart, 뾰루지
+      LUMP + PAIN | RED
+      LUMP + EAR | FACE | HEAD | NECK | SHOULDER | CHEST | BELLY | ARMPIT | GROIN | JAW`,
     hints: "LUMP, PUS",
   },
   acne: {
     outranks: "여드름, acne, pimple, zit, blackhead, whitehead",
     means: `뾰루지, 블랙헤드, 피지, 트러블, breakout
-      FACE | SKIN | chin + break/broke out | 뾰루지`,
+      FACE | SKIN | chin + break/broke out | 뾰루지
+      FACE | 이마 | 턱 | forehead | chin + 뭐 나다/올라오다 | 좁쌀 | spots`,
     suggests: `break/broke out
       FACE | chin + SPOTS`,
+    hints: "FACE",
   },
   "athletes-foot": {
     outranks: `무좀, 백선, athlete foot, tinea
@@ -169,8 +187,14 @@ export const LIMBS_AND_SKIN: Signs = {
   "hair-loss": {
     outranks: `탈모, 땜빵, 대머리, 머리 빠지다, alopecia, bald, hairloss, balding
       HAIR + 빠지다 | 가늘다 | 줄다 | 휑하다 | loss | lose | lost | fall | fell | thin | shed | clump
-        | fell/came/coming out`,
-    means: "HEAD + 한 움큼 | 숭숭 | 휑하다",
+        | fell/came/coming out
+      머리 | 머리 감다 | 빗다 + 빠지다 + 한 움큼 | 숭숭 | 많이 | 뭉텅 | 우수수
+      머리 감다 + 빠지다`,
+    means: `HEAD + 한 움큼 | 숭숭 | 휑하다
+      scalp | 두피 | 정수리 + showing | 훤하다 | 비어 | 비치다
+      머리 + 비었어 | 비어 | 동전만`,
+    suggests: `thinning
+      HAIR + brush | comb | shower | pillow | drain | weak`,
     hints: "HAIR",
   },
   sunburn: {
@@ -182,7 +206,8 @@ export const LIMBS_AND_SKIN: Signs = {
     outranks: `WOUND | CUT | scrape | graze + PUS | INFLAMED | DISCHARGE
       WOUND + RED | SWOLLEN | HOT
       WOUND | CUT + 아물다 | heal & NOT
-      CUT + RED + SWOLLEN | HOT`,
+      CUT + RED + SWOLLEN | HOT
+      뚫은 데/곳 | 피어싱 | piercing + PUS | SWOLLEN + EAR | NOSE | BELLY`,
     means: `덧나다, 욕창, bedsore
       WOUND + PERSISTS`,
     suggests: "PUS, 파상풍, tetanus, infected",

@@ -3,54 +3,69 @@ import type { Signs } from "../notation";
 export const WHOLE_BODY: Signs = {
   fever: {
     means: `열, 발열, 고열, 미열, 열나다, 신열, 불덩이, 37.5~42 도, fever, feverish, febrile, pyrexia, temperature
-      temp, burning up, 38~42/100~106 degree/c/f
-      체온 + HIGH`,
+      temp, burning up, 38~42/100~106 degree/c/f, feel/felt hot/warm, hot to touch
+      체온 + HIGH
+      WHOLE_BODY | HEAD + 펄펄 | 절절 끓다`,
     suggests: `체온, 해열제, 열감, thermometer, hot flash/flush
       WHOLE_BODY | HEAD + HOT`,
+    hints: "오한, chills, 몸살, 감기, 독감, flu",
   },
   chills: {
+    outranks: "춥다 | 추워서 | cold | freezing + SHAKE",
     means: `오한, 으슬, 오슬, 으실, 한기, 오들오들, chills, shiver, shivery, rigor, teeth chatter, hot and cold
       cant/cannot get warm, feel/felt/am/always/so cold/chilly/freezing
       춥다 + SHAKE
       WHOLE_BODY + 춥다 | 추운
       cold | freezing + SHAKE`,
     suggests: "춥다, 추위, 소름, chill, chilly, freezing, goosebumps",
+    hints: "cold, 열, fever",
   },
   "common-cold": {
+    outranks: "감기 기운",
     means: `감기, 독감, 코감기, 몸살감기, 감기몸살, 고뿔, 코로나, 인플루엔자, 냉방병, flu, influenza, covid, corona
-      a/head/bad/common/caught/catch cold, sniffles, come/came down with, under weather`,
-    suggests: `cold, 목감기
+      a/head/bad/common/caught/catch cold, sniffles, come/came down with, under weather
+      콧물 | 재채기 | 코막힘 | runny | sneeze | stuffy + COUGH | 열 | fever + THROAT`,
+    suggests: `목감기, flu like
       콧물 | 재채기 | runny | sneeze + COUGH | THROAT | 열 | fever`,
-    hints: "COUGH, 콧물, 몸살, runny, sneeze, 감기약",
+    hints: "COUGH, 콧물, 몸살, runny, sneeze, 감기약, cold, THROAT, NOSE",
   },
   "body-aches": {
+    outranks: "팔다리 | 사지 & PAIN",
     means: `몸살, 근육통, 전신통, 알 배기다, 두들겨 맞은, 찌뿌둥, 찌뿌드드, myalgia, bodyache, fibromyalgia
-      aches and pains, hit by truck
-      WHOLE_BODY | MUSCLE + PAIN | STIFF`,
-    suggests: `achy, achey, achiness, aches, soreness, stiffness
+      hit by truck, truck hit, run over by truck, like hit/run by/over bus/truck/train
+      WHOLE_BODY | MUSCLE + PAIN | STIFF
+      MUSCLE + scream | burn
+      flu like + PAIN`,
+    suggests: `achy, achey, achiness, aches, soreness, stiffness, 욱신욱신, 쑤시다
       BONE + PAIN
       MUSCLE + UNWELL | BURNING | WEAK | TIGHT | TWISTED`,
-    hints: "PAIN, MUSCLE, flu",
+    hints: "MUSCLE, flu, WHOLE_BODY",
   },
   fatigue: {
     means: `피곤, 피로, 나른, 노곤, 지치다, 녹초, 기진맥진, 탈진, 쇠약, 파김치, 천근만근
       기운/기력/맥아리/매가리/체력 없다/빠지다/떨어지다/달리다/딸리다/저하, 축 처지다/늘어지다, tired
       tiredness, fatigue, exhausted, exhaustion, lethargic, lethargy, drained, sluggish, knackered, shattered
-      weary, listless, malaise, worn/wiped/burnt/burned out, run down, 졸리다, 졸음, 잠 쏟아지다, sleepy
-      sleepiness, drowsy, drowsiness, groggy, grogginess, sleep day/much
+      weary, listless, malaise, worn/wiped/burnt/burned out, feel/am/so/bit run down, rundown, 졸리다, 졸음
+      잠 쏟아지다, sleepy, sleepiness, drowsy, drowsiness, groggy, grogginess, sleep day/much, no get up
+      눕고만, 방전, 몸 무겁다, 기 허하다, 허약, 골골, 비실, no strength, running on empty, nod/doze off
+      could sleep, 잠만, 늘어지다, 처져요, 쳐져요
       energy | stamina | 기운 | 기력 & NOT | LOW | zero
-      WHOLE_BODY | MUSCLE + WEAK | 무겁다 | 처지다`,
+      WHOLE_BODY | MUSCLE + WEAK | 무겁다 | 처지다
+      get out of bed & NOT`,
     suggests: "WEAK, 무기력, zombie, sedated, sedation",
+    hints: "WHOLE_BODY, 몸살",
   },
   "loss-of-appetite": {
-    means: `입맛, 밥맛, 식욕, 식욕부진, appetite, anorexia, off food, 먹기 싫다
+    means: `입맛, 밥맛, 식욕, 식욕부진, appetite, anorexia, off food, 먹기 싫다, 밥 안 넘어가다, 안 땡기다/당기다
+      입 짧다/쓰다/깔깔, force myself to eat, pick at food, food aversion, nothing taste/sound good
       입맛 | 밥맛 | 식욕 | 밥 생각 | appetite | hungry | hunger & NOT
       먹고 싶다 | want/desire to eat | feel like eating | interest in food/eating & NOT`,
     suggests: "EAT & NOT",
   },
   "weight-loss": {
     means: `야위다, 수척, 홀쭉, 핼쑥, 헐렁, weightloss, wasting away, getting thinner/skinny, clothes loose/baggy
-      WEIGHT + 빠지다 | 줄다 | 줄어들다 | 감소 | lose | lost | loss | loosing | drop | shed`,
+      WEIGHT + 빠지다 | 줄다 | 줄어들다 | 감소 | lose | lost | loss | loosing | drop | shed
+      clothes | pants | trousers | 바지 + hang off | loose | too big | 커지다`,
     hints: "weight, 체중, 몸무게",
   },
   dehydration: {
@@ -65,12 +80,14 @@ export const WHOLE_BODY: Signs = {
     suggests: "SWEAT, 도한, 다한증, hot flash/flush",
   },
   "swollen-glands": {
-    outranks: "NECK | ARMPIT & LUMP",
+    outranks: `NECK | ARMPIT & LUMP
+      NECK + 옆 | side + LUMP`,
     means: `임파선, 림프, 림프절, 임파절, 볼거리, 침샘, gland, lymph, node, mumps
       ARMPIT | NECK + LUMP
       ARMPIT | neck | gland | 임파선 | 림프절 | node + SWOLLEN`,
     suggests: `GROIN | JAW + LUMP
       ARMPIT + PAIN`,
+    hints: "NECK, ARMPIT, LUMP",
   },
   "general-swelling": {
     means: `water/fluid retention, retain water/fluid
@@ -110,9 +127,11 @@ export const WHOLE_BODY: Signs = {
   },
   "medicine-side-effect": {
     outranks: `부작용, side effect, adverse
-      MEDICINE + reaction | react`,
+      MEDICINE + reaction | react
+      MEDICINE & 때문 | 탓 | 땜에 | cause | blame`,
     means: `MEDICINE & 바꾸다 | 새로 | 먹고 나다/부터 | 먹은 뒤/후/다음 | 맞고 | new | start | switch | since
-        | after take`,
+        | after take
+      since | after + MEDICINE + take | start | went on | put on`,
     suggests: `withdrawal
       MEDICINE & 먹고 | 먹었더니 | 후 | after | from | make | made`,
     hints: "MEDICINE",
