@@ -24,6 +24,7 @@ import { useSettings } from "../../src/hooks/useSettings";
 import { formatMoment } from "../../src/i18n/dates";
 import { distanceFromText } from "../../src/i18n/facilityText";
 import { useLanguage, useT } from "../../src/i18n/useT";
+import { useLargeText } from "../../src/ui/fontScale";
 import { color } from "../../src/ui/tokens";
 import { GoneScreen } from "../navigation/GoneScreen";
 import { useAppNavigation, type ScreenProps } from "../navigation/routes";
@@ -49,6 +50,7 @@ function FacilityDetail({ facility, checkId }: { facility: Facility; checkId?: s
   const now = useNow();
   const navigation = useAppNavigation();
   const dial = useDial();
+  const largeText = useLargeText();
   const inView = useIsFocused();
   const [{ unit }] = useSettings();
   const origin = useOrigin(inView, { mayPrompt: false });
@@ -67,7 +69,7 @@ function FacilityDetail({ facility, checkId }: { facility: Facility; checkId?: s
   );
 
   return (
-    <Screen title={t(`facilityType.${type}`)} footer={actions}>
+    <Screen title={t(`facilityType.${type}`)} footer={!largeText && actions}>
       <Card>
         <PlaceHeading
           large
@@ -80,6 +82,8 @@ function FacilityDetail({ facility, checkId }: { facility: Facility; checkId?: s
           <HoursPills facility={facility} now={now} />
         </Inline>
       </Card>
+      {/* With large text a footer scrolls, and would be many screens down. */}
+      {largeText && actions}
       <FreshnessBanner freshness={freshness} now={now} onRetry={retry} />
       {type === "aed" && (
         <Card tone="warning" icon="flash" title={t("facility.placement")}>

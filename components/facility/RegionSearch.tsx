@@ -3,6 +3,7 @@ import { useLanguage, useT } from "../../src/i18n/useT";
 import type { District } from "../../src/regions/districts";
 import { areaOf, type Area } from "../../src/regions/origin";
 import { PROVINCE_NAMES, searchDistricts } from "../../src/regions/searchDistricts";
+import { useLargeText } from "../../src/ui/fontScale";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Labelled } from "../ui/Labelled";
@@ -16,6 +17,7 @@ const MAX_MATCHES = 50;
 /** `shortcuts` are offered until something is typed. */
 export function RegionSearch({ onChoose, shortcuts }: { onChoose: (area: Area) => void; shortcuts: ReactNode }) {
   const t = useT();
+  const Choices = useLargeText() ? Stack : Inline;
   const [text, setText] = useState("");
   const query = useDeferredValue(text).trim();
   const matches = useMemo(() => searchDistricts(query).slice(0, MAX_MATCHES), [query]);
@@ -34,11 +36,11 @@ export function RegionSearch({ onChoose, shortcuts }: { onChoose: (area: Area) =
         <>
           {shortcuts}
           <Labelled label={t("region.provinces")}>
-            <Inline>
+            <Choices>
               {PROVINCE_NAMES.map((name) => (
                 <Button key={name.en} variant="secondary" label={t(name)} onPress={() => setText(t(name))} />
               ))}
-            </Inline>
+            </Choices>
           </Labelled>
         </>
       ) : (

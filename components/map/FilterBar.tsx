@@ -23,13 +23,14 @@ export function FilterBar({ filters: { types, openNow, radiusKm }, unit, onChang
   const chips = (
     <View role="group" aria-label={t("map.types")} style={[styles.chips, largeText && styles.wrapping]}>
       {CHIP_ORDER.map((type) => (
-        <Chip
-          key={type}
-          {...FACILITY_LOOK[type]}
-          label={t(`facilityType.${type}`)}
-          checked={types.includes(type)}
-          onPress={() => onChange({ types: xor(types, [type]) })}
-        />
+        <View key={type} style={styles.chip}>
+          <Chip
+            {...FACILITY_LOOK[type]}
+            label={t(`facilityType.${type}`)}
+            checked={types.includes(type)}
+            onPress={() => onChange({ types: xor(types, [type]) })}
+          />
+        </View>
       ))}
     </View>
   );
@@ -67,6 +68,7 @@ export function FilterBar({ filters: { types, openNow, radiusKm }, unit, onChang
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", gap: space.xs, paddingHorizontal: space.lg },
+  chip: { flexShrink: 1 },
   wrapping: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%" },
   options: { justifyContent: "space-between", paddingHorizontal: space.lg },
   radius: {

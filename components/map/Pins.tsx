@@ -61,7 +61,7 @@ const PIN = size.touch - space.md;
 
 const styles = StyleSheet.create({
   target: { minWidth: size.touch, height: size.touch, alignItems: "center", justifyContent: "center" },
-  marked: { height: size.largeTouch, paddingHorizontal: space.md },
+  marked: { height: size.touch + space.xs, paddingHorizontal: space.sm },
   pin: {
     flexDirection: "row",
     alignItems: "center",

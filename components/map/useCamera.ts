@@ -1,25 +1,23 @@
-import { isEqual } from "es-toolkit/predicate";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { distanceM } from "../../src/facilities/distance";
 import type { Point } from "../../src/facilities/facility";
 import { viewportAround } from "./viewport";
 
 /** Two searches whose centres are closer than this share of the radius find much the same places. */
 const SAME_AREA_SHARE = 0.15;
-const UNSEEN_NUDGE = 1.0001;
+/** The map moves only when its target changes, so each move differs by this much, even one back to the same view. */
+const NUDGE_M = 0.001;
 
 /** Where the map is told to go (`target`) and where it is (`view`). It frames each new search. */
 export function useCamera(centre: Point, radiusM: number) {
   const [framed, setFramed] = useState({ centre, radiusM });
-  const [target, setTarget] = useState(() => viewportAround(centre, radiusM));
+  const [{ target }, setMove] = useState({ count: 0, target: viewportAround(centre, radiusM) });
   const [view, setView] = useState(target);
   const isAwayFromCentre = (point: Point) => distanceM(point, centre) > radiusM * SAME_AREA_SHARE;
 
-  const moveTo = useCallback((point: Point, reachM: number) => {
-    const next = viewportAround(point, reachM);
-    // The map moves only when its target changes, and a finger may have dragged it off this same one.
-    setTarget((last) => (isEqual(last, next) ? viewportAround(point, reachM * UNSEEN_NUDGE) : next));
-  }, []);
+  function moveTo(point: Point, reachM: number) {
+    setMove(({ count }) => ({ count: count + 1, target: viewportAround(point, reachM + (count + 1) * NUDGE_M) }));
+  }
 
   if (framed.radiusM !== radiusM || isAwayFromCentre(framed.centre)) {
     setFramed({ centre, radiusM });

@@ -1,6 +1,7 @@
 import type { Localized } from "../catalog/localized";
 import type { Point } from "../facilities/facility";
 import { DISTRICTS, type District } from "./districts";
+import { everydayName } from "./spellings";
 
 /** A district's centre, as the settings keep it. */
 export type Area = Point & { name: string };
@@ -18,5 +19,11 @@ export function areaOf({ sidoKo, nameKo, lat, lng }: District): Area {
 /** A saved area can outlive its district, and then has only its saved name. */
 export function areaName({ name }: Area): Localized {
   const district = DISTRICTS.find((candidate) => areaOf(candidate).name === name);
-  return { ko: district?.nameKo ?? name, en: district?.nameEn ?? name };
+  if (!district) return { ko: name, en: name };
+  const { nameKo, nameEn, sidoKo, sidoEn } = district;
+  // Five cities have a Jung-gu.
+  const isShared = DISTRICTS.some((other) => other !== district && other.nameKo === nameKo);
+  return isShared
+    ? { ko: `${everydayName(sidoKo)} ${nameKo}`, en: `${nameEn}, ${sidoEn}` }
+    : { ko: nameKo, en: nameEn };
 }

@@ -131,7 +131,7 @@ export const facility = {
   region: {
     title: "Choose an area",
     field: "City or district",
-    example: "e.g. Gangnam, Suwon",
+    example: "e.g. Gangnam",
     last: "Last used",
     provinces: "Or choose a province",
     formerly: "Formerly %{names}",

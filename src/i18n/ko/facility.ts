@@ -142,7 +142,7 @@ export const facility: typeof english = {
   region: {
     title: "지역 선택",
     field: "시·군·구",
-    example: "예: 강남구, 수원, ㅎㅇㄷ",
+    example: "예: 강남구, ㄱㄴㄱ",
     last: "최근 지역",
     provinces: "또는 시·도 선택",
     formerly: "옛 %{names}",
