@@ -11,7 +11,7 @@
 export type Wording = { ko?: string; en?: string };
 
 export type Concept = { kind: "words" } & Wording;
-export type Relation = "phrase" | "near" | "together" | "except" | "unlessNear" | "unless";
+type Relation = "phrase" | "near" | "together" | "except" | "unlessNear" | "unless";
 export type Pattern =
   | Concept
   | { kind: "anyOf"; parts: Pattern[] }

@@ -13,6 +13,8 @@ const RESPELLABLE = new RegExp(["[a-z]+", ...standardOf(KOREAN_SPELLINGS).keys()
 const CONTRACTED_ENDING = /'(?:s|m|re|ve|ll|d)\b|'/g;
 const KIND_OF = /\b(?:kind|sort) of\b/g;
 
+const NO_LONGER = /\bno longer\b/g;
+
 const CANNOT = /\b(?:(?:can|could) (?:not|t|no longer)|no can|(?:unable|not able|not being able|inability) to)\b/g;
 
 /** Rewrites contractions, slang and usual misspellings in normalized text the way the vocabulary has them. */
@@ -21,5 +23,6 @@ export function respell(text: string): string {
     .replace(CONTRACTED_ENDING, "")
     .replace(RESPELLABLE, (word) => standard.get(word) ?? word)
     .replace(KIND_OF, "kinda")
-    .replace(CANNOT, "cannot");
+    .replace(CANNOT, "cannot")
+    .replace(NO_LONGER, "not");
 }

@@ -47,7 +47,7 @@ export const CANNOT_BREATHE = except(
       cannot catch/get/take/draw breath, not getting ... air, cannot ... or breathe, cannot ... or get air,
       cannot get ... air in/into, cannot inhale, cannot get/catch/draw/find ... breath/air, cannot seem to breathe,
       cannot seem to get/catch breath/air, lung/airway ... closing, no air, air not go/come/get in,
-      barely/hardly get air/breath, breathing/breathe not possible`,
+      barely/hardly get air/breath, breathing/breathe not possible, cannot pull/suck/take ... air`,
   },
   { en: `air conditioning/conditioner/con/purifier` },
 );
@@ -71,14 +71,15 @@ export const HARD_TO_BREATHE = anyOf(near(BREATH, GOING_WRONG), {
   ko: `숨 쉬다 힘들다/어렵다/곤란/버겁다/힘겹다/괴롭다/벅차다,
     호흡 곤란/힘들다/어렵다/이상/불규칙/약하다/가쁘다/불안정, 숨 막히다/맥히다, 숨 이상하다/약하다/얕다,
     공기/산소/숨 모자라다/부족, 숨 쉬다 ... 힘들어하다/괴로워하다, 숨/호흡 ... 힘들게/힘겹게, 숨 쉬다 ... 힘들다,
-    힘들게/힘겹게/어렵게 숨`,
+    힘들게/힘겹게/어렵게 숨, 숨 깔딱/꼴딱/할딱/헉헉/가물`,
   en: `hard/difficult/tough/harder/struggle to breathe/breath, trouble/difficulty/problem breathing/breath,
     hard time breathing, difficulty/trouble in/with/to breathe, breathing difficulty/trouble,
     labored/laboured/shallow breathing,
     breathing labored/laboured/shallow/difficult/weird/strange/strangely/funny/slow/slowly/irregular,
     not breathe well/right/properly/normally/good, work hard to breathe, breathe through straw, not enough air,
     starve for air, every breath struggle/fight/effort, trouble/difficulty/time catching/getting breath/air,
-    struggle/hard to catch/get breath/air, fight/gasp/struggle for ... breath/air, breathing ... bad/worse`,
+    struggle/hard to catch/get breath/air, fight/gasp/struggle for ... breath/air, breathing ... bad/worse,
+    heave/pant/gulp/strain for breath/air`,
 });
 
 export const BREATHLESS = anyOf(CANNOT_BREATHE, HARD_TO_BREATHE, {
@@ -93,7 +94,7 @@ export const CANNOT_SPEAK = words({
     말 끊기다, 울음 소리 안 나다, 말 겨우/간신히/힘들다, 소리 없다`,
   en: `cannot/barely/hardly speak/talk/cough/cry, cannot/not make sound/noise, no sound/noise, silent,
     cannot finish/complete sentence, cannot/barely get word/sentence out, word/words at time, only say ... word,
-    cannot speak in sentence, cannot ... or speak/talk/cough/cry, not ... any sound/noise`,
+    cannot speak in sentence, cannot ... or speak/talk/cough/cry, not ... any sound/noise, too ... to speak/talk`,
 });
 
 export const SWOLLEN = words({
@@ -120,7 +121,7 @@ export const SWALLOWED = words({
     입 뿌리다/들어가다, 핥다`,
   en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, taking,
     he/she/son/daughter/friend/wife/husband take, ingest, downed, chug, gulp, chew, got into, consume, popped, sip,
-    bit into, suck, swig, lick, in/into mouth`,
+    bit into, suck, swig, lick, in/into mouth, down throat, necked`,
 });
 
 export const DOWN = words({
@@ -131,14 +132,14 @@ export const DOWN = words({
   en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom/garage floor, hit floor/ground, face down,
     slumped, found him/her, collapsed, he/she fell/dropped, fall down/over, just dropped,
     lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down, toppled,
-    tipped/keeled over, crumpled, sprawled, fell off chair`,
+    tipped/keeled over, crumpled, sprawled, fell off chair, he/she down`,
 });
 
 export const IN_SHOCK = words({
   ko: `창백, 하얗게 질리다, 얼굴 하얗다/하얘지다/백지장, 핏기 없다, 눈앞 캄캄/깜깜/하얗다/노랗다,
-    정신 혼미/흐리다/몽롱/아득/가물, 혈압 떨어지다, 쓰러지다, 기절, 식은 땀`,
+    정신 혼미/흐리다/몽롱/아득/가물, 혈압 떨어지다, 쓰러지다, 기절, 식은 땀, 눈앞/시야 흐려지다/어두워지다`,
   en: `pale, white as sheet/ghost, gone/going/turning white, ashen, clammy, faint, pass/black out, collapse, woozy,
-    fading`,
+    fading, vision going/fading/dark`,
 });
 
 export const DROWSY = words({

@@ -17,11 +17,11 @@ const STILL_GOING_ON = anyOf(
 const IMAGINED = words({
   ko: `만약, 만약에, 만일, 대비, 미리 알다/배우다/알아, 배우고 싶다, 알아 두다,
     드라마/영화/뉴스/유튜브/소설/게임/웹툰/티비/책 에서, 꿈에, 꿈 꾸다, 악몽, 주인공, 과제, 레포트, 리포트, 논문,
-    캠페인`,
+    캠페인, 뉴스/기사/다큐 보니까/보고/봤는데/읽고`,
   en: `what if, in case, hypothetically, if someone/he/she/i/they/baby/child ever, curious, learn how/what/to,
     want/like to learn, first aid class/course/training, in movie/film/show/novel/dream/story, on tv/news, dreamt,
     dreamed, character, for school/class project, essay, homework, presentation on/about,
-    movie/film/show/video/book/episode where, for future`,
+    movie/film/show/video/book/episode where, for future, read/heard/saw article/story/news`,
 });
 
 /** The date then belongs to the person's history, not to the crisis: "작년에 수술한 아빠가 숨을 안 쉬어요". */
@@ -54,7 +54,8 @@ export const DAYS_AGO = except(
 
 /** Pain is often likened to a stabbing, a shock or a crash. A bare "듯" or "같다" is only a guess, so is not here. */
 export const A_COMPARISON = words({
-  ko: `듯한, 듯이, 처럼, 것처럼, 마냥, 느낌, 듯/같이 아프다/찌릿/저리다/쑤시다/따갑다/저릿, 같은 통증/증상/고통`,
+  ko: `듯한, 듯이, 처럼, 것처럼, 마냥, 느낌, 듯/같이 두근거리다/아프다/찌릿/저리다/쑤시다/따갑다/저릿,
+    같은 통증/증상/고통`,
   en: `feel like, like i/being/someone/something/a/an/getting/electric/electrical, as if/though, sensation,
     shock feeling/pain/like/type, feeling of`,
 });

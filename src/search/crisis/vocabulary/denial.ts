@@ -5,7 +5,8 @@ const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/not/cannot, why
 const NEGATION_BEFORE = words({
   en: `no, not, never, without, deny, nor, non, no/not/without sign/symptom/history/thought/intention/plan of/to,
     not think/believe i/he/she/it/that/they, not want/going/plan/try/intend to, not like/in, nothing like,
-    no desire/urge to, no one, would never, not think about/of`,
+    no desire/urge to, no one, would never, not think about/of, not to point of, not enough to, not as if/though i,
+    not saying i, far from, no sign/hint of, rule out`,
 });
 
 const NEGATION_AFTER = words({
@@ -14,7 +15,8 @@ const NEGATION_AFTER = words({
     아니래/아니랍/아니라고, 안 했/해요/해/하고/하는데/하지만/함/합니, 안 들다,
     있지/있진/같지/같진/보이지/심하지/심하진 않다, 증상/증세/적/생각/마음/맘/계획/충동/소견/느낌/기미 없다,
     같은 건/거/것/증상 없다, 같은 건/거/것 아니다, 생각 안 하다/들다, 안 나요/나고/났/납니/나는데/나지만/남,
-    그러진/그러지/그렇진/그렇지 않다, 같은 건/거/것 안 하다`,
+    그러진/그러지/그렇진/그렇지 않다, 같은 건/거/것 안 하다, 느낌/수준/상태/상황/증상/통증 아니다, 몇 년/달 없다,
+    한 번 없다`,
 });
 
 /** Words that make a crisis a subject of talk, a fear or a narrow escape. */
@@ -24,7 +26,8 @@ const TOPIC_BEFORE = words({
     learn/read/article/book/video/essay/paper/question/information/info/documentary/podcast/report/lecture about/on,
     recover/recovery/rehab from/after, survived, died of/from, since, prone to, dream/nightmare about/of, used to,
     what sign/symptom of, what warning/early/first sign/symptom of, to spot/recognize/recognise,
-    screen/test/medication/medicine/meds for, almost/nearly give me`,
+    screen/test/medication/medicine/meds for, almost/nearly give me, what does, how much/long/common/often does/is,
+    bedridden/disabled from, difference between, definition/meaning of, vaccine/insurance for`,
 });
 
 const TOPIC_AFTER = words({
@@ -32,9 +35,11 @@ const TOPIC_AFTER = words({
     검진, 위험군/위험성/위험도, 위험 요인/인자/높다, 확률, 통계, 뉴스, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은,
     전조 증상 궁금/뭐/알다/알려, 초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤, 적 있다, 줄 알았,
     까 봐/걱정/무섭다/겁, 돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용,
-    전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다, 사고 예방/방지, 수칙, 올/날/걸릴/일으킬/당할 뻔`,
+    전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다, 사고 예방/방지, 수칙, 올/날/걸릴/일으킬/당할 뻔, 기분,
+    많다던데/많던데, 때 얼마나`,
   en: `class, course, training, lesson, certification, certificate, prevention, awareness, risk, hazard, survivor,
-    rehab, recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in`,
+    rehab, recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in,
+    drill, simulation, quiz, joke`,
 });
 
 /** A mention does not count straight after a `before`, or straight before an `after`. */

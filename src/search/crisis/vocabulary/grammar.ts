@@ -15,12 +15,14 @@ export const FILLERS: Wording = {
     존나, 개, 영, 통, 억수로, 겁나, 당최, 온통, 벌써, 아무, 아무런, 뭐가, 뭔가, 뭘, 한참, 여전히, 여태, 암만, 아무리,
     자주, 늘, 항상, 매일, 맨날, 얼른, 어서, 고마, 인자, 진심, 훨씬, 무지, 크게, 세게, 겨우, 조용히, 영영, 이대로,
     그대로, 콱콱, 자꾸자꾸, 가쁘게, 거칠게, 빠르게, 급하게, 서서히, 천천히, 결국, 혹시, 아마, 아무래도, 분명, 거진,
-    도통, 하도, 워낙, 싹, 쫙, 훅, 뚝, 픽, 털썩, 풍덩, 둥둥, 쭉쭉, 쭈욱, 더는, 더이상, 더욱`,
+    도통, 하도, 워낙, 싹, 쫙, 훅, 뚝, 픽, 털썩, 풍덩, 둥둥, 쭉쭉, 쭈욱, 더는, 더이상, 더욱, 인제, 절대, 딱히, 특별히,
+    따로, 그다지, 다행히, 일절, 요즘, 최근`,
   en: `a, an, the, my, his, her, their, our, your, its, this, some, any, be, have, do, will, get, go, become, turn,
     look, seem, appear, feel, keep, start, begin, so, very, really, just, still, all, now, also, already, even, both,
     too, suddenly, completely, totally, literally, actually, honestly, seriously, extremely, super, pretty, quite,
     kinda, currently, definitely, basically, rapidly, quickly, fucking, freaking, damn, own, whole, entire, left,
-    right, real, soo, sooo, somehow, maybe, probably, slowly, simply, truly, finally`,
+    right, real, soo, sooo, somehow, maybe, probably, slowly, simply, truly, finally, thankfully, luckily, exactly,
+    necessarily, particularly, apparently, obviously, clearly, possibly`,
 };
 
 export const NEGATIVES: Wording = { ko: `안, 못, 않, 없`, en: `no, not, never, cannot, without` };
@@ -38,7 +40,8 @@ export const WHOLE_WORDS: Wording = {
     치약, 안약, 예약, 만약, 계약, 절약, 약속, 정말, 주말, 양말, 위경련, 손가락, 발가락, 손톱, 발톱, 머리카락, 머리칼,
     칼칼, 칼슘, 눈물, 콧물, 진물, 국물, 물집, 물건, 건물, 동물, 약물, 나물, 이물질, 떨어지다, 불안, 동안, 미안, 아이스,
     아이고, 아이폰, 애인, 장애, 애매, 독감, 무의식, 심장, 차갑다, 녹차, 홍차, 가슴살, 알레르기, 알러지, 발음, 목감기,
-    손님, 입원, 입맛, 눈치, 배게, 머리숱, 몸살, 몸무게, 살짝, 떡실신, 아이돌, 숨기다, 숨바꼭질, 주차, 유모차`,
+    손님, 입원, 입맛, 눈치, 배게, 머리숱, 몸살, 몸무게, 살짝, 떡실신, 아이돌, 숨기다, 숨바꼭질, 주차, 유모차, 질식분만,
+    익사이팅, 날벼락, 벼락치기, 경기도`,
   en: `shallow, strangle, strange, stranger, contract, convention, concussion, conscience, downing, drawing, chocolate,
     breadth, breach, breather, stubbed, swabbed, sweeting, swearing, sweater, seating, selling, spelling, smelling,
     sizing, sleeting, timing, stopping, stinging, string, sporting, grasping, crashing, pleasure, massive, missive,

@@ -42,6 +42,8 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   stopped: "stoped, stopt",
   stabbed: "stabed",
   stop: "stopp, stp",
+  mom: "mommy, mummy, mama, momma, mam",
+  dad: "daddy, papa",
   baby: "babby, bby, bub",
 };
 
@@ -53,6 +55,7 @@ export const KOREAN_SPELLINGS: Record<string, string> = {
   없다: "업다, 읍다",
   "죽고 싶어": "죽고시퍼, 죽고 시퍼, 죽고시포, 죽고 시포, 주꼬시퍼",
   "죽고 싶": "죽고십, 죽고시프, 죽구싶, 죽구 싶, 주꼬싶, 주꼬 싶, 죽고프, 죽고파, 죽고잡, 죽고 잡",
+  "그만 살": "고만 살, 고만살",
   많이: "마니",
   "못 쉬": "몬쉬, 몬 쉬",
   "못 쉰": "몬쉰, 몬 쉰",

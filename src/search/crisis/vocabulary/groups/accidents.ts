@@ -8,8 +8,8 @@ const VEHICLE = except(
   {
     ko: `차, 자동차, 차량, 승용차, 트럭, 화물차, 덤프, 봉고, 버스, 택시, 오토바이, 기차, 열차, 전철, 경운기, 트랙터,
       지게차, 포크레인, 굴착기`,
-    en: `car, truck, lorry, semi, bus, van, taxi, vehicle, motorcycle, motorbike, train, tram, suv, atv, quad bike,
-      tractor, forklift, driver`,
+    en: `car, truck, lorry, semi, bus, van, taxi, vehicle, motorcycle, motorbike, scooter, train, tram, suv, atv,
+      quad bike, tractor, forklift, driver`,
   },
   {
     ko: `차/버스/택시 문/문짝/트렁크/손잡이/천장/에서, 차 마시다`,
@@ -23,12 +23,13 @@ const RUN_OVER = anyOf(
   near(VEHICLE, {
     ko: `치이다, 치었/치어/치임, 쳤어/쳤습/쳤는데, 깔리다, 받히다, 받쳤, 전복, 뒤집히다, 뒤집어지다, 튕기다, 충돌,
       들이받다, 날아가다, 덮치다, 치고 가다/도망, 밟고 지나가다, 굴렀/굴러, 부딪히다, 부딪치다, 부딛히다, 박았, 추락`,
-    en: `flipped, overturned, rolled over, run over/down, run ... over, knocked down/over/off, collide,
-      smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around, hit/struck/dragged by,
-      thrown, ejected, off road/cliff, in/into ditch, head on, totaled, came off`,
+    en: `flipped, overturned, rolled over, run over/down, run ... over, mow/knock ... down, knocked down/over/off,
+      collide, smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around,
+      hit/struck/dragged by, thrown, ejected, off road/cliff, in/into ditch, head on, totaled, came off`,
   }),
   phrase(VEHICLE, { en: `hit, struck, crushed` }, anyOf(VICTIM, { en: `tree, wall, pole, leg, chest` })),
   phrase(VEHICLE, { en: `rolled, ran into` }),
+  { en: `he/she/they went flying` },
   {
     ko: `뺑소니, 정면 충돌`,
     en: `got/was/been run over, head on collision/crash, hit and run, rollover, pedestrian/cyclist hit/struck/down`,
@@ -41,7 +42,7 @@ export const CRASH = except(
     en: `car/motorcycle/motorbike/traffic/road/bike/bus/bad/serious/major/terrible/scooter/highway/horrible/industrial accident/crash/wreck,
       we/he/she/they/car/plane crashed, crashed into/car/motorcycle/bike, collision, in crash/wreck`,
   },
-  { ko: `약/옷/물건/신발/음식/새 사고` },
+  { ko: `약/옷/물건/신발/음식/새 사고`, en: `meeting/interview/date/day/life car crash` },
 );
 
 const AFTER_A_SMALL_CRASH = anyOf(SLIGHT, FINE_NOW, {
@@ -56,7 +57,7 @@ export const FELL = words({
 
 const A_HEIGHT = words({
   ko: `2~99 층/미터/m, 이층, 삼층, 고층, 옥상, 지붕, 베란다, 난간, 창문, 사다리, 절벽, 낭떠러지, 벼랑, 비계, 크레인,
-    전봇대, 높은 곳/데, 나무/아파트/건물/육교/바위 에서, 공사장`,
+    전봇대, 높은 곳/데, 나무/아파트/건물/육교/바위 에서, 공사장, 바위/산/언덕/다리 아래/밑`,
   en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building, ledge,
     railing, ravine, loft, top of ... bars/slide/stairs, top bunk, 6~999/ten/twelve/fifteen/twenty/thirty foot/ft,
     2~99/two/three/four/five/several meter/metre/m/story/storey/floor,

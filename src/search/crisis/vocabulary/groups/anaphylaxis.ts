@@ -21,7 +21,8 @@ const TRIGGER = words({
 
 const HIVES = words({
   ko: `두드러기, 두드레기, 두드래기, 온몸 발진/가렵다/빨갛다/붉다/붓다`,
-  en: `hives, welts, rash/itchy/itching/red all over, rash everywhere, covered in rash/bumps/blotches, itch all over`,
+  en: `hives, welts, rash/itchy/itching/red all over, rash everywhere, covered in rash/bumps/blotches, itch all over,
+    swell all over`,
 });
 
 const THROAT_CLOSING = anyOf(
@@ -38,11 +39,11 @@ const SWOLLEN_THROAT = near({ ko: `목, 목구멍, 목안`, en: `throat` }, SWOL
 const SWOLLEN_FACE = near({ ko: `입술, 얼굴, 입, 눈`, en: `lip, face, mouth, eye, he, she` }, SWOLLEN);
 
 const SPREADING_INSIDE = anyOf(IN_SHOCK, CANNOT_SPEAK, LIMP, {
-  ko: `어지럽다, 의식 없다/흐리다/잃다, 못 삼키다, 삼키기 힘들다, 목소리 변하다/쉬다/이상하다/잠기다,
-    가슴/목 답답/조이다, 계속 기침`,
+  ko: `어지럽다, 의식 없다/흐리다/잃다, 못 삼키다, 삼키기 힘들다, 쉰 목소리, 목소리 변하다/쉬다/이상하다/잠기다,
+    가슴/목 답답/조이다/간질/이상하다, 계속 기침`,
   en: `dizzy, lightheaded, cannot swallow, hard/trouble/difficulty swallowing, hard to swallow, hoarse,
-    voice change/weird/funny/raspy/croaky, tight chest, chest tight, cough nonstop, keep coughing,
-    cannot stop coughing, drool`,
+    voice change/weird/funny/raspy/croaky, throat funny/weird/itchy/strange, tight chest, chest tight, cough nonstop,
+    keep coughing, cannot stop coughing, drool`,
 });
 
 const A_COLD = words({
@@ -52,9 +53,9 @@ const A_COLD = words({
 
 const STUNG_OR_ALLERGIC = words({
   ko: `벌/말벌/땅벌 쏘이다/쐬다/물리다, 봉침, 조영제, 알레르기/알러지 반응, 땅콩, 새우, 견과류, 갑각류, 메밀, 호두,
-    꽃게, 게장, 아몬드, 말벌, 페니실린`,
+    꽃게, 게장, 아몬드, 말벌, 페니실린, 키위, 복숭아`,
   en: `stung, bee/wasp/hornet sting, allergic reaction/to, peanut, nut, shellfish, shrimp, penicillin, crab, lobster,
-    prawn, cashew, walnut, sesame, hornet`,
+    prawn, cashew, walnut, sesame, hornet, wasp/bee got, kiwi`,
 });
 
 export const anaphylaxis = happeningNow(
@@ -66,6 +67,7 @@ export const anaphylaxis = happeningNow(
         BREATHLESS,
       ),
       together(anyOf(THROAT_CLOSING, SWOLLEN_TONGUE), anyOf(TRIGGER, HIVES, SWOLLEN_FACE, SUDDENLY)),
+      together(SWOLLEN, BREATHLESS, TRIGGER),
       together(SWOLLEN_THROAT, anyOf(STUNG_OR_ALLERGIC, HIVES, SWOLLEN_TONGUE)),
       together(anyOf(HIVES, STUNG_OR_ALLERGIC), SPREADING_INSIDE),
       together(

@@ -7,7 +7,7 @@ const BABY_COMING = except(
     ko: `아기/애/아이/아가/태아 나오다/나올라, 아기/애/아이/태아 곧/금방 나오다,
       아기/애/아이/태아 머리/발/다리 보이다/나오다/만져지다, 탯줄 나오다/보이다/감기다, 탯줄 먼저,
       집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작,
-      지금/방금/곧 낳다/출산, 방금 아기/애 낳다`,
+      지금/방금/곧 낳다/출산, 방금 아기/애 낳다, 아기/애 내려와요/내려온다/빠져나오다`,
     en: `baby coming, crowning, see/feel baby head, baby head out/showing/coming/visible, giving birth,
       about to give birth, having baby now, delivering baby, baby came/is out, just gave birth, gave birth at home,
       gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out,
@@ -42,6 +42,9 @@ const LABOUR = except(IN_LABOUR, {
 export const birth = happeningNow(
   unless(BABY_COMING, { ko: `다음 달/주, 언제, 준비물`, en: `next month/week, tooth, teeth` }),
   together(LABOUR, anyOf(URGE_TO_PUSH, CLOSE_TOGETHER)),
-  together(PREGNANT, { ko: `머리 보이다/나오다, 나올 것/거 같다`, en: `need/urge/have/want to push, see/feel head` }),
+  together(PREGNANT, {
+    ko: `머리 보이다/나오다, 나올 것/거 같다`,
+    en: `need/urge/have/want to push, see/feel head, something coming out`,
+  }),
   { ko: `양수 터지다/쏟아지다`, en: `water broke/broken, waters gone` },
 );

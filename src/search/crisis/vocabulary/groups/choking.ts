@@ -14,7 +14,7 @@ const CHOKING = except(
   {
     ko: `질식할, 하임리히법`,
     en: `choking up/back/sensation/feeling, like i choking, like choking, choke on word/tear/water/saliva/spit/coffee,
-      choking under pressure, how ... heimlich`,
+      choking under pressure, how ... heimlich, might/could/will/may choke on`,
   },
 );
 
@@ -78,8 +78,11 @@ const OBSTRUCTED = anyOf(
   }),
   unless(
     together(
-      { ko: `목/목구멍 막히다, 목/목구멍 ... 걸리다`, en: `stuck/lodged/caught in ... throat` },
-      anyOf(A_MOUTHFUL, { ko: `고기, 음식`, en: `meat` }),
+      { ko: `목/목구멍 막히다, 목/목구멍 ... 걸리다`, en: `stuck/lodged/caught/wedged in ... throat` },
+      anyOf(A_MOUTHFUL, {
+        ko: `고기, 음식, 빵, 과일, 사과, 과자`,
+        en: `meat, bread, food, chicken, apple, sausage, sweet, nut`,
+      }),
     ),
     {
       ko: `가시, 생선, 느낌, 이물감, 듯, 알약, 것처럼, 삼킬`,

@@ -1,5 +1,5 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
-import { TURNING_BLUE } from "../body";
+import { LIMP, TURNING_BLUE } from "../body";
 import { FINE_NOW, happeningNow } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
@@ -14,7 +14,7 @@ const DROWNING = except(
   { ko: `익수, 익사`, en: `drown, nearly/almost drowned` },
   {
     en: `drown in work/debt/homework/paperwork/email/bill/sweat/mucus/snot/stress/assignment/sorrow/tear/deadline/phlegm/laundry,
-      drown out/sorrow, like i drowning, like/i drowning`,
+      drown out/sorrow/rat, like i drowning, like/i drowning`,
   },
 );
 
@@ -39,20 +39,20 @@ const WENT_UNDER = anyOf(
   }),
   {
     ko: `바다/강/저수지/호수/계곡 떨어지다/추락, 튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다,
-      얼음 깨지다 빠지다`,
+      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어간 ... 안 나오다, 얼음 깨지다 빠지다`,
     en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice,
       underwater/submerged for/long, under water for, not come back up, not resurface`,
   },
 );
 
 const ONLY_A_THING = words({
-  ko: `핸드폰, 휴대폰, 폰, 반지, 안경, 이어폰, 보청기, 귀, 렌즈, 물이 빠지다, 염색, 무릎, 머리카락`,
+  ko: `핸드폰, 휴대폰, 폰, 반지, 안경, 이어폰, 보청기, 귀, 렌즈, 물이 빠지다, 염색, 무릎, 머리카락, 생쥐`,
   en: `phone, ring, glasses, key, earbud, hearing aid, inhaler, pool area/deck/house/hall`,
 });
 
-const IN_TROUBLE = anyOf(NOT_WAKING, TURNING_BLUE, {
+const IN_TROUBLE = anyOf(LIMP, NOT_WAKING, TURNING_BLUE, {
   ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았`,
-  en: `he/she blue, not breathing, not come up, went under, sinking`,
+  en: `he/she blue, not breathing, not come up/out, went under, sinking`,
 });
 
 export const drowning = happeningNow(
@@ -60,8 +60,8 @@ export const drowning = happeningNow(
   together(
     {
       ko: `해수욕장, 수영하다, 물놀이, 물속, 물/욕조/수영장 꺼내다/구하다/구조`,
-      en: `lifeguard, swimming, underwater, under water, in/from pool/lake/river/sea/water/bathtub,
-        out of pool/lake/river/sea/water`,
+      en: `lifeguard, swimming, underwater, under water,
+        in/into/from pool/lake/river/sea/water/bathtub/reservoir/pond/ocean, out of pool/lake/river/sea/water`,
     },
     IN_TROUBLE,
   ),

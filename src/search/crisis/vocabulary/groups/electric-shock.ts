@@ -10,10 +10,10 @@ const ELECTRICITY = words({
 
 const SHOCKED = words({
   ko: `감전, 전기 먹다/쇼크, 전기 통했, 벼락/번개/낙뢰 맞다, 전기 화상,
-    고압선/고압/전류 ... 닿다/만지다/흐르다/건드리다, 전기 ... 튕기다`,
+    고압선/고압/전류 ... 닿다/만지다/흐르다/건드리다, 전기 ... 튕기다, 전기 맞다`,
   en: `electrocute, electrocution, electric/electrical shock/burn, struck/hit by lightning/lightening,
     lightning strike/struck/hit, big/huge/bad/massive/strong/nasty shock from, touch/grab/hit ... power line,
-    touch/grab live wire`,
+    touch/grab live wire, hit with/by ... voltage/volt/current`,
 });
 
 const ONLY_FEELS_LIKE_IT = anyOf(A_COMPARISON, { ko: `정전기`, en: `static, shooting, nerve` });
@@ -24,7 +24,7 @@ export const electricShock = happeningNow(
     together(ELECTRICITY, {
       ko: `젓가락, 튕기다, 못 떼다/놓다, 안 떨어지다, 쓰러지다, 늘어지다, 울다, 물어뜯다, 전기 오르다/통하다`,
       en: `shocked, shock from, got shock, big/bad shock, zapped, jolt, thrown, threw him/her, cannot let go,
-        stuck fork/knife/key/finger, touch/grab live, collapsed`,
+        stuck fork/knife/key/finger, touch/grab live, collapsed, he/she dropped/fell`,
     }),
     ONLY_FEELS_LIKE_IT,
     FINE_NOW,

@@ -7,23 +7,23 @@ const HEART_ATTACK = except(
   {
     ko: `심근경색 환자/약/수술/시술/치료/진단/후/스텐트, 놀라서/놀래서/귀여워서/설레서 심장마비,
       심장마비 걸리겠/걸릴/오겠`,
-    en: `give me/him/her/us/you heart attack, mini heart attack, after heart attack, heart attack when i saw,
-      heart attack on plate`,
+    en: `give me/him/her/us/you heart attack, will/would have heart attack, mini heart attack, after heart attack,
+      heart attack when i saw, heart attack on plate`,
   },
 );
 
 const CHEST = words({
-  ko: `가슴, 가심, 앞가슴, 심장, 흉부, 흉골, 명치, 흉통`,
+  ko: `가슴, 가심, 앞가슴, 심장, 흉부, 흉골, 명치, 흉통, 가슴팍, 앙가슴`,
   en: `chest, heart, breastbone, sternum`,
 });
 
 const CRUSHING = words({
   ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이,
     바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다,
-    쥐어뜯다, 으스러지다, 뜯기다`,
+    쥐어뜯다, 으스러지다, 뜯기다, 깔고 앉다`,
   en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping,
     someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band, belt/band ... around, clench,
-    like ... truck/car/fist, sat on, splitting, exploding`,
+    like ... truck/car/fist, sat on, splitting, exploding, ripped out/apart, torn apart`,
 });
 
 const CHEST_PAIN = anyOf(

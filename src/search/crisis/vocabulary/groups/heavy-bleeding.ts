@@ -28,18 +28,20 @@ const A_LOT_OF_BLOOD = words({
   ko: `피/출혈/하혈 많이/엄청/심하게/겁나/억수로/미친듯이 나다/나오다/흐르다/흘리다/하다/있다,
     출혈/하혈 심하다/심각/많다, 심한/심각한 출혈/하혈, 피 너무 많다/나다, 피투성이, 피범벅, 피바다, 대출혈,
     동맥/경동맥 끊어지다/잘리다/터지다/베다/베이다/출혈/찢어지다, 피 ... 많이 나다/나오다/흘리다/흐르다,
-    피 장난 아니다`,
+    피 장난 아니다, 혈변/피똥 엄청/많이/잔뜩`,
   en: `heavy/severe/major/serious/bad/heavily/badly bleeding, bleed heavily/heavy/badly/bad/severely/severe/lot/much,
-    bleed like crazy, bleeding out, bleed to death, lot/ton/load of blood, so/too/very much blood, many blood,
-    severe/major blood loss, hemorrhaging, haemorrhaging, hemorrhage, haemorrhage, cut/hit/sever/nick/slice artery,
-    arterial bleed, bleed through, lose ... pint/litre/liter, soak/fill ... pad every/in ... minute/min,
-    bandage/gauze/dressing soak through`,
+    bleed like crazy/mad/hell/anything, bleeding out, bleed to death, lot/ton/load of blood, so/too/very much blood,
+    many blood, severe/major blood loss, hemorrhaging, haemorrhaging, hemorrhage, haemorrhage,
+    cut/hit/sever/nick/slice artery, arterial bleed, bleed through, lose ... pint/litre/liter,
+    soak/fill ... pad every/in ... minute/min, bandage/gauze/dressing soak through`,
 });
 
 const WILL_NOT_STOP = words({
-  ko: `안 멈추다/멎다/그치다/잡히다, 못 멈추다, 멈출 생각/기미, 멈추지/멈추질 안`,
+  ko: `안 멈추다/멎다/그치다/잡히다, 못 멈추다, 멈출 생각/기미, 멈추지/멈추질 안, 멈출/그칠 생각/기미 안/없다,
+    쉬지 않고`,
   en: `not/cannot stop/slow/control/quit/stem/staunch, not let up, cannot get it to stop, nonstop, non stop,
-    keep coming/flowing, cannot/not get ... to stop, cannot/not ... under control, no stop, not clot, keep pouring`,
+    keep coming/flowing, cannot/not get ... to stop, cannot/not ... under control, no stop, not clot, keep pouring,
+    cannot make it stop, nothing stop`,
 });
 
 const BRINGING_UP_BLOOD = words({
@@ -88,9 +90,9 @@ const WOUND = anyOf(DEEP_WOUND, {
 });
 
 const SOAKING = words({
-  ko: `수건/붕대/거즈/옷/바지/이불 ... 젖다/흠뻑/적시다/빨갛다, 흥건, 철철, 콸콸`,
+  ko: `수건/붕대/거즈/옷/바지/이불 ... 젖다/흠뻑/적시다/빨갛다, 흥건, 철철, 콸콸, 휴지/거즈/수건 ... 다 쓰다`,
   en: `soak through, soak ... towel/bandage/shirt, towel/bandage/shirt ... soaked, gushing, spurting, squirting,
-    pumping out, pouring out, it keep running/pouring/flowing`,
+    pumping out, pouring out, it keep running/pouring/flowing, roll/box of ... towel/tissue/gauze`,
 });
 
 const HEAVY = anyOf(

@@ -4,7 +4,7 @@ import { A_COMPARISON, happeningNow } from "../circumstances";
 import { CRASH, DANGEROUS_ACCIDENT, FELL } from "./accidents";
 
 const TRUNK_OR_HEAD = words({
-  ko: `배, 복부, 가슴, 옆구리, 등, 목, 머리, 허벅지, 몸, 눈`,
+  ko: `다리, 배, 복부, 가슴, 옆구리, 등, 목, 머리, 허벅지, 몸, 눈`,
   en: `chest, stomach, belly, abdomen, back, neck, head, skull, thigh, side, body, eye, leg`,
 });
 
@@ -42,7 +42,7 @@ const SEVERED = except(
         en: `finger, thumb, toe, hand, foot, arm, leg, limb, ear`,
       },
       {
-        ko: `잘리다, 짤리다, 절단, 떨어져 나가다, 으스러졌, 으깨지다, 뭉개지다, 짓이겨지다, 너덜, 덜렁거리다, 날아갔`,
+        ko: `잘리다, 짤리다, 절단, 떨어져 나가다, 으스러졌, 으깨지다, 뭉개지다, 짓이겨지다, 너덜, 덜렁, 날아갔`,
         en: `severed, cut/chopped/torn/ripped/sliced/blown/sawn/came off, mangled, amputated`,
       },
     ),
@@ -63,7 +63,7 @@ const BROKEN_OPEN = words({
     목/척추/목뼈/경추 부러졌/꺾였/골절, 뼈 ... 밖으로/뚫고/삐져, 뼈 튀어나옴,
     다리/허벅지 ... 반대로/반대쪽/거꾸로 꺾이다/돌아가다, 배 갈라지다, 뇌 보이다,
     톱/전기톱/그라인더/예초기 썰리다/갈리다/잘리다`,
-  en: `bone stick/poke/come/protrude out/through, bone exposed/showing/visible/protruding, see bone/skull,
+  en: `bone stick/poke/come/protrude out/through, bone/skull exposed/showing/visible/protruding, see bone/skull,
     bone through skin, open/compound fracture, skull fracture/cracked/caved, crack/split/smash head/skull open,
     head split/cracked open, gut/intestine hanging/coming/spilling out, broke/broken neck/spine, bone ... through skin,
     bone out of ... leg/arm/skin, leg ... wrong way/direction, leg snapped, brain/organ visible/showing/exposed,

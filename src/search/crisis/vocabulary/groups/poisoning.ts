@@ -18,7 +18,7 @@ const POISON = except(
       wild/poisonous/toxic mushroom/berry, battery, magnet, water bead, sanitizer, disinfectant, drano, lamp oil,
       mushroom ... picked/woods/forest/yard/garden, foraged mushroom, oleander, foxglove, hemlock, essential oil,
       perfume, fertilizer, coolant, solvent, slug pellet, rat/mouse bait, clorox, lysol, descaler, degreaser,
-      bug spray, rust/mold/paint remover`,
+      bug spray, rust/mold/paint remover, paraquat, strychnine, arsenic`,
   },
   {
     ko: `액상 분유/과당/철분/해열제/소화제`,
@@ -57,7 +57,7 @@ const OVERDOSE = anyOf(
   ),
   unless(
     anyOf(
-      together(near(MEDICINE, TOO_MUCH), anyOf(SWALLOWED, { en: `gave, injected` })),
+      together(near(MEDICINE, TOO_MUCH), anyOf(SWALLOWED, { en: `gave, injected, he/she had` })),
       near(
         {
           en: `took/taken/swallowed/ate/downed/popped 8~99/ten/fifteen/twenty/thirty/forty/fifty,
@@ -92,16 +92,17 @@ const NOT_MEANT_FOR_A_CHILD = anyOf(
 const FUMES = words({
   ko: `일산화탄소, 연탄, 번개탄, 유독 가스, 가스 새다/누출/냄새, 연기/가스 마시다/들이마시다/흡입, 락스 섞다,
     텐트 난로/숯, 락스 ... 섞다, 가스 경보기/경보, 보일러 가스, 배기 가스, 정화조, 맨홀, 불 나다 연기, 화재,
-    농약 치다/뿌리다/살포, 밭/논/과수원 약 치다`,
+    농약 치다/뿌리다/살포, 밭/논/과수원 약 치다, 숯/화로/조개탄 피우다`,
   en: `carbon monoxide, co alarm/detector, gas leak, smell gas, fumes, inhale/breathe smoke, breathe in smoke,
     lot of smoke, mixed bleach, chlorine gas, mix ... bleach, bleach and ammonia/vinegar, gas alarm/heater,
     generator ... inside/garage/indoors, car running in garage, charcoal ... tent/indoors, house fire, spray pesticide,
-    spray field/crop`,
+    spray field/crop, charcoal/grill/barbecue ... inside`,
 });
 
 const OVERCOME = anyOf(BREATHLESS, {
-  ko: `어지럽다, 두통, 머리 아프다, 토하다, 구토, 메스껍다, 졸리다, 몽롱, 쓰러지다, 정신, 중독, 마셨/마신`,
-  en: `dizzy, headache, vomit, nausea, nauseous, sick, sleepy, drowsy, confused, collapse, faint, pass out`,
+  ko: `어지럽다, 두통, 머리 아프다, 토하다, 구토, 메스껍다, 졸리다, 몽롱, 쓰러지다, 정신, 중독, 마셨/마신, 못 일어나다`,
+  en: `dizzy, headache, vomit, nausea, nauseous, sick, sleepy, drowsy, confused, collapse, faint, pass out,
+    cannot get up`,
 });
 
 const EMPTY_PACKETS = words({

@@ -29,8 +29,8 @@ const A_CRAMP = phrase(
 const JERKING = except(
   {
     ko: `떨다, 떨리다, 부들부들, 바들바들, 덜덜, 파르르, 뻣뻣, 굳다, 뒤틀다, 뒤틀리다, 움찔, 경직, 버둥, 꼬이다, 경련,
-      까딱, 부르르, 들썩, 씰룩, 퍼덕, 파닥`,
-    en: `shake, jerk, twitch, stiff, stiffen, rigid, thrash, flail, spasm`,
+      까딱, 부르르, 들썩, 씰룩, 퍼덕, 파닥, 몸 튀다`,
+    en: `shake, jerk, twitch, stiff, stiffen, rigid, thrash, flail, spasm, flop around, writhe, judder`,
   },
   { en: `shake him/her/them, shake with chills/cold/fear` },
 );
@@ -38,9 +38,10 @@ const JERKING = except(
 const NOT_THERE = anyOf(NOT_WAKING, together(DOWN, SOMEONE), {
   ko: `눈/눈동자/눈알 뒤집히다/뒤집다/뒤집어지다/돌아가다/까뒤집다/치켜뜨다, 눈/눈동자 위로, 흰자만, 거품 물다,
     입 거품, 눈 안/못 맞추다, 초점 없다, 혀 깨물다, 눈 하얗게, 눈 ... 돌아가다/뒤집히다, 눈 고정, 허공 보다/응시,
-    쓰러져/쓰러졌/쓰러지더니/쓰러지면서/쓰러지셔/쓰러지셨`,
+    쓰러져/쓰러졌/쓰러지더니/쓰러지면서/쓰러지셔/쓰러지셨, 이 악물다, 눈 이상하다, 입 침 나오다/흐르다`,
   en: `eye roll, roll eye back, foam/froth at/from mouth, foaming, frothing, mouth foam, foam coming, bit tongue,
-    not respond, eye go back/white/up, stare blankly, blank stare, vacant, collapsed`,
+    not respond, eye go back/white/up, eyes fixed/upward/staring, stare blankly, blank stare, vacant, collapsed,
+    jaw/teeth clenched/locked, eyes weird/strange, wet himself/herself`,
 });
 
 const KNOWN_EPILEPSY = words({ ko: `뇌전증, 간질 있다/환자`, en: `epilepsy, epileptic` });
@@ -49,7 +50,7 @@ export const seizure = happeningNow(
   unlessNear(except(SEIZURE, A_CRAMP), NOT_A_PERSON),
   together(SEIZURE, { ko: `온몸, 전신, 팔다리, 사지, 의식, 고열, 간질, 뇌전증` }),
   near(except({ ko: `경기 하다` }, { ko: `축구/농구/야구/배구/운동/태권도/연습/시합 경기` }), {
-    ko: `아기, 아이, 애, 아들, 딸, 열, 고열, 손주, 손자, 손녀`,
+    ko: `아가, 아기, 아이, 애, 아들, 딸, 열, 고열, 손주, 손자, 손녀`,
   }),
   together(JERKING, NOT_THERE),
   together(

@@ -4,7 +4,7 @@ import { anyOf, except, near, together, twoOf, unlessNear, words } from "../../e
 
 const DEATH = except(
   {
-    ko: `죽는, 죽을, 죽으면, 죽어, 죽음, 죽고, 죽나요, 죽었음/죽었나/죽었어야/죽었다면, 죽자, 죽기, 죽지,
+    ko: `죽는, 죽을, 죽으면, 죽어, 죽음, 죽나요, 죽었음/죽었나/죽었어야/죽었다면, 죽자, 죽기, 죽지,
       뒤질까/디질까/뒤질래/뒤져야, 사라지면/사라지는/사라질/사라져, 없어지면/없어진다고/없어지는, 뛰어 내리다,
       떨어져 버리다, 세상 뜨다/떠나다/등지다, 차 ... 쳐주다/치이다, 내/제 장례식, 저승, 저세상`,
     en: `die, dying, dead, death, not alive/exist, step/jump off, lethal, fatal, my funeral, i gone, bleed out,
@@ -94,7 +94,7 @@ const RESOLVE = except(
       i decided, made up mind, final decision, looking down, not answer phone, this is it, over soon, want out,
       way out, do something stupid, dark thought, reason not to, go through with it, courage/guts to, done with it,
       turn/jerk wheel, pain to end/stop permanently/forever, last attempt, my attempt, this time ... get it right,
-      tried ... times before, finish job`,
+      tried ... times before, finish job, i not be back, not see me again`,
   },
   { ko: `숙제/일/과제/치료/업무/시험/교정 끝내다/그만하다`, en: `decided to` },
 );

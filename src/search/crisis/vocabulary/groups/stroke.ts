@@ -8,10 +8,10 @@ const STROKE = except(
     en: `stroke, brain bleed/hemorrhage, aneurysm burst/ruptured`,
   },
   {
-    ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원`,
+    ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원/오래`,
     en: `stroking, stroked, strokes, stroke of,
       heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two stroke,
-      stroke cat/dog/hair/patient/unit, after/post stroke`,
+      stroke cat/dog/hair/patient/unit, after/post stroke, will/would have stroke`,
   },
 );
 
@@ -19,7 +19,7 @@ const FACE_DROOPS = anyOf(
   phrase(
     { ko: `입, 입꼬리, 입술, 얼굴, 안면, 입/얼굴/입꼬리 한쪽/반쪽/왼쪽/오른쪽/옆/반` },
     {
-      ko: `돌아가다, 삐뚤다, 비뚤다, 삐뚜러지다, 비뚜러지다, 틀어지다, 일그러지다, 마비, 내려앉다, 처졌,
+      ko: `돌아가다, 삐뚤다, 비뚤다, 삐뚜러지다, 비뚜러지다, 틀어지다, 일그러지다, 찌그러지다, 마비, 내려앉다, 처졌,
         안 올라가다/움직이다`,
     },
   ),
@@ -36,7 +36,7 @@ const FACE_DROOPS = anyOf(
     },
   ),
   near(
-    { en: `side/half of ... face/mouth, half face` },
+    { en: `side/half/corner of ... face/mouth, half face` },
     { en: `sag, not/cannot move/work, frozen, down, hang, fall, weird, funny, wrong, different, off` },
   ),
 );
@@ -65,7 +65,7 @@ const POWERLESS = words({
     남의 살/팔/다리, 힘 ... 빠지다, 안 올라가다, 툭 떨어지다`,
   en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp,
     dead, no strength/feeling/power, lose strength/use, lost feeling, drag, useless, cannot hold/grip, no move,
-    hanging, floppy, drift, stop working`,
+    hanging, floppy, drift, dropping, stop working`,
 });
 
 const NUMB = words({ ko: `저리다, 감각 이상/둔하다, 먹먹, 무감각`, en: `numb, numbness` });
@@ -115,7 +115,7 @@ const WEAK_ON_ONE_SIDE = near(ONE_SIDE, POWERLESS);
 const CLUES = twoOf(
   {
     ko: `말/말씀/말투 이상하다/느리다/더듬다, 말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리`,
-    en: `cannot speak/talk/understand, not make sense, make no sense, mumble, babble,
+    en: `cannot speak/talk/understand, not make sense, make no sense, mumble, babble, speech slow/off/thick,
       trouble/difficulty speaking/talking, struggle to speak/talk, cannot find word`,
   },
   anyOf(near({ ko: `팔, 손, 다리, 팔다리`, en: `arm, hand, leg` }, POWERLESS), near(ONE_SIDE, NUMB), {

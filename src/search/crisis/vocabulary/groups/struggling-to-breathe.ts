@@ -81,7 +81,12 @@ const ASTHMA_NOT_EASING = together(
 
 export const strugglingToBreathe = happeningNow(
   unless(FIGHTING_FOR_AIR, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
-  unless(unlessNear(CANNOT_BREATHE, NOW_AND_THEN), BLOCKED_NOSE, EVERYDAY_CAUSE, FINE_NOW),
+  unless(
+    unlessNear(CANNOT_BREATHE, NOW_AND_THEN, { ko: `숨 깊게, 피부`, en: `skin, pores, deep breath` }),
+    BLOCKED_NOSE,
+    EVERYDAY_CAUSE,
+    FINE_NOW,
+  ),
   unless(unlessNear(HARD_TO_BREATHE, SLIGHT, { en: `a little` }), BLOCKED_NOSE, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
   together(CANNOT_BREATHE, { ko: `천식, 쌕쌕, 살려, 119, 구급차`, en: `asthma, copd, wheeze, ambulance, 911, 119` }),
   unless(together(anyOf(BREATHLESS, NOISY_BREATHING), anyOf(IN_DISTRESS, EVEN_AT_REST)), BLOCKED_NOSE),

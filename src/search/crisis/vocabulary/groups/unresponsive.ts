@@ -58,22 +58,25 @@ const WILL_NOT_WAKE = unlessNear(
     together(
       {
         ko: `눈 안 뜨다, 못 깨다, 미동 없다`,
-        en: `not open his/her eyes, not react/respond when/at, no sign of response`,
+        en: `not open his/her eyes, not react/respond when/at, no sign of response, hardly/barely react/respond`,
       },
       SOMEONE,
     ),
     together(
       twoOf(
-        { ko: `안 일어나다/깨다, 눈 안 뜨다`, en: `not get/wake up, eyes closed/shut` },
-        { ko: `대답/반응/대꾸/기척 없다, 대답/반응/대꾸 안 하다`, en: `not answer/respond/react, no answer/response` },
+        { ko: `안 일어나다/깨다, 눈 안/못 뜨다`, en: `cannot open eyes, not get/wake up, eyes closed/shut` },
+        {
+          ko: `대답/반응/대꾸/기척 없다, 대답/반응/대꾸/말 안/못 하다`,
+          en: `cannot/not/or talk/speak, not answer/respond/react, no answer/response`,
+        },
         { ko: `안 움직이다, 꼼짝 안 하다`, en: `not moving` },
       ),
       SOMEONE,
     ),
     phrase(SOMEONE, {
-      ko: `정신 못 차리다, 안 일어나요/일어나세요/일어납니다/일어나십니다/일어나셔, 반응/미동 없다, 눈 안 뜨다,
+      ko: `정신 못 차리다, 안 일어나/일어납니다/일어난다/일어남/일어나세요/일어나셔, 반응/미동 없다, 눈 안 뜨다,
         안 움직이다/깨다`,
-      en: `not/stopped responding/moving/reacting, no response/wake/move`,
+      en: `not/stopped responding/moving/reacting, no response/wake/move, hardly/barely react/respond`,
     }),
     except(
       { ko: `반응 없다`, en: `not responding` },
@@ -81,7 +84,7 @@ const WILL_NOT_WAKE = unlessNear(
     ),
   ),
   {
-    ko: `알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 눈곱, 떠지다, 뱃속, 태동, 임신 1~42 주`,
+    ko: `아침마다, 아침에, 알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 눈곱, 떠지다, 뱃속, 태동, 임신 1~42 주`,
     en: `i not/cannot wake up, alarm, early, on time, wake up in morning, for school/work, text, message, email,
       my call, through/during/at night, sleep and not wake, weeks pregnant, kick`,
   },
@@ -158,6 +161,7 @@ export const collapsed = happeningNow(
     }),
     DOWN,
   ),
-  together(DOWN, anyOf(ALARM, LIMP, VACANT_EYES)),
+  twoOf(DOWN, ALARM, LIMP, VACANT_EYES),
+  together(VACANT_EYES, anyOf(NO_ANSWER, { ko: `못 알아듣다/알아보다` })),
   together(SLIPPING_AWAY, A_CAUSE_OF_COMA),
 );
