@@ -12,14 +12,16 @@ jest.setTimeout(180_000);
 const TEXT = { text: "headache zqxmarker" };
 const SEARCH = { lat: 37.4987654, lng: 127.0287654, radiusKm: 3, types: FACILITY_TYPES };
 
-let child, backend;
+let child, exited, backend;
 beforeAll(async () => {
   child = fork(require.resolve("./serveBackend.ts"), { execArgv: ["--import=tsx"] });
-  [backend] = await once(child, "message");
+  exited = once(child, "exit");
+  [backend] = await Promise.race([once(child, "message"), exited]);
+  if (!backend?.functionsUrl) throw new Error("The emulator did not start. Its output is above.");
 });
 afterAll(async () => {
-  child.disconnect();
-  await once(child, "exit");
+  if (child.connected) child.disconnect();
+  await exited;
 });
 
 async function latest() {

@@ -4,7 +4,7 @@ import type { Logger } from "../logger";
 import { isRow, type Row } from "../rows/fields";
 import { createCaller, type Connection } from "./caller";
 import { ProviderFailure } from "./failure";
-import type { Filter, OperationName } from "./operations";
+import { OPERATIONS, type Filter, type OperationName } from "./operations";
 import { allPages } from "./paging";
 
 export type ListQuery<Item> = {
@@ -29,7 +29,10 @@ export function createProviderClient(connection: Connection, logger: Logger) {
       return { totalCount, rowCount: items.length, kept: items.filter(isRow).map(read).filter(isNotNil) };
     }
 
-    return (await allPages(operation, page)).flatMap(({ kept }) => kept);
+    const { pageSize, countsFirst } = OPERATIONS[operation];
+    // One department's hospitals fit on a page.
+    const pages = await allPages({ pageSize, countsFirst: countsFirst && !filter.QD }, page);
+    return pages.flatMap(({ kept }) => kept);
   }
 
   /** The whole list or a failure, never a part of it. */

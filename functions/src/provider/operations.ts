@@ -2,7 +2,7 @@ type Operation = {
   path: string;
   pageSize: number;
   timeoutMs: number;
-  /** For a list sure to need many pages: asking for one row learns its length a second sooner than a full page. */
+  /** For a list of several pages: asking for one row learns its length a second sooner than a full page. */
   countsFirst: boolean;
 };
 
@@ -11,7 +11,7 @@ export type Filter = { Q0?: string; QD?: string };
 
 /** A short list is one small page, so a stalled call is given up and repeated sooner. */
 const SHORT_LIST = { pageSize: 1_000, timeoutMs: 6_000, countsFirst: false };
-const PROVINCE_LIST = { pageSize: 10_000, timeoutMs: 20_000, countsFirst: false };
+const PROVINCE_LIST = { pageSize: 10_000, timeoutMs: 20_000, countsFirst: true };
 const NATIONAL_LIST = { pageSize: 5_000, timeoutMs: 20_000, countsFirst: true };
 
 /** The misspellings are the provider's. */

@@ -1,6 +1,5 @@
 import { range, sumBy } from "es-toolkit/math";
 import { ProviderFailure } from "./failure";
-import { OPERATIONS, type OperationName } from "./operations";
 
 /** If the provider shrank its pages this far, one list would cost a fifth of the day's quota. */
 const MAX_PAGES = 200;
@@ -9,10 +8,9 @@ type Counted = { totalCount: number; rowCount: number };
 
 /** Every page of a list, all but the first call in parallel. Fails if they hold fewer rows than were promised. */
 export async function allPages<Page extends Counted>(
-  operation: OperationName,
+  { pageSize, countsFirst }: { pageSize: number; countsFirst: boolean },
   getPage: (pageNo: number, size: number) => Promise<Page>,
 ): Promise<Page[]> {
-  const { pageSize, countsFirst } = OPERATIONS[operation];
   const opening = await getPage(1, countsFirst ? 1 : pageSize);
   const isWhole = (pages: Page[]) => sumBy(pages, ({ rowCount }) => rowCount) >= opening.totalCount;
 

@@ -72,10 +72,9 @@ function readHours(row: Row, fields: DayFields): Span[] {
 const timetables = new LRUCache<string, Span[]>({ max: 20_000 });
 
 export function hoursOf(row: Row, fields: DayFields): Span[] {
-  const key = JSON.stringify([
-    fields.map(([opens, closes]) => [row[opens], row[closes]]),
-    SUNDAY_FLAGS.map((field) => row[field]),
-  ]);
+  const values = SUNDAY_FLAGS.map((field) => row[field]);
+  for (const [opens, closes] of fields) values.push(row[opens], row[closes]);
+  const key = JSON.stringify(values);
   const known = timetables.get(key);
   if (known) return known;
   const hours = readHours(row, fields);
