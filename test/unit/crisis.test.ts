@@ -48,6 +48,9 @@ describe("wording as people type it", () =>
     ["아빠가 unconscious예요", "unresponsive"],
     ["mum is unresponsve", "unresponsive"],
     ["having a siezure", "seizure"],
+    ["no pusle", "notBreathing"],
+    ["숨을 않쉬어요", "notBreathing"],
+    ["피가 안멈처요", "heavyBleeding"],
     ["hes not breathin", "notBreathing"],
     ["so much bloooood", "heavyBleeding"],
   ]));

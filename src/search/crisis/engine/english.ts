@@ -2,6 +2,7 @@ import { groupBy, uniq } from "es-toolkit/array";
 import { IRREGULAR_FORMS } from "../vocabulary/spellings";
 import { standardOf } from "./respell";
 
+const SHORTEST_WORD_WITH_SWAPPED_LETTERS = 4;
 /** A shorter word is too often one letter away from another real word: "stroke", "strike". */
 const SHORTEST_WORD_WITH_TYPOS = 7;
 /** Below this length a wrong consonant usually makes another real word: "cooking", "choking". */
@@ -36,8 +37,9 @@ function isTypoOf(typed: string, word: string): boolean {
   const restMatches = (typedSkip: number, wordSkip: number) =>
     typed.slice(at + typedSkip) === word.slice(at + wordSkip);
 
+  if (typed[at] === word[at + 1] && typed[at + 1] === word[at] && restMatches(2, 2)) return true;
+  if (word.length < SHORTEST_WORD_WITH_TYPOS) return false;
   if (typed.length !== word.length) return restMatches(1, 0) || restMatches(0, 1);
-  if (typed[at] === word[at + 1] && typed[at + 1] === word[at]) return restMatches(2, 2);
   const vowelForVowel = /[aeiouy]{2}/.test(typed.charAt(at) + word.charAt(at));
   return (vowelForVowel || word.length >= SHORTEST_WORD_WITH_WRONG_CONSONANT) && restMatches(1, 1);
 }
@@ -46,7 +48,7 @@ function isTypoOf(typed: string, word: string): boolean {
 export function englishReader(knownWords: string[]): (typed: string) => string[] {
   const known = new Set(knownWords);
   const longByInitial = groupBy(
-    knownWords.filter((word) => word.length >= SHORTEST_WORD_WITH_TYPOS),
+    knownWords.filter((word) => word.length >= SHORTEST_WORD_WITH_SWAPPED_LETTERS),
     (word) => word.charAt(0),
   );
   return (typed) => {

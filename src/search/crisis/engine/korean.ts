@@ -16,12 +16,13 @@ const FUSED_VOWELS: Record<string, string[]> = {
 
 export const isHangul = (text: string) => text >= "가" && text < "\ud7a4";
 
-/** One spelling for syllables that sound the same and so get mixed up: 됐 and 됬, 졌 and 젓, 싶 and 십. */
+/** One spelling for syllables that sound the same and so get mixed up: 됐 and 됬, 졌 and 젓, 춰 and 처, 싶 and 십. */
 export const bySound = memoize((syllable: string): string => {
   const letters = disassembleCompleteCharacter(syllable);
   if (!letters) return syllable;
   const { choseong, jungseong, jongseong } = letters;
-  const vowel = jungseong === "ㅕ" && "ㅈㅉㅊ".includes(choseong) ? "ㅓ" : (SAME_VOWEL[jungseong] ?? jungseong);
+  const vowel =
+    ["ㅕ", "ㅜㅓ"].includes(jungseong) && "ㅈㅉㅊ".includes(choseong) ? "ㅓ" : (SAME_VOWEL[jungseong] ?? jungseong);
   return combineCharacter(choseong, vowel, SAME_FINAL[jongseong] ?? jongseong);
 });
 
