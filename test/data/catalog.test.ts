@@ -74,6 +74,15 @@ describe("whatever else is answered", () => {
     expect(idsOf(unasked)).toEqual([]);
   });
 
+  test("a red flag never opens a home-care guide: its steps name 119", () => {
+    const opened = SYMPTOMS.flatMap((symptom) =>
+      optionsOf(symptom)
+        .filter(({ option }) => option.redFlag)
+        .map(({ option }) => option.firstAidId ?? symptom.firstAidId),
+    );
+    expect([...new Set(opened)].filter((id) => !findGuide(id).steps.some(({ en }) => en.includes("119")))).toEqual([]);
+  });
+
   test("no self-harm path ends at home or at a pharmacy", () => {
     const paths = SYMPTOMS.flatMap((symptom) =>
       optionsOf(symptom)

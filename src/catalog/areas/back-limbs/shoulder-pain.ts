@@ -88,7 +88,7 @@ export const shoulderPain: SymptomEntry = {
           "after-belly-blow",
           "배를 세게 부딪친 뒤 어깨 끝이 아파요",
           "The tip of the shoulder hurts after a hard blow to the belly",
-          "internal-bleeding",
+          "chest-or-belly-injury",
         ),
         outOfShape,
         hotJointWithFever,

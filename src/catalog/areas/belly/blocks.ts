@@ -65,7 +65,7 @@ export const driedOut = needsEr(
   "dried-out",
   "12시간 넘게(아이는 8시간) 소변이 없거나, 눈이 퀭하고 기운이 없어요",
   "No urine for 12 hours (8 in a child), or listless with sunken eyes",
-  "waiting-for-help",
+  "dehydration",
 );
 
 export const childBloodyDiarrhea = needsEr(

@@ -55,7 +55,7 @@ export const driedOutChild = needsEr(
   "dried-out",
   "8시간 넘게 소변이 없고, 입이 마르거나 울어도 눈물이 안 나요",
   "No urine for over 8 hours, with a dry mouth or no tears",
-  "waiting-for-help",
+  "dehydration",
 );
 
 export const vomitingEverySip = needsEr(

@@ -109,7 +109,7 @@ export const bloodInUrine = needsEr(
   "bloody-urine",
   "다친 뒤 소변에 피가 섞여 나와요",
   "Blood in the urine since the injury",
-  "internal-bleeding",
+  "chest-or-belly-injury",
 );
 
 export const slowHealingWound = needsDoctor(

@@ -71,7 +71,7 @@ export const chestOrBellyInjury: SymptomEntry = {
           "shoulder-tip",
           "배를 다친 뒤 어깨 끝이 아프거나 배가 불러 와요",
           "After a blow to the belly, a shoulder tip hurts or the belly is swelling",
-          "internal-bleeding",
+          "chest-or-belly-injury",
         ),
         redFlag(
           "heart",

@@ -95,7 +95,7 @@ export const dehydration: SymptomEntry = {
             "little-urine",
             "12시간 넘게 소변이 없고 입이 바짝 말랐어요",
             "No urine for over 12 hours, with a very dry mouth",
-            "waiting-for-help",
+            "dehydration",
           ),
           needsEr(
             "faint",
