@@ -50,7 +50,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">) {
         />
       </Columns>
       <View onLayout={({ nativeEvent }) => (boxTop.current = nativeEvent.layout.y)}>
-        <SymptomBox onTyping={() => page.current?.scrollTo({ y: boxTop.current })} />
+        <SymptomBox onTyping={() => page.current?.scrollTo({ y: boxTop.current, animated: false })} />
       </View>
       <Row icon="body" title={t("home.byBodyArea")} onPress={() => navigation.navigate("StepPicker")} />
       <Row icon="medkit" title={t("home.firstAid")} onPress={() => navigation.navigate("Guides")} />

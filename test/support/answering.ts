@@ -20,12 +20,14 @@ export function answersFor(symptomId, wanted = []) {
   return answers;
 }
 
+export function pathFor(symptomId, wanted = []) {
+  return walk(questionsOf(findSymptom(symptomId).questionSetId), answersFor(symptomId, wanted)).answered;
+}
+
 export function checkFor(
   symptomId,
   wanted = [],
   { id = "check-1", inputText = null, now = new Date("2027-01-11T01:00:00Z") } = {},
 ) {
-  const symptom = findSymptom(symptomId);
-  const { answered } = walk(questionsOf(symptom.questionSetId), answersFor(symptomId, wanted));
-  return conclude({ id, symptom, inputText, answered, now });
+  return conclude({ id, symptom: findSymptom(symptomId), inputText, answered: pathFor(symptomId, wanted), now });
 }

@@ -89,7 +89,7 @@ export const emergency = {
     callWhen: "Call 119 if",
     next: "You may also need",
     source: "Source: %{source}",
-    checkedOn: "Checked against this source on %{date}. Not reviewed by a clinician.",
+    checkedOn: "Main steps checked against this source on %{date}. Not reviewed by a clinician.",
     age: "Age",
     ages: {
       adult: "Adult",

@@ -90,7 +90,7 @@ export const emergency: typeof english = {
     callWhen: "이럴 땐 119",
     next: "이어서 필요할 수 있어요",
     source: "출처: %{source}",
-    checkedOn: "%{date}에 출처와 대조했어요. 의료진의 검토는 거치지 않았어요.",
+    checkedOn: "%{date}에 주요 단계를 출처와 대조했어요. 의료진의 검토는 거치지 않았어요.",
     age: "나이",
     ages: {
       adult: "성인",
