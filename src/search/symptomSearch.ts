@@ -45,7 +45,8 @@ export function searchSymptoms(text: string): SymptomMatch[] {
   const reading = meant.some((word, at) => word !== typed[at]) ? lexicon.read(toPassage(meant)) : asTyped;
 
   const denials = denialsIn(reading);
-  const clues = [...signs.cluesIn(reading), ...catalog.phrasesIn(reading), ...catalog.completionsOf(asTyped)];
+  const denied = denials.flatMap((denial) => denial.denied);
+  const clues = [...signs.cluesIn(reading, denied), ...catalog.phrasesIn(reading), ...catalog.completionsOf(asTyped)];
   const undenied = clues.filter(({ spans }) => respects(denials, spans));
   const mentions = reading.mentions.filter((mention) => respects(denials, [mention]));
   return rank(undenied, { ...reading, mentions })

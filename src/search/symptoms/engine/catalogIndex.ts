@@ -4,7 +4,7 @@ import MiniSearch, { type SearchOptions } from "minisearch";
 import type { Symptom } from "../../../catalog/schema";
 import type { Clue } from "./clue";
 import type { Reading } from "./lexicon";
-import { isTerse, splitWords, withoutApostrophe } from "./passage";
+import { splitWords, withoutApostrophe } from "./passage";
 import { matchAsTyped, matchInside, toQuery, type Phrase, type Query } from "./phrases";
 import { termsOf } from "./terms";
 

@@ -20,6 +20,8 @@ function reachedFrom(negation: Mention, outwards: Mention[], bridges: Set<string
     const [earlier, later] = last.start < mention.start ? [last, mention] : [mention, last];
     const between = units.slice(earlier.end, later.start).map(({ spelling }) => spelling);
     if (!between.every((word) => (at === 0 ? bridges : continuesList).has(word))) break;
+    // By itself, the 이 of "이나" and "이랑" marks a subject: "통증이 줄지 않아요" denies no pain.
+    if (at > 0 && between.join("") === "이") break;
     // "no chest pain" is one thing denied, but "no fever headache" is a list with its comma left out.
     if (at > 0 && between.length === 0 && !isBodyPart(earlier) && !isBodyPart(later)) break;
     // Past a comma, only an "or" shows that the denial goes on: "no fever, cough or rash", but "no fever, cough".

@@ -1,10 +1,11 @@
 import { createDictionary, type Word } from "../../crisis/engine/dictionary";
-import { bySound, isHangul } from "../../crisis/engine/korean";
 import type { Span } from "../../crisis/engine/units";
 import { BODY } from "../vocabulary/body";
-import { FILLERS, JOINING_SYLLABLES, PARTICLE_STARTS } from "../vocabulary/grammar";
+import { FUNCTIONS } from "../vocabulary/functions";
+import { FILLERS } from "../vocabulary/grammar";
+import { isRealWord, startsALongerWord } from "./koreanWords";
 import { listOf, slotsOf } from "./notation";
-import type { Passage, PlacedUnit } from "./passage";
+import type { Passage } from "./passage";
 
 /** A stretch of the text, with every concept and expression that it stands for. */
 export type Mention = Span & { meanings: string[] };
@@ -13,47 +14,25 @@ export type Reading = Passage & { mentions: Mention[]; fragments: Mention[] };
 type Entry = { meaning: string; isFragment: boolean; rest: string[][] };
 
 const MOST_FILLERS_IN_A_ROW = 3;
-/** More syllables than this in a row are several words typed without spaces. */
-const LONGEST_KOREAN_WORD = 6;
 
 const fillers = new Set(listOf(FILLERS));
 
 export const isBodyPart = ({ meanings }: Mention) => meanings.some((meaning) => meaning in BODY);
+export const isBodily = ({ meanings }: Mention) => meanings.some((meaning) => meaning in BODY || meaning in FUNCTIONS);
 
 /** Where the remaining words of an expression end if they come next, or else -1. */
 function endOf(rest: string[][], wordsAt: Word[][], at: number, fillersLeft = MOST_FILLERS_IN_A_ROW): number {
   const slot = rest[0];
   if (!slot) return at;
   let end = -1;
-  for (const word of wordsAt[at] ?? []) {
-    if (slot.includes(word.listed)) end = Math.max(end, endOf(rest.slice(1), wordsAt, word.end));
+  const words = wordsAt[at] ?? [];
+  for (const word of words) {
+    if (slot.includes(word.listed) && !startsALongerWord(word, words))
+      end = Math.max(end, endOf(rest.slice(1), wordsAt, word.end));
     if (fillersLeft > 0 && fillers.has(word.listed))
       end = Math.max(end, endOf(rest, wordsAt, word.end, fillersLeft - 1));
   }
   return end;
-}
-
-/** The "인데" of "학생인데" only sounds like "인대". */
-const onlySoundsLike = ({ listed, start, end }: Word, units: PlacedUnit[]) =>
-  units
-    .slice(start, end)
-    .some(
-      ({ text, spelling }, at) => at < listed.length && spelling !== listed[at] && text === bySound(listed.charAt(at)),
-    );
-
-/** Tells a Korean word from an accident of spelling, such as the 배 of 택배 or the 이명 of "이 명치". */
-function isRealWord({ units, words }: Passage, wordsAt: Word[][], word: Word, followsMention: boolean): boolean {
-  const [before, first, next] = [units[word.start - 1], units[word.start], units[word.end]];
-  if (!first || !isHangul(word.listed)) return true;
-  const endsWell = !next || next.startsWord || PARTICLE_STARTS.includes(next.spelling) || !!wordsAt[word.end]?.length;
-
-  if (first.word !== units[word.end - 1]?.word) return first.startsWord && (word.end - word.start > 2 || endsWell);
-  if (word.end - word.start > 1) return first.startsWord || !onlySoundsLike(word, units);
-  const isUnspaced = (words[first.word]?.text.length ?? 0) > LONGEST_KOREAN_WORD;
-  const runsOn = isUnspaced || followsMention || JOINING_SYLLABLES.includes(before?.spelling ?? "");
-  const startsWell = first.startsWord || (runsOn && !PARTICLE_STARTS.includes(first.spelling));
-  const isVerb = word.listed.length > 1;
-  return startsWell && (isVerb || (first.spelling === word.listed && endsWell));
 }
 
 /**

@@ -34,7 +34,7 @@ export function toPassage(typed: string[]): Passage {
   const words = typed.map(withoutApostrophe).map((text, word) => {
     const start = units.length;
     const korean = isHangul(text);
-    const pieces = korean ? text.split("") : [text];
+    const pieces = text.split(korean ? "" : " ");
     const pause = pauseAfter(text);
     pieces.forEach((spelling, at) => {
       const endsClause = pause > 0 && at === pieces.length - 1;

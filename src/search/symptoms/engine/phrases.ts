@@ -9,7 +9,7 @@ import { termsOf, toLetters } from "./terms";
 /** A name or synonym from the catalog. */
 export type Phrase = { symptomId: string; text: string; isName: boolean; words: string[]; terms: string[] };
 /** A text's letters, and where each of its terms first stands. */
-type Query = Reading & { letters: string; terms: Map<string, Span> };
+export type Query = Reading & { letters: string; terms: Map<string, Span> };
 
 /** Words that the lexicon has read in context count for less when a phrase merely has them too. */
 const ALREADY_READ = 0.55;
@@ -45,7 +45,8 @@ export function matchInside(
     return [];
   }
   const share = sumBy(found, rarity) / sumBy(terms, rarity);
-  if (share < PARTLY_THERE.leastShare) return [];
+  // The first term is usually the body part, without which the rest could be about anything.
+  if (share < PARTLY_THERE.leastShare || found[0] !== terms[0]) return [];
   const spans = found.flatMap((term) => query.terms.get(term) ?? []).sort((a, b) => a.start - b.start);
   const spread = sumBy(spans, (span, at) => distance(query, spans[at - 1] ?? span, span));
   if (spread > WIDEST_SPREAD) return [];

@@ -2,7 +2,8 @@ import { groupBy } from "es-toolkit/array";
 import type { Span } from "../../crisis/engine/units";
 import { CIRCUMSTANCES, MOST_COMMON, OFTEN_SECONDARY } from "../vocabulary/circumstances";
 import type { Clue } from "./clue";
-import { isBodyPart, type Reading } from "./lexicon";
+import { isConvincing } from "./convincing";
+import type { Reading } from "./lexicon";
 import { overlap } from "./passage";
 
 /** What a clue loses when a stronger clue for another symptom has used all its words. */
@@ -11,20 +12,16 @@ const EXPLAINED_AWAY = 0.45;
 const SUPPORT = 0.2;
 /** People name their main complaint first. The last words of a text are worth this much less. */
 const SAID_LAST = 0.2;
+/** What the lists in `circumstances.ts` do to a clue's weight. */
 const SECONDARY = 0.82;
 const COMMON = { whileTyping: 1.35, inATie: 1.02 };
-const CIRCUMSTANCE = { named: 1.3, absent: 0.5 };
-/** Hints alone suggest nothing, unless the text is a single word or is plainly about the body. */
-const MORE_THAN_HINTS = 3.9;
+const CIRCUMSTANCE = { named: 1.2, absent: 0.5 };
 const LEAST_WORTH_SHOWING = 1;
 
 const strongestFirst = (clues: Clue[]) => [...clues].sort((a, b) => b.weight - a.weight);
 const scaled = (clue: Clue, by: number): Clue => ({ ...clue, weight: clue.weight * by });
 const shareUsed = (spans: Span[], used: Span[]) =>
   spans.filter((span) => used.some((other) => overlap(span, other))).length / spans.length;
-
-const namesTheBody = ({ mentions }: Reading) =>
-  mentions.some((mention) => isBodyPart(mention) && !mention.meanings.includes("HOMONYM"));
 
 function byProminence(clue: Clue, { units }: Reading): Clue {
   const isCommon = MOST_COMMON.includes(clue.symptomId);
@@ -73,7 +70,7 @@ function combine(clues: Clue[]): Clue[] {
 export function rank(clues: Clue[], reading: Reading): Clue[] {
   const weighed = inCircumstances(explainAway(clues.map((clue) => byProminence(clue, reading))), reading);
   const ranked = strongestFirst(Object.values(groupBy(weighed, ({ symptomId }) => symptomId)).flatMap(combine));
-  const isConvincing =
-    (ranked[0]?.weight ?? 0) >= MORE_THAN_HINTS || reading.words.length === 1 || namesTheBody(reading);
-  return isConvincing ? ranked.filter(({ weight }) => weight >= LEAST_WORTH_SHOWING) : [];
+  return ranked.some((clue) => isConvincing(clue, reading))
+    ? ranked.filter(({ weight }) => weight >= LEAST_WORTH_SHOWING)
+    : [];
 }

@@ -1,13 +1,13 @@
 import { difference, minBy, partition, uniq } from "es-toolkit/array";
-import { BODY } from "../vocabulary/body";
-import { FUNCTIONS } from "../vocabulary/functions";
+import type { Span } from "../../crisis/engine/units";
 import { STRENGTHS, type Signs } from "../vocabulary/notation";
 import { WEIGHT, type Clue } from "./clue";
-import { isBodyPart, type Mention, type Reading } from "./lexicon";
+import { isBodily, isBodyPart, type Mention, type Reading } from "./lexicon";
 import { isConcept, listOf, partsOf, type Part } from "./notation";
 import { distance, nearness, overlap } from "./passage";
 
 type Sign = { symptomId: string; weight: number; parts: Part[] };
+type IndexedReading = Reading & { said: Map<string, Mention[]>; denied: Span[] };
 
 /** The most words that may stand between parts joined by "&". */
 const CLOSE = 2;
@@ -27,22 +27,23 @@ const expressionsIn = (signs: Sign[]) =>
 /** In "배가 아파요 생리는 끝났고요", the pain is the belly's and not the period's. */
 function belongsElsewhere([subject, ...rest]: Mention[], reading: Reading): boolean {
   const sensation = rest[0];
-  if (!sensation || !subject?.meanings.some((meaning) => meaning in BODY || meaning in FUNCTIONS)) return false;
+  if (!sensation || !subject || !isBodily(subject)) return false;
   const rivals = reading.mentions.filter((other) => isBodyPart(other) && other !== subject && !rest.includes(other));
   return rivals.some((rival) => distance(reading, rival, sensation) + CLOSE < distance(reading, subject, sensation));
 }
 
 /** Follows a sign from a mention of its first part to the nearest mention of each next part. */
-function follow({ symptomId, weight, parts }: Sign, first: Mention, reading: Reading, said: Map<string, Mention[]>) {
+function follow({ symptomId, weight, parts }: Sign, first: Mention, reading: IndexedReading) {
   const spans = [first];
   let apart = 0;
   for (const { anyOf, mustBeClose } of parts.slice(1)) {
     const anchors = mustBeClose ? spans.slice(-1) : spans;
     const away = (mention: Mention) => Math.min(...anchors.map((anchor) => distance(reading, anchor, mention)));
     const candidates = anyOf
-      .flatMap((meaning) => said.get(meaning) ?? [])
+      .flatMap((meaning) => reading.said.get(meaning) ?? [])
       .filter((found) => !spans.some((span) => overlap(span, found)));
-    const nearest = minBy(candidates, away);
+    const undenied = candidates.filter((found) => !reading.denied.includes(found));
+    const nearest = minBy(undenied.length > 0 ? undenied : candidates, away);
     if (!nearest || (mustBeClose && away(nearest) > CLOSE)) return [];
     apart += away(nearest);
     spans.push(nearest);
@@ -65,14 +66,14 @@ export function createSignFinder(vocabulary: Signs) {
   const signsStartingWith = indexBy(signs, ({ parts }) => parts[0]?.anyOf ?? []);
   const [alone = [], inPairs = []] = partition(signs, ({ parts }) => parts.length === 1).map(expressionsIn);
 
-  function cluesIn(reading: Reading): Clue[] {
+  function cluesIn(reading: Reading, denied: Span[]): Clue[] {
     const mentions = [...reading.mentions, ...reading.fragments];
     const said = indexBy(mentions, ({ meanings }) => meanings);
     const isSaid = ({ anyOf }: Part) => anyOf.some((meaning) => said.has(meaning));
     return mentions.flatMap((mention) =>
       uniq(mention.meanings.flatMap((meaning) => signsStartingWith.get(meaning) ?? []))
         .filter(({ parts }) => parts.every(isSaid))
-        .flatMap((sign) => follow(sign, mention, reading, said)),
+        .flatMap((sign) => follow(sign, mention, { ...reading, said, denied })),
     );
   }
 

@@ -11,6 +11,8 @@ const SHORTEST_WITH_SLIPS = { terse: [5, 7], story: [7, 10] };
 const MOST_WORDS_WHEN_TERSE = 3;
 const SHORTEST_WITH_A_FUMBLE = 4;
 const MOST_EDITS = 2;
+/** "backpain", "hipjoints". */
+const RUN_TOGETHER = /^([a-z]{3,}?)((?:pain|ache|hurt|cramp|joint|muscle|throat|nose)s?)$/;
 
 /** Equal for words that differ only by swapped or doubled letters, which seldom makes another real word. */
 const lettersUsed = (word: string) => [...word.replace(/(.)\1+/g, "$1")].sort().join("");
@@ -41,7 +43,7 @@ export function createSpeller(knownWords: string[]): (reading: Reading) => strin
     const near = [...spellings.fuzzyGet(typed, korean ? 1 : MOST_EDITS)]
       .map(([spelling, [meant, edits]]) => ({ meant, edits: isFumble(spelling) ? 0 : edits }))
       .filter(({ edits }) => edits <= slips);
-    return minBy(near, ({ edits }) => edits)?.meant ?? word;
+    return minBy(near, ({ edits }) => edits)?.meant ?? word.replace(RUN_TOGETHER, "$1 $2");
   }
 
   return (reading) => {

@@ -8,12 +8,12 @@ export const EVENTS = {
     hit, bang, bumped, knock, smack, struck, whack, bash, punch, kicked, elbowed, blow to, slam, landed, smash, bonk
     collide, ball/elbow/knee/kick to`,
   INJURED: "다치다, 부상, 외상, injure, injury, trauma",
-  TWISTED: `삐다 었/어/끗, 삐었, 삐어, 삐엇, 삔, 삠, 삐끗, 접질리다, 접지르다, 겹질리다, 겹지르다, 꺾이다, 염좌
-    인대, 헛디디다
+  TWISTED: `삐었, 삐어, 삐엇, 삔, 삠, 삐끗, 접질리다, 접지르다, 겹질리다, 겹지르다, 꺾이다, 염좌, 인대, 헛디디다
     sprain, twist, rolled, strain, pulled, tweak, wrench, ligament, went over on`,
   BROKEN: `부러지다, 뿌러지다, 분지르다, 깨지다, 금 가다, 조각, 부서지다, 으스러지다, 뿌라지다, 부라지다, 뽀사지다
     break, broke, broken, crack, snap, chip, shatter`,
-  CUT: `베이다, 베었, 베어, 베임, 벴, 벤, 찢어졌, 찢어져, 찢어진, 찢어짐, 찢기다, 째지다, 열상, 자상, 썰리다
+  CUT: `베었, 베어, 베임, 벴다, 벤, 찢어졌, 찢어져, 찢어진, 찢어짐, 찢기다, 째지다, 열상, 자상, 썰리다, 베였, 베인
+    베여, 베이고
     cut, slice, gash, laceration, nick, slash, split`,
   BLADE: "칼, 식칼, 과도, 커터, 가위, 유리, 면도, 채칼, 캔, 톱, knife, glass, blade, scissors, razor, mandoline",
   PIERCED: `찔리다, 찔렀, 박히다, 찍히다, 밟다
@@ -22,12 +22,12 @@ export const EVENTS = {
     nail, needle, thorn, tack, hook, fishhook, rusty, staple, screw, wood`,
   CRUSHED: `끼이다, 끼었, 끼어, 낀, 낑기다, 찡기다, 찧다, 깔리다, 눌리다, 으깨지다, 뭉개지다, 잘리다, 절단, 망치
     문틈
-    crush, slam, smash, jam, trapped, caught in, shut, severed, amputate, cut/chop/slice off, hammer, door`,
+    crush, slam, smash, trapped, caught in, shut, severed, amputate, cut/chop/slice off, hammer, door, jam in`,
   WOUND: `상처, 꿰매다, 실밥, 봉합, 딱지, 피어싱, 다친/베인/까진/찔린/뚫은/긁힌 데/곳/부위/자리
     wound, stitch, suture, scab, piercing, tattoo`,
   BITTEN: `물리다, 물었, 물어서, 깨물다, 뜯기다, 할퀴다, 물어뿌다, 물어뿟, 물어버리다, 물어뜯다, 물고
     bite, bit, bitten, nip, maul`,
-  STUNG: "쏘이다, 쏘았, 쐈, 쐬였, 쏨, sting, stung, stinger",
+  STUNG: "쏘이다, 쏘았, 쐈다, 쐬였, 쏨, sting, stung, stinger",
   ANIMAL: `개, 강아지, 고양이, 길고양이, 길냥이, 냥이, 반려견, 유기견, 들개, 진돗개, 햄스터, 쥐 한테/에게, 박쥐
     너구리, 동물, 원숭이, 강생이, 개새끼, 고냥이, 댕댕이, 멍멍이
     dog, puppy, cat, kitten, hamster, rat, mouse, bat, raccoon, squirrel, monkey, animal, stray, rabbit`,
@@ -67,12 +67,12 @@ export const EVENTS = {
   ALCOHOL: `술, 소주, 맥주, 양주, 막걸리, 와인, 음주, 과음, 폭음, 회식, 폭탄주, 소맥, 만취, 취하다
     alcohol, beer, wine, vodka, whiskey, tequila, soju, booze, drunk, shots, binge
     drank/drinking much/heavily/lot/last, after/from/of drinking, night out`,
-  SURGERY: `수술, 시술, 내시경, 퇴원, 발치, 절개, 마취, 복강경, 제거술
+  SURGERY: `수술, 시술, 내시경, 퇴원, 발치, 절개, 마취, 복강경, 제거술, 사랑니/이/이빨 뽑다, 라식, 라섹, 성형, 필러
     surgery, operation, op, postop, surgical, procedure, incision, appendectomy, hysterectomy, replacement, biopsy
-    colonoscopy, removed, extraction`,
+    colonoscopy, removed, extraction, tooth/teeth pulled, wisdom tooth/teeth out, tonsils/appendix/gallbladder out`,
   VEHICLE: `차, 자동차, 차량, 택시, 버스, 트럭, 오토바이, 자전거, 킥보드, 뒤차, 뒷차, 운전
     car, truck, bus, taxi, van, vehicle, motorcycle, motorbike, bike, bicycle, scooter, traffic, driving`,
-  SUN: `햇볕, 햇빛, 햇살, 자외선, 땡볕, 뙤약볕, 선탠, 태닝, 해수욕, 바닷가
+  SUN: `햇볕, 햇빛, 햇살, 자외선, 땡볕, 뙤약볕, 선탠, 태닝, 해수욕, 바닷가, 물놀이, 워터파크
     sun, beach, sunbathe, tanning, sunscreen, in sun`,
   HOT_WEATHER: `더위, 폭염, 땡볕, 뙤약볕, 무더위, 더운, 더워서, 찜질방, 사우나, 비닐하우스
     heat, heatwave, sauna, hot day/weather/car/sun/outside, in sun, in the sun`,

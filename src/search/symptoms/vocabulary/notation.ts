@@ -14,7 +14,7 @@
  * outranks   A cause or a combination that matters more than its parts: a dog bite, over the hand that hurts.
  * means      The complaint itself.
  * suggests   Worth offering, but below anything that the text says outright.
- * hints      Fills the list, and is never enough for a sentence by itself.
+ * hints      Fills the rest of the list.
  */
 export const STRENGTHS = ["outranks", "means", "suggests", "hints"] as const;
 

@@ -1,17 +1,19 @@
 const BABY = `아기, 애기, 아가, 얼라, 신생아, 영아, 갓난아기, 갓난애, 젖먹이, 돌쟁이, 돌 지나다/되다, 생후, 백일
   태어난 지, 기저귀, 분유, 이유식, 조리원, 1~36 개월 된/아기/아이/애기/아들/딸/남아/여아/차
-  1~36 개월 인데/이에요/이고/이구/입니다/짜리
+  1~36 개월 인데/이에요/이고/이구/입니다/짜리, 갓난쟁이
   baby, bub, bubba, newborn, new born, infant, neonate, nappy, diaper
-  1~36/one/two/three/four/five/six/seven/eight/nine/ten/eleven/eighteen day/week/month/mo/wk old, 1~36 mo`;
+  1~36/one/two/three/four/five/six/seven/eight/nine/ten/eleven/eighteen day/week/month/mo/wk old, 1~36 mo, my lo`;
 
 export const PEOPLE = {
   BABY,
   CHILD: `${BABY}, 아이, 애, 애들, 우리애, 울애, 큰애, 작은애, 딸, 딸아이, 딸애, 딸내미, 딸래미, 아들, 첫째, 둘째
     셋째, 막내, 손주, 손자, 손녀, 조카, 유아, 소아, 어린이, 어린이집, 유치원, 초등학생, 초딩, 남아가, 남아인데
-    남아입니다, 여아, 꼬마, 두돌, 1~14 살/세, 한/두/세/네/다섯/여섯/일곱/여덟/아홉/열 살
+    남아입니다, 여아, 꼬마, 두돌, 1~14 살/세, 한/두/세/네/다섯/여섯/일곱/여덟/아홉/열 살, 초 1~6, 초등, 얘가
+    아들내미, 아들래미, 손지, 자녀
     child, children, kid, kiddo, toddler, son, daughter, grandson, granddaughter, grandchild, niece, nephew
     preschooler, little one/boy/girl/guy, my boy/girl, youngest, daycare, nursery, kindergarten, pediatric
-    1~14/one/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve year/yr/y old/o, 1~14 yo`,
+    1~14/one/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve year/yr/y old/o, 1~14 yo, my dd/ds, tot
+    grandbaby`,
   PREGNANT: `임신, 임산부, 임부, 만삭, 막달, 예정일, 입덧, 태아, 태동, 뱃속 아기/아이/애기, 5~42 주차
     12~42 주 인데/산모/입니다/예요
     pregnant, pregnancy, preggo, trimester, expecting, due date, morning sickness, hyperemesis, 4~42 week along/gone

@@ -5,14 +5,15 @@ export const SENSATIONS = {
     끊어질, 찢어질, 찢어지는, 빠질 것/듯/거, 빠개지다, 뽀개지다, 쪼개지다, 얼얼, 뜨끔, 배기다, 고통, 앓다, 저리저리
     애리다, 아파하다, 우릿, 찌뿌듯, 쎄하다, 쌔하다, 알싸, 저며, 후벼, 에이는, 찌릿, 찌르르, 뻐개지다, 뽀사지다
     뻗치다, 송곳으로, 바늘로, 도려내다, 아려, 뻐근하다, 절리다, 찌릿찌릿, 전기 오다/통하다/흐르다, 욱신욱신, 찝히다
-    집히다, 콕, 찌릿하다, 쓰벅, 욱씬거리다, 뻐근함
+    집히다, 콕, 찌릿하다, 쓰벅, 욱씬거리다, 뻐근함, 움켜쥐다, 부여잡다, 압통, 찢기는, 저미다, 빠질 것/듯/거 같다
     pain, painful, hurt, ache, achy, achey, achiness, sore, soreness, tender, tenderness, throb, stabbing, shooting
     twinge, agony, agonizing, excruciating, killing, kills, sharp, gnawing, act/play up, zing, screaming in
     doubled over, pang, murder, niggle, hert, smarting, needle in, knife in, pian, without pain/hurting, pinch
-    sensitive to touch, tweaky`,
-  UNWELL: `불편, 이상하다, 안 좋다, 좋지 않다, 거북, 불쾌, 문제, 고장, 말썽, 나가다, 무리
+    sensitive to touch, tweaky, clutch, crippling, piercing pain, searing, grumbling, ouch, owie`,
+  UNWELL: `불편, 이상하다, 안 좋다, 좋지 않다, 거북, 불쾌, 문제, 고장, 말썽, 나가다, 무리, 나빠지다
+    이상 있다/생기다, 질환, 시원찮다, 예전 같다 않다
     discomfort, uncomfortable, weird, strange, funny, odd, bad, wrong, bother, problem, issue, trouble, upset
-    distress`,
+    distress, worse, dodgy, messed up, not right, feel off`,
   BURNING: `따갑다, 따끔, 쓰리다, 쓰라리다, 화끈, 후끈, 타는, 타들어가다, 작열감, 찌릿, 싸하다
     burn, burning, sting, stinging, on fire, raw, irritated, irritation, razor blade`,
   TIGHT: `답답, 갑갑, 조이다, 쪼이다, 조여, 죄다, 짓누르다, 누르는, 눌리다, 압박, 묵직, 무겁다, 뻑적지근
@@ -36,18 +37,25 @@ export const SENSATIONS = {
   ITCH: `가렵다, 가려움, 간지럽다, 근지럽다, 간질간질, 간질거리다, 근질, 개럽다, 소양, 긁다
     itch, itchy, itchiness, scratching`,
   NUMB: `저리다, 저릿, 절이다, 쩌릿, 무감각, 먹먹, 남의 살, 감각 없다/둔하다/무디다/이상/떨어지다/둔해지다, 무디다
-    무뎌지다, 내 살 아니다
+    무뎌지다, 내 살 아니다, 내 살/발/손/다리/팔 같다 않다, 내 발/손/다리/팔 아니다, 쩌리다, 저림, 감각 안 느껴지다
+    아무 느낌 없다, 둔한 느낌
     numb, numbness, tingle, tingly, pins and/n needles, pins needles, prickle, prickly
-    no/lost/lose feeling/sensation in, loss of feeling/sensation, cant/cannot feel`,
+    no/lost/lose feeling/sensation in, loss of feeling/sensation, cant/cannot feel, no feeling/sensation
+    dead arm/leg, dont feel my`,
   WEAK: `힘/맥 없다/빠지다/풀리다, 힘 안 들어가다, 힘 못 주다/쓰다, 마비, 근력, 무력, 말 안 듣다, 끌리다
-    weak, weakness, paralyzed, paralysed, paralysis, no/lost strength, loss of strength, went/gone dead/limp, drag`,
+    힘 약해지다/떨어지다
+    weak, weakness, paralyzed, paralysed, paralysis, no/lost strength, loss of strength, went/gone dead/limp, drag
+    like jelly, rubbery`,
   SHAKE: `떨리다, 떨어요, 떨고, 떠는, 떱니다, 덜덜, 부들부들, 바들바들, 파르르, 후들, 씰룩, 실룩, 움찔, 흔들리다
     떨림
     shake, shaky, shakey, shakiness, tremble, twitch, quiver, jerk, vibrate`,
   DROOP: `처지다, 쳐지다, 돌아가다, 비뚤다, 삐뚤다, 비뚤어지다, 삐뚤어지다, 일그러지다, 비대칭, 내려앉다
-    droop, droopy, sag, lopsided, crooked, uneven, dropped`,
+    한쪽 쏠리다, 안 올라가다
+    droop, droopy, sag, lopsided, crooked, uneven, dropped, pull to one side`,
   SPOTS: `발진, 반점, 오돌토돌, 오톨도톨, 우둘투둘, 울긋불긋, 좁쌀, 두드러기 같은, 뭐 나다/올라오다, 돌기
-    rash, spots, bumps, blotch, blotchy, patch, dots, splotch, speckle, rush all/on`,
+    빨간/붉은 점, 뾰록, 도돌도돌, 우툴두툴, 얼룩덜룩, 홍반, 구진, 닭살처럼
+    rash, spots, bumps, blotch, blotchy, patch, dots, splotch, speckle, rush all/on, bumpy, eruption, petechiae
+    pinprick`,
   BLISTER: "물집, 수포, blister",
   ULCER: "헐다, 궤양, 패이다, 파이다, ulcer, sores, a sore on/in/inside, lesion",
   DRY: "건조, 마르다, 뻑뻑, 메마르다, 바짝, 바싹, dry, dryness, gritty, parched",
@@ -57,8 +65,10 @@ export const SENSATIONS = {
     blur, blurry, blurriness, fuzzy, hazy, cloudy, double, distorted, wavy, focus, halo, unclear, not clear`,
   NOISE: "소리, 삐, 삐이, 윙, 윙윙, 웅웅, 매미, 울리다, noise, sound, ring, buzz, hiss, hum, whoosh, roar",
   CLICK: "딱딱 소리, 뚝, 뚝뚝, 우두둑, 삐걱, 딸깍, 소리, click, pop, grind, creak, give/gave way/out, buckle",
-  POUNDING: `두근, 벌렁, 쿵쾅, 쿵쿵, 콩닥, 벌떡, 덜컹, 철렁, 뛰다, 빠르다, 빨리, 불규칙, 건너뛰다
-    race, pound, flutter, thump, skip, hammer, beat, fast, rapid, irregular, flip, erratic`,
+  POUNDING: `두근, 벌렁, 쿵쾅, 쿵쿵, 콩닥, 벌떡, 덜컹, 철렁, 뛰다, 빠르다, 빨리, 불규칙, 건너뛰다, 쿵덕, 팔딱, 펄떡
+    빨라지다, 부르르
+    race, pound, flutter, thump, skip, hammer, beat, fast, rapid, irregular, flip, erratic, quick, pump, gallop
+    stop and start, thud`,
   HIGH: `높다, 오르다, 올라가다, 치솟다, 상승, 넘다, 안 떨어지다/내려가다/잡히다
     high, higher, elevated, raised, spike, soar, increase, through roof, skyrocket, went/shot/way up`,
   LOW: "낮다, 떨어지다, 내려가다, low, drop, crash, plummet",

@@ -2,8 +2,8 @@ import type { Signs } from "../notation";
 
 export const EYES_EARS_NOSE_MOUTH: Signs = {
   "red-eye": {
-    means: `충혈, 눈곱, 눈꼽, 결막염, 눈병, bloodshot, conjunctivitis, pinkeye, 토끼눈
-      EYE + RED | 충혈 | 핏줄 | 실핏줄 | 핏발 | BLOOD | PUS | DISCHARGE | INFLAMED | crusty | sticky | goopy
+    means: `충혈, 눈곱, 눈꼽, 결막염, 눈병, 토끼눈, bloodshot, conjunctivitis, pinkeye
+      EYE + RED | BLOOD | PUS | DISCHARGE | INFLAMED | 충혈 | 핏줄 | 실핏줄 | 핏발 | crusty | sticky | goopy
         | glued | stuck shut/together`,
     hints: "EYE",
   },
@@ -15,22 +15,26 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     hints: "EYE",
   },
   "blurred-vision": {
-    outranks: `vision | sight | eyesight + foggy | BLURRY
-      SEE & NOT + clearly | properly | well | far | 멀리 | 선명`,
-    means: `복시, 침침, 노안, blurry, blurred, blurriness, diplopia
+    outranks: `vision | sight | eyesight + BLURRY | foggy
+      SEE & NOT + 멀리 | 선명 | clearly | properly | well | far`,
+    means: `복시, 침침, 노안, 근시, 난시, 백내장, 눈 나빠지다, 빛번짐
+      blurry, blurred, blurriness, diplopia, squint, cataract, out of focus
       SEE | EYE + BLURRY
       시력 + LOW | 저하 | 나빠지다
-      look | appear | seem & BLURRY`,
+      look | appear | seem & BLURRY
+      make out & NOT`,
     suggests: `SEE & NOT
       vision | eyesight | visual + UNWELL | change | worse | disturbance`,
-    hints: "EYE, vision, 시력",
+    hints: "시력, EYE, vision",
   },
   "vision-loss": {
     outranks: `EYE | SEE + 커튼 | curtain
       EYE + SUDDEN + 안 보이다`,
     means: `실명, blind, blindness, tunnel vision
       EYE | 앞이 | 눈앞 | 시야 + 안 보이다 | 보이다 않다 | 캄캄 | 깜깜 | 가려지다 | 가리다 | 좁아지다 | 어둡다
-      see | vision | sight | eyesight & NOT | went/gone black/dark`,
+      see & cant | cannot | couldnt | unable | barely
+      vision | sight | eyesight & loss | lose | no | gone | went/gone black/dark
+      SEE + 그림자 | 깜깜 | 캄캄 | shadow | dark | missing`,
     suggests: "안 보이다",
   },
   "flashes-floaters": {
@@ -42,8 +46,8 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
   "itchy-dry-eyes": {
     outranks: "EYE + 모래 + 것처럼 | 듯",
     means: `안구건조, 인공눈물
-      EYE + ITCH | DRY | BURNING | 눈물 | 시리다 | 피로 | 비비다 | watery | water | scratchy | tired
-      EYE + sandpaper | 까끌 | 깔깔 | tear`,
+      EYE + ITCH | DRY | BURNING | 눈물 | 시리다 | 피로 | 비비다 | 까끌 | 깔깔 | 깜빡이다 | 이물감 | 피곤
+        | watery | water | scratchy | tired | sandpaper | tear | rub`,
     hints: "EYE",
   },
   stye: {
@@ -56,11 +60,12 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
   "eye-foreign-body": {
     outranks: `EYE + SPECK | INSECT | 속눈썹 | eyelash + WENT_IN | STUCK
       SPECK | eyelash & in & EYE`,
-    means: "EYE & 들어가다 | 이물감 | 이물질 | 까끌 | STUCK",
+    means: `EYE & STUCK | 들어가다 | 이물감 | 이물질 | 까끌
+      렌즈 | lens + EYE + 넘어가다 | 찢어졌 | behind | lost`,
   },
   "eye-injury": {
     outranks: `black eye
-      EYE & STRUCK | INJURED | PIERCED | 긁히다 | 할퀴다 | scratched | CUT`,
+      EYE & STRUCK | INJURED | PIERCED | CUT | 긁히다 | 할퀴다 | scratched`,
     means: "EYE + STRUCK | INJURED | PIERCED | 멍",
   },
   "chemical-in-eye": {
@@ -69,6 +74,7 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     suggests: "EYE + 튀다 | 튀었 | splash | spray",
   },
   "ear-pain": {
+    outranks: "EAR & PAIN + SWALLOW | CHEW",
     means: `중이염, 외이도염, 귀앓이, 이통, earache, otitis
       EAR + PAIN | INFLAMED | BURNING | 찌릿 | 잡아당기다 | pull | tug`,
     suggests: "EAR + ITCH | SWOLLEN | UNWELL | TIGHT",
@@ -81,21 +87,23 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
   "hearing-loss": {
     outranks: `가는귀
       볼륨 | 소리 | volume + 키우다 | 높이다 | turn up
-      EAR + 물 들어가다/차다 | water in + 먹먹 | 멍멍 | BLOCKED | muffled`,
-    means: `난청, 귀지, 귀먹다, deaf, deafness, earwax, wax, muffled, hard of hearing, 되묻다
+      EAR + 물 들어가다/차다 | water in + BLOCKED | 먹먹 | 멍멍 | muffled`,
+    means: `난청, 귀지, 귀먹다, 되묻다, deaf, deafness, earwax, wax, muffled, hard of hearing
       HEAR & NOT | LOW | LESS | muffled
-      EAR + BLOCKED | 먹먹 | 멍멍 | 멍하다 | 어둡다 | muffled | full | underwater
+      EAR + BLOCKED | 먹먹 | 멍멍 | 멍하다 | 어둡다 | 물 들어가다/차다 | muffled | full | underwater
+        | water in
       EAR + HEAR & NOT
       ask + repeat
       말소리 + 웅웅 | 작게
-      EAR + 물 들어가다/차다 | water in`,
+      hearing | 청력 + UNWELL | going`,
     hints: "EAR",
   },
   tinnitus: {
     outranks: "EAR & NOISE",
     means: `이명, 귀울림, 삐 소리, tinnitus, high pitched
-      EAR + NOISE
-      EAR + cricket | static | 귀뚜라미 | beep | whistle`,
+      EAR + NOISE | 귀뚜라미 | cricket | static | beep | whistle
+      HEAD + 삐 | 삐 소리 | 윙윙 | 매미 | ringing
+      HEAR + 삐 | 윙윙 | 매미 | ringing | buzzing | humming`,
     suggests: "ringing, buzzing",
     hints: "EAR",
   },
@@ -106,16 +114,17 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
   },
   "runny-stuffy-nose": {
     outranks: "NOSE + BREATH & NOT",
-    means: `콧물, 코막힘, 비염, 재채기, 훌쩍, 코맹맹, 후비루, sneeze, snot, snotty, rhinitis, hay fever, hayfever
-      sniffle, postnasal, congestion, congested, stuffed/bunged up, blow nose, 코 풀다, 코찔찔, 냄새 못 맡다
-      후각, sense of smell
+    means: `콧물, 코막힘, 비염, 재채기, 훌쩍, 코맹맹, 후비루, 코 풀다, 코찔찔, 냄새 못 맡다, 후각
+      sneeze, snot, snotty, rhinitis, hay fever, hayfever, sniffle, postnasal, congestion, congested
+      stuffed/bunged up, blow nose, sense of smell, stuffy, cant/cannot smell
       NOSE + BLOCKED | ITCH | 흐르다 | 줄줄 | runny | run | drip | stream`,
-    hints: "NOSE, 코감기, sinus",
+    hints: "코감기, NOSE, sinus",
   },
   "sinus-pain": {
     outranks: "축농증, 부비동, 부비동염, sinus, sinusitis",
     means: `누런/노란 콧물/코
-      FACE | NOSE + PAIN | TIGHT`,
+      FACE | NOSE + PAIN | TIGHT
+      미간 | 광대 | 눈 밑 | between eyes | under eyes + PAIN | TIGHT + NOSE | 콧물`,
     suggests: "TIGHT + behind eye | forehead",
     hints: "FACE, NOSE",
   },
@@ -131,16 +140,17 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     means: `인후통, 인후염, 편도염, 편도선염, 인두염, 목감기, tonsillitis, strep, pharyngitis
       THROAT + PAIN | BURNING | SWOLLEN | INFLAMED | 칼칼 | 깔깔 | 까끌 | 컬컬 | scratchy | glass
       SWALLOW + PAIN | BURNING
-      throat | tonsil | 목구멍 | 편도 + soar | RED`,
-    suggests: `THROAT + ITCH | DRY | UNWELL | tickle
-      THROAT + COUGH | PHLEGM | 감기 | 콧물 | 열`,
+      throat | tonsil | 목구멍 | 편도 + RED | soar`,
+    suggests: `THROAT + ITCH | DRY | UNWELL | COUGH | PHLEGM | 감기 | 콧물 | 열 | tickle
+      THROAT & 가래 | 이물감`,
     hints: "THROAT",
   },
   hoarseness: {
-    means: `목 쉬다/잠기다, 쉰 소리/목소리, 후두염, 성대결절, hoarse, hoarseness, laryngitis, raspy, croaky, husky
-      whisper, frog in throat, croak
-      VOICE + NOT | 쉬다 | 쉬었 | 잠기다 | 갈라지다 | 변하다 | 가다 | 허스키 | 걸걸 | 이상하다 | gone
-        | is/has gone | crack | rough | weak | whisper`,
+    means: `목 쉬다/잠기다, 쉰 소리/목소리, 후두염, 성대결절
+      hoarse, hoarseness, laryngitis, raspy, croaky, husky, whisper, frog in throat, croak
+      VOICE + NOT | UNWELL | 쉬다 | 쉬었 | 잠기다 | 갈라지다 | 변하다 | 가다 | 허스키 | 걸걸 | 이상하다 | gone
+        | is/has gone | crack | rough | weak | whisper | change | deep | gravelly | scratchy | squeaky
+      목 가다/나가다 + 노래 | 소리`,
     hints: "VOICE",
   },
   "trouble-swallowing": {
@@ -150,7 +160,7 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       wont/not/doesnt go down + EAT
       EAT | 알약 | pill + STUCK | stick + THROAT | CHEST
       THROAT + 이물감 | 매핵기
-      EAT + STUCK + down | 내려가다
+      EAT + STUCK + 내려가다 | down
       EAT | pill | tablet + get down + NOT`,
     suggests: `밥 안 넘어가다
       SWALLOW + PAIN | UNWELL
@@ -160,15 +170,15 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     outranks: `THROAT | SWALLOW + 가시 | 생선 | 뼈 | bone | fishbone
       가시 | 생선 | 뼈 | bone | fishbone + STUCK + THROAT`,
     means: `생선 가시, fish bone, fishbone
-      THROAT + STUCK
-      가시 + 걸리다
-      THROAT + 생선 가시 | fish bone`,
+      THROAT + STUCK | 생선 가시 | fish bone
+      가시 + 걸리다`,
   },
   toothache: {
-    means: `치통, 충치, 치수염, 이 아프다/시리다/쑤시다, toothache, cavity
-      TOOTH + PAIN | INFLAMED | 썩다 | 찌릿 | sensitive | sensitivity | abscess | hole | rotten`,
+    means: `치통, 충치, 치수염, 이 아프다/시리다/쑤시다, 신경치료, toothache, cavity, root canal
+      TOOTH + PAIN | INFLAMED | 썩다 | 찌릿 | 찬물 | 구멍 | 까맣다 | sensitive | sensitivity | abscess | hole
+        | rotten | cold | decay`,
     suggests: "CHEW + PAIN",
-    hints: "TOOTH, 치과, dentist",
+    hints: "치과, TOOTH, dentist",
   },
   "dental-injury": {
     outranks: `TOOTH + BROKEN | STRUCK | 빠지다 | 흔들리다 | 나가다 | 떨어지다 | loose | wobbly
@@ -179,15 +189,16 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
   "gum-problem": {
     outranks: "GUM + PAIN | BLOOD | SWOLLEN | PUS | RED | INFLAMED | 내려앉다 | recede",
     means: `치은염, 치주염, 풍치, gingivitis, periodontitis
-      양치 | 칫솔질 | brush | floss + BLOOD`,
+      양치 | 칫솔질 | brush | floss + BLOOD
+      GUM + LUMP | SPOTS | ULCER`,
     suggests: "GUM",
   },
   "mouth-ulcer": {
     outranks: `구내염, 혓바늘, 입병, 아구창, canker, cold sore, canker sore
-      MOUTH | LIP + ULCER | BLISTER`,
+      MOUTH | LIP + ULCER | BLISTER
+      MOUTH + 까지고 | 까졌 | 까져 | 벗겨지다`,
     means: `MOUTH + PAIN | BURNING | SPOTS | INFLAMED | 하얗다 | white
-      LIP + 부르트다 | 트다 | 갈라지다 | crack
-      LIP + sore | 하얗다 | 염증
+      LIP + 부르트다 | 트다 | 갈라지다 | 하얗다 | 염증 | crack | sore
       MOUTH | LIP + 구멍 | hole`,
     hints: "MOUTH, ULCER, LIP",
   },

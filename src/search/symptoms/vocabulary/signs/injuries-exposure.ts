@@ -3,19 +3,18 @@ import type { Signs } from "../notation";
 export const INJURIES_AND_EXPOSURE: Signs = {
   cut: {
     outranks: "CUT + BLADE",
-    means: `베이다, 베었, 열상, gash, laceration, need stitches, 꿰매야
+    means: `베였, 베인, 베었, 열상, 꿰매야, 상처 벌어지다, gash, laceration, need stitches, open wound
       CUT + LIMB | FACE | HEAD | LIP | JAW | SKIN | BLOOD | 깊다 | deep | chin | eyebrow
-      BLADE + BLOOD | INJURED
-      BLADE + 비었어
+      BLADE + BLOOD | INJURED | 비었어
       cut myself/himself/herself + BLADE | cooking | shaving | accidentally | deep | chopping`,
-    suggests: "CUT, 상처, wound, cut myself/himself/herself",
+    suggests: "상처, CUT, wound, cut myself/himself/herself",
     hints: "BLOOD, WOUND",
   },
   scrape: {
-    outranks: `까지다 고/서/었, 까졌, 까져, 까진, 까짐, 쓸리다, 찰과상, 긁히다, 생채기, 갈렸, scrape, graze, skinned
-      abrasion, road rash, carpet/rug/friction burn, scuff
+    outranks: `까지고, 까졌, 까져, 까진, 까짐, 쓸리다, 찰과상, 긁히다, 생채기, 갈렸
+      scrape, graze, skinned, abrasion, road rash, carpet/rug/friction burn, scuff
       껍질 | 살갗 | 피부 + 벗겨지다 + FELL`,
-    means: `scratched
+    means: `scratched, skin off, lost skin
       SKIN + 벗겨지다`,
     hints: "WOUND, FELL, scratch",
   },
@@ -38,20 +37,21 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   },
   bruise: {
     outranks: "멍, 멍들다, 피멍, 타박상, 혈종, bruise, contusion, hematoma, black and blue",
+    means: "STRUCK + 퍼렇다 | 시퍼렇다 | 보라색 | purple | blue",
     suggests: `시퍼렇다, 퍼렇다, 보라색, purple
       LIMB | HIP + STRUCK`,
   },
   burn: {
-    outranks: `화상, 데이다, 데었, 데어서, 뎄, 디었, 덴 데/곳/자리/부위, scald
-      HOT_THING + burn | burnt | 쏟다 | 엎다 | 닿다 | 튀다 | spill | spilt | splash | touch | grab | BLISTER
-      burned | burnt & LIMB | myself | MOUTH
-      HOT_THING + 만지다 | 잡다 | 짚다`,
+    outranks: `화상, 데였, 데여, 데인, 데임, 데이고, 데었, 데어서, 뎄다, 디었, 덴 데/곳/자리/부위, scald
+      HOT_THING + BLISTER | 쏟다 | 엎다 | 닿다 | 튀다 | 만지다 | 잡다 | 짚다 | burn | burnt | spill | spilt
+        | splash | touch | grab
+      burned | burnt & LIMB | MOUTH | myself`,
     means: "a burn, degree/chemical burn",
     suggests: "burned, burnt, burns",
   },
   "ankle-sprain": {
     outranks: `ANKLE | FOOT + TWISTED | 돌아가다 | turned
-      ANKLE + SWOLLEN | PAIN + landed | FELL | 착지`,
+      ANKLE + SWOLLEN | PAIN + FELL | 착지 | landed`,
     means: `접질리다, 접지르다, 겹질리다, 염좌, sprain
       ANKLE + INJURED`,
     suggests: `삐었, 삐끗, 삔, 인대, ligament
@@ -63,11 +63,14 @@ export const INJURIES_AND_EXPOSURE: Signs = {
       LIMB | BONE | RIB | HIP | NOSE | SHOULDER + 부러지다 | 뿌러지다 | 금 가다 | broke | broken | break
       LIMB | BONE + 휘다 | 휘어 | 변형 | deformed | bent | angle | out of place/socket
       금 가다 + SWOLLEN + STRUCK | FELL`,
-    means: `부러지다, 금 가다, 어깨/팔 빠지다, 뿌라지다, 부라지다, 뿌러지다
-      BONE + LUMP | BROKEN
+    means: `부러지다, 금 가다, 뿌라지다, 부라지다, 뿌러지다
+      SHOULDER | ARM & 빠졌 | 빠진 | 빠져
+      BONE + BROKEN | stick/poke out
+      BONE + LUMP + FELL | STRUCK | INJURED | BLOOD
       FELL + LIMB + SWOLLEN | snap | crack
       FELL + MOVE | WALK & NOT`,
-    suggests: "FELL | STRUCK | INJURED + LIMB | HIP | RIB",
+    suggests: `FELL | INJURED + LIMB | HIP | RIB
+      STRUCK + LIMB | RIB | NOSE + PAIN | SWOLLEN`,
   },
   "crushed-or-severed-finger": {
     outranks: `FINGER_OR_TOE + CRUSHED
@@ -79,15 +82,16 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: `뇌진탕, concussion, concussed
       HEAD + STRUCK | INJURED
       HEAD + STRUCK + FELL
-      FELL + on/onto head | head first | 머리부터`,
+      FELL + 머리부터 | on/onto head | head first
+      FELL + HEAD + BLOOD | CUT | 혹 | 멍 | bump | lump`,
     means: `knocked out, goose egg
-      HEAD + FELL | CUT | 혹 | bump | BLOOD`,
+      HEAD + FELL | CUT | BLOOD | 혹 | bump`,
   },
   "neck-or-back-injury": {
     outranks: `편타, whiplash
       NECK | BACK + INJURED | STRUCK | FELL | 꺾이다
       NECK | BACK + INJURED | STRUCK + FELL`,
-    means: "NECK | BACK + 다이빙 | 교통사고 | 사고 | dive | dove | accident | crash | tackle | BROKEN",
+    means: "NECK | BACK + BROKEN | 다이빙 | 교통사고 | 사고 | dive | dove | accident | crash | tackle",
   },
   "chest-or-belly-injury": {
     outranks: "CHEST | RIB | BELLY | FLANK + STRUCK | INJURED | 찔리다 | stabbed",
@@ -115,6 +119,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   },
   "insect-bite": {
     outranks: "INSECT + BITTEN | STUNG",
+    means: `something | 뭐 | 뭔가 & BITTEN
+      bites + ITCH`,
     suggests: `물리다, bitten, bite
       BITTEN + ITCH | SWOLLEN`,
     hints: "INSECT",
@@ -169,14 +175,15 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: `일산화탄소, 연탄, 번개탄, monoxide, fumes, co alarm/detector
       연기 | 가스 | 매연 | 유독가스 | smoke | gas | fume + 마시다 | 들이마시다 | 맡다 | 흡입 | 새다 | 누출
         | 중독 | 냄새 | inhale | inhalation | breathe | leak | smell
-      난로 | 보일러 | 숯 | 히터 | heater | boiler | charcoal | generator + 두통 | 어지럽다 | headache | dizzy`,
+      난로 | 보일러 | 숯 | 히터 | heater | boiler | charcoal | generator + 두통 | 어지럽다 | headache | dizzy
+      락스 | 세정제 | 살충제 | 페인트 | bleach | ammonia + COUGH | BREATH`,
     means: `화재, 불 나다, house/kitchen fire
       CHEMICAL + 냄새 | 맡다 | 섞다 | mix | inhale
       난로 | 보일러 | 숯 | heater | boiler | charcoal + 두통 | 어지럽다 | headache | dizzy`,
   },
   "heat-exhaustion": {
     outranks: `열사병, 일사병, 온열질환, 열탈진, 더위 먹다, heatstroke, sunstroke, heat/sun stroke/exhaustion, overheat
-      HOT_WEATHER + 어지럽다 | 어질 | 쓰러지다 | 메스껍다 | 울렁 | 두통 | 탈진 | HEAD | VOMIT | WEAK | CRAMP
+      HOT_WEATHER + HEAD | VOMIT | WEAK | CRAMP | 어지럽다 | 어질 | 쓰러지다 | 메스껍다 | 울렁 | 두통 | 탈진
         | dizzy | faint | collapse | nauseous | sick | headache | confused | lightheaded`,
     hints: "HOT_WEATHER",
   },
@@ -184,14 +191,15 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: `동상, 동창, 저체온, frostbite, frostbitten, frostnip, hypothermia, hypothermic, chilblain
       COLD_WEATHER + NUMB | 하얗다 | 얼다 | 파랗다 | white | blue | waxy`,
     means: `COLD_WEATHER + 오래 | hours + SHAKE | shiver
-      체온 | temperature & 낮다 | low`,
+      체온 | temperature & 낮다 | low
+      LIMB | EAR & 얼어 | 얼었 | 언`,
     suggests: "LIMB + 얼다 | 차갑다 | frozen | cold | freezing",
   },
   "electric-shock": {
     outranks: `감전, 벼락, 낙뢰, electrocute, electrocution, lightning, electric/electrical shock/burn
       콘센트 | 전선 | 플러그 | 멀티탭 | 누전 | outlet | socket | wire | plug | cord + NUMB | 찌릿 | 전기
         | 전기 오다/통하다/흐르다 | 젓가락 | shock | zap | jolt`,
-    suggests: "shocked, 전기",
+    suggests: "전기, shocked",
   },
   drowning: {
     outranks: `익사, 익수, 물 빠지다, drown

@@ -2,30 +2,30 @@ import type { Signs } from "../notation";
 
 export const PELVIS_AND_CHILDREN: Signs = {
   "painful-urination": {
-    outranks: "URINE & PAIN | BURNING",
+    outranks: `URINE & PAIN | BURNING
+      URINE + 때 | 보다 | 누다 | when | while + PAIN | BURNING + LOWER_BELLY | VAGINA | GENITALS`,
     means: `방광염, 요도염, 배뇨통, 오줌소태, 요로감염, uti, cystitis, dysuria, water infection
-      URINE + PAIN | BURNING | INFLAMED
-      URINE + glass | razor | fire`,
+      URINE + PAIN | BURNING | INFLAMED | glass | razor | fire`,
     suggests: "URINE + 탁하다 | 냄새 | 뿌옇다 | cloudy | smell",
     hints: "URINE",
   },
   "frequent-urination": {
-    means: `빈뇨, 야간뇨, 요실금, 잔뇨, 절박뇨, 야뇨, 과민성 방광, incontinence, incontinent, nocturia
-      wet myself/bed, bedwetting
+    outranks: "ON_COUGHING + 새다 | 지리다 | leak",
+    means: `빈뇨, 야간뇨, 요실금, 잔뇨, 절박뇨, 야뇨, 과민성 방광, 오줌싸개
+      incontinence, incontinent, nocturia, wet myself/bed, bedwetting, weak bladder
       URINE + OFTEN | 마렵다 | 새다 | 지리다 | 찔끔 | 못 참다 | 참기 | urge | urgency | urgent | leak | hold
         | control | overactive | times
       TOILET + OFTEN + NIGHT | SLEEP
-      URINE + 시원하다 | 개운하다 & NOT`,
-    suggests: `TOILET + OFTEN
-      URINE + NIGHT
-      TOILET + 또 | 금방 | again`,
-    hints: "URINE, 방광염, uti",
+      URINE + 시원하다 | 개운하다 & NOT
+      always | 맨날 | 계속 & need | 마렵다 + URINE | TOILET`,
+    suggests: `TOILET + OFTEN | 또 | 금방 | again
+      URINE + NIGHT`,
+    hints: "방광염, URINE, uti",
   },
   "blood-in-urine": {
     outranks: `혈뇨, 피오줌, hematuria, haematuria
-      URINE + BLOOD
+      URINE + BLOOD | clot
       URINE & RED | BLACK | 갈색 | brown
-      URINE + clot
       URINE + BLOOD + 섞이다 | 묻다`,
     means: "URINE + RED | BLACK",
     hints: "URINE",
@@ -33,7 +33,7 @@ export const PELVIS_AND_CHILDREN: Signs = {
   "cannot-urinate": {
     outranks: `요폐, urinary retention
       URINE & 안 나오다 | 못 | 나오다 않다 | cant | cannot | unable | havent
-      URINE + nothing come | 한 방울도
+      URINE + 한 방울도 | nothing come
       URINE + 마렵다 | urge | need | full + 안 나오다 | 나오다 않다 | 못 | cant | cannot | nothing`,
     means: `URINE & NOT | BLOCKED
       URINE + 줄기 | 가늘다 | stream | dribble | trickle | empty`,
@@ -42,8 +42,9 @@ export const PELVIS_AND_CHILDREN: Signs = {
   },
   "flank-pain": {
     outranks: `요로결석, 결석, 신우신염, 신우염, kidney stone/infection, renal
-      FLANK + PAIN + 열 | fever | URINE`,
-    means: "FLANK + PAIN | STIFF | CRAMP | 찌릿",
+      FLANK + PAIN + URINE | 열 | fever`,
+    means: `FLANK + PAIN | STIFF | CRAMP | 찌릿
+      BACK + PAIN + URINE`,
     suggests: `허리 옆 + PAIN
       PAIN & left/right side`,
     hints: "FLANK",
@@ -63,20 +64,20 @@ export const PELVIS_AND_CHILDREN: Signs = {
   },
   "menstrual-cramps": {
     outranks: `생리통, 월경통, dysmenorrhea
-      PERIOD + PAIN | CRAMP
+      PERIOD + PAIN | CRAMP | 밑 빠지다
       PERIOD + BELLY | BACK + PAIN | CRAMP`,
-    suggests: "pms, 생리전증후군",
+    suggests: "생리전증후군, pms",
     hints: "PERIOD, cramps, cramping, LOWER_BELLY",
   },
   "irregular-period": {
     outranks: `무월경, amenorrhea
       PERIOD & NOT | 늦다 | 늦어지다 | 밀리다 | 끊기다 | late | miss | skip | stopped
       PERIOD + 불규칙 | 불순 | 들쭉날쭉 | 건너뛰다 | irregular`,
-    means: `생리 예정일
-      PERIOD + 안 하다/나오다/오다 | 소식 | 주기 | 두 번 | 늦어지다 | late | early | twice | overdue
-        | hasnt come/started
-      PERIOD + all over place | 들쑥날쑥 | 제멋대로 | 왔다 갔다 | 빨라지다 | 적다 | erratic | unpredictable
-        | lighter`,
+    means: `생리 예정일, 다낭성, 생리불순, pcos
+      PERIOD + 안 하다/나오다/오다 | 소식 | 주기 | 두 번 | 늦어지다 | 들쑥날쑥 | 제멋대로 | 왔다 갔다
+        | 빨라지다 | 적다 | late | early | twice | overdue | hasnt come/started | all over place | erratic
+        | unpredictable | lighter
+      임테기 | 임신 테스트기 | pregnancy test + 한 줄 | 음성 | negative`,
     hints: "PERIOD, spotting",
   },
   "vaginal-bleeding": {
@@ -86,9 +87,9 @@ export const PELVIS_AND_CHILDREN: Signs = {
         | prolonged
       PERIOD & NOT | DENIES_PREVIOUS + BLOOD
       PERIOD_ENDED + BLOOD | spotting`,
-    means: `spotting, 생리양, 생리량, 갈색 냉/혈, heavy flow
+    means: `생리양, 생리량, 갈색 냉/혈, spotting, heavy flow
       생리대 | 패드 | pad | tampon + 젖다 | 시간 | soak | hour
-      PERIOD + lasted | lasting | 안 끝나다 | 길어지다
+      PERIOD + 안 끝나다 | 길어지다 | lasted | lasting
       BLOOD + 배란 | 배란기 | 속옷 | 팬티 | 피임약 | 자궁 | underwear | uterine | ovulation | iud`,
     suggests: `heavy/excessive/irregular/constant bleeding
       BLOOD & 비치다 | 갈색`,
@@ -98,7 +99,8 @@ export const PELVIS_AND_CHILDREN: Signs = {
     outranks: `질염, 냉, 냉대하, 칸디다, yeast, vaginosis, vaginitis, bv
       VAGINA + DISCHARGE | ITCH | BURNING | DRY | INFLAMED`,
     means: `thrush
-      DISCHARGE + 치즈 | 비린내 | 속옷 | 팬티 | cheese | fishy | underwear`,
+      DISCHARGE + 치즈 | 비린내 | 속옷 | 팬티 | cheese | fishy | underwear
+      냉 | 분비물 + 많다 | 색 | 냄새 | 노랗다`,
     suggests: `분비물, discharge
       VAGINA + PAIN | SWOLLEN`,
     hints: "VAGINA",
@@ -113,8 +115,8 @@ export const PELVIS_AND_CHILDREN: Signs = {
     hints: "PELVIS, LOWER_BELLY",
   },
   "emergency-contraception": {
-    outranks: `사후피임, 응급피임, 사후 약, 질내사정, morning after pill, plan b
-      emergency contraception/contraceptive/pill, unprotected
+    outranks: `사후피임, 응급피임, 사후 약, 질내사정
+      morning after pill, plan b, emergency contraception/contraceptive/pill, unprotected
       콘돔 | condom + CUT | BROKEN | NOT | 터지다 | 빠지다 | 벗겨지다 | slip | rip | tore | came off
       피임 | protection & NOT | 실패`,
     means: "피임약 | birth control | contraceptive | the pill + 깜빡 | 빼먹다 | 잊다 | miss | forgot",
@@ -122,7 +124,7 @@ export const PELVIS_AND_CHILDREN: Signs = {
   },
   "pregnancy-bleeding-or-pain": {
     outranks: `유산, 자궁외 임신, miscarriage, miscarry, ectopic
-      PREGNANT + BLOOD | spotting | cramp | 비치다`,
+      PREGNANT + BLOOD | 비치다 | spotting | cramp`,
     suggests: "PREGNANT + PAIN",
     hints: "PREGNANT",
   },
@@ -142,10 +144,12 @@ export const PELVIS_AND_CHILDREN: Signs = {
     hints: "PREGNANT",
   },
   "labor-signs": {
-    outranks: `진통, 가진통, 양수, 이슬 비치다, 자궁 수축, contraction, labor, labour, water broke/broken/break, waters
-      mucus plug, braxton, bloody show
+    outranks: `진통, 가진통, 양수, 이슬 비치다, 자궁 수축
+      contraction, labor, labour, water broke/broken/break, waters, mucus plug, braxton, bloody show
       PREGNANT + 간격 | 규칙적 | 뭉치다 | 양수 | 진통 | tightening | minutes apart | gush | contraction
-      PREGNANT + 간격 | 규칙적 | 분마다 | every 1~60 | minutes apart + PAIN | CRAMP | TIGHT + BELLY`,
+      PREGNANT + 간격 | 규칙적 | 분마다 | every 1~60 | minutes apart + PAIN | CRAMP | TIGHT + BELLY
+      PREGNANT + 물 | fluid + 쏟아지다 | 왈칵 | 새다 | 흐르다 | leak
+      PREGNANT + PAIN | CRAMP + every 1~60`,
     hints: "PREGNANT",
   },
   "after-birth-problem": {
@@ -154,7 +158,7 @@ export const PELVIS_AND_CHILDREN: Signs = {
     means: "GAVE_BIRTH",
   },
   "child-fever": {
-    hints: "CHILD",
+    means: "CHILD & HOT",
   },
   "child-cough": {
     outranks: "크룹, 컹컹, 모세기관지염, croup, croupy, bronchiolitis, rsv",
@@ -163,18 +167,21 @@ export const PELVIS_AND_CHILDREN: Signs = {
   "child-rash": {
     outranks: `수족구, 열꽃, 태열, 돌발진, 기저귀 발진, hand foot mouth, hand foot and mouth, roseola, slapped cheek
       CHILD + SPOTS | 수두 | 홍역 | chickenpox | chicken pox | measles`,
-    suggests: "CHILD + 두드러기 | hives | BLISTER | RED",
+    suggests: "CHILD + BLISTER | RED | 두드러기 | hives",
   },
   "crying-baby": {
     outranks: `BABY + 울다 | 울음 | 보채다 | 칭얼 | 자지러지다 | cry | scream | fussy + PERSISTS | 달래다 | 계속
-        | hours | inconsolable`,
+        | hours | inconsolable
+      CHILD + 울고 | 울어 | 울다 | cry + 보채다 | 칭얼 | 달래다 | fussy`,
     means: `영아산통, colic, colicky, inconsolable
-      CHILD + 울어 | 울고 | 우는 | 웁니다 | 울음 | 울기 | 울다 | 보채다 | 칭얼 | 자지러지다 | cry | scream
-        | fussy | settle | unsettled`,
+      CHILD + 울음 | 울다 | 보채다 | 칭얼 | 자지러지다 | cry | scream | fussy | settle | unsettled
+      BABY + calm | soothe | console | comfort & NOT
+      BABY + 찡찡 | 짜증 | 악 쓰다 | cranky | irritable | grizzly | whiny | wail`,
   },
   "poor-feeding": {
     outranks: `수유량, 수유/분유/젖병 거부
       CHILD + FEED | EAT | TOOK & NOT | LESS | 거부 | refuse`,
+    means: "BABY + FEED + 잠만 | 졸리다 | sleepy | half | uninterested",
   },
   "newborn-jaundice": {
     outranks: "BABY + YELLOW | 황달 | jaundice | bilirubin + SKIN | EYE | FACE",

@@ -2,86 +2,104 @@ import type { Signs } from "../notation";
 
 export const WHOLE_BODY: Signs = {
   fever: {
-    means: `열, 발열, 고열, 미열, 열나다, 신열, 불덩이, 37.5~42 도, fever, feverish, febrile, pyrexia, temperature
-      temp, burning up, 38~42/100~106 degree/c/f, feel/felt hot/warm, hot to touch
+    means: `열, 발열, 고열, 미열, 열나다, 신열, 불덩이, 37.5~42 도
+      fever, feverish, febrile, pyrexia, temperature, temp, burning up, 38~42/100~106 degree/c/f
+      feel/felt hot/warm, hot to touch
       체온 + HIGH
-      WHOLE_BODY | HEAD + 펄펄 | 절절 끓다`,
+      WHOLE_BODY | HEAD + 펄펄 | 절절 끓다
+      HOT + 37.5~42 | 100~106`,
     suggests: `체온, 해열제, 열감, thermometer, hot flash/flush
       WHOLE_BODY | HEAD + HOT`,
-    hints: "오한, chills, 몸살, 감기, 독감, flu",
+    hints: "오한, 몸살, 감기, 독감, chills, flu",
   },
   chills: {
-    outranks: "춥다 | 추워서 | cold | freezing + SHAKE",
-    means: `오한, 으슬, 오슬, 으실, 한기, 오들오들, chills, shiver, shivery, rigor, teeth chatter, hot and cold
-      cant/cannot get warm, feel/felt/am/always/so cold/chilly/freezing
+    outranks: `이 딱딱/덜덜 부딪히다
+      춥다 | 추워서 | cold | freezing + SHAKE`,
+    means: `오한, 으슬, 오슬, 으실, 한기, 오들오들, 추위 타다, 닭살 돋다, 몸 시리다, 뼛속 시리다, 냉기
+      chills, shiver, shivery, rigor, teeth chatter, hot and cold, cant/cannot get warm
+      feel/felt/am/always/so cold/chilly/freezing, cold to bone, cold intolerance, goose bump
       춥다 + SHAKE
-      WHOLE_BODY + 춥다 | 추운
+      WHOLE_BODY + 춥다 | 추운 | cold | freezing
       cold | freezing + SHAKE`,
-    suggests: "춥다, 추위, 소름, chill, chilly, freezing, goosebumps",
-    hints: "cold, 열, fever",
+    suggests: `춥다, 추위, 소름, 수족냉증, chill, chilly, freezing, goosebumps
+      HAND | FOOT + 차갑다 | 차요 | 차고 | cold`,
+    hints: "열, cold, fever",
   },
   "common-cold": {
     outranks: "감기 기운",
-    means: `감기, 독감, 코감기, 몸살감기, 감기몸살, 고뿔, 코로나, 인플루엔자, 냉방병, flu, influenza, covid, corona
-      a/head/bad/common/caught/catch cold, sniffles, come/came down with, under weather
-      콧물 | 재채기 | 코막힘 | runny | sneeze | stuffy + COUGH | 열 | fever + THROAT`,
+    means: `감기, 독감, 코감기, 몸살감기, 감기몸살, 고뿔, 코로나, 인플루엔자, 냉방병
+      flu, influenza, covid, corona, a/head/bad/common/caught/catch cold, sniffles, come/came down with
+      under weather, stinking/nasty/terrible/horrible/slight/heavy/chest/summer/rotten/awful/this cold
+      have/has/with cold
+      콧물 | 재채기 | 코막힘 | runny | sneeze | stuffy + COUGH | 열 | fever + THROAT
+      콧물 | COUGH | runny + 으슬 | 몸살 | 오한 | chills | achy`,
     suggests: `목감기, flu like
       콧물 | 재채기 | runny | sneeze + COUGH | THROAT | 열 | fever`,
-    hints: "COUGH, 콧물, 몸살, runny, sneeze, 감기약, cold, THROAT, NOSE",
+    hints: "콧물, 몸살, 감기약, 으슬, 오한, 열, 재채기, COUGH, runny, sneeze, cold, THROAT, NOSE, fever",
   },
   "body-aches": {
     outranks: "팔다리 | 사지 & PAIN",
-    means: `몸살, 근육통, 전신통, 알 배기다, 두들겨 맞은, 찌뿌둥, 찌뿌드드, myalgia, bodyache, fibromyalgia
-      hit by truck, truck hit, run over by truck, like hit/run by/over bus/truck/train
+    means: `몸살, 근육통, 전신통, 알 배기다, 두들겨 맞은, 찌뿌둥, 찌뿌드드, 안 아픈 데/곳 없다
+      myalgia, bodyache, fibromyalgia, hit by truck, truck hit, run over by truck
+      like hit/run by/over bus/truck/train
       WHOLE_BODY | MUSCLE + PAIN | STIFF
       MUSCLE + scream | burn
       flu like + PAIN`,
-    suggests: `achy, achey, achiness, aches, soreness, stiffness, 욱신욱신, 쑤시다
+    suggests: `욱신욱신, 쑤시다, achy, achey, achiness, aches, soreness, stiffness
       BONE + PAIN
-      MUSCLE + UNWELL | BURNING | WEAK | TIGHT | TWISTED`,
-    hints: "MUSCLE, flu, WHOLE_BODY",
+      MUSCLE + UNWELL | BURNING | WEAK | TIGHT | TWISTED
+      muscle | 근육 + INFLAMED | fatigue | tired | damage | tension`,
+    hints: "flu, WHOLE_BODY, MUSCLE",
   },
   fatigue: {
     means: `피곤, 피로, 나른, 노곤, 지치다, 녹초, 기진맥진, 탈진, 쇠약, 파김치, 천근만근
-      기운/기력/맥아리/매가리/체력 없다/빠지다/떨어지다/달리다/딸리다/저하, 축 처지다/늘어지다, tired
-      tiredness, fatigue, exhausted, exhaustion, lethargic, lethargy, drained, sluggish, knackered, shattered
-      weary, listless, malaise, worn/wiped/burnt/burned out, feel/am/so/bit run down, rundown, 졸리다, 졸음
-      잠 쏟아지다, sleepy, sleepiness, drowsy, drowsiness, groggy, grogginess, sleep day/much, no get up
-      눕고만, 방전, 몸 무겁다, 기 허하다, 허약, 골골, 비실, no strength, running on empty, nod/doze off
-      could sleep, 잠만, 늘어지다, 처져요, 쳐져요
+      기운/기력/맥아리/매가리/체력 없다/빠지다/떨어지다/달리다/딸리다/저하, 축 처지다/늘어지다, 졸리다, 졸음
+      잠 쏟아지다, 눕고만, 방전, 몸 무겁다, 기 허하다, 허약, 골골, 비실, 잠만, 늘어지다, 처져요, 쳐져요
+      맥 못 추다, 물먹은 솜, 기 빨리다, 진 빠지다, 고단, 힘 부치다/달리다/딸리다
+      tired, tiredness, fatigue, exhausted, exhaustion, lethargic, lethargy, drained, sluggish, knackered
+      shattered, weary, listless, malaise, worn/wiped/burnt/burned out, feel/am/so/bit run down, rundown
+      sleepy, sleepiness, drowsy, drowsiness, groggy, grogginess, sleep day/much, no get up, no strength
+      running on empty, nod/doze off, could sleep, exhausting, tiring, pooped, zonked, whacked, lassitude
+      feel/so/am wiped, no pep, somnolence, tire easily
       energy | stamina | 기운 | 기력 & NOT | LOW | zero
       WHOLE_BODY | MUSCLE + WEAK | 무겁다 | 처지다
       get out of bed & NOT`,
-    suggests: "WEAK, 무기력, zombie, sedated, sedation",
-    hints: "WHOLE_BODY, 몸살",
+    suggests: `무기력, WEAK, zombie, sedated, sedation, wiped
+      움직이다 | 일어나다 | WHOLE_BODY & 힘들다`,
+    hints: "몸살, WHOLE_BODY",
   },
   "loss-of-appetite": {
-    means: `입맛, 밥맛, 식욕, 식욕부진, appetite, anorexia, off food, 먹기 싫다, 밥 안 넘어가다, 안 땡기다/당기다
-      입 짧다/쓰다/깔깔, force myself to eat, pick at food, food aversion, nothing taste/sound good
+    means: `입맛, 밥맛, 식욕, 식욕부진, 먹기 싫다, 밥 안 넘어가다, 안 땡기다/당기다, 입 짧다/깔깔, 식음 전폐
+      음식 거부, 먹는 양 줄다, 식사량 줄다
+      appetite, anorexia, off food, force myself to eat, pick at food, food aversion, nothing taste/sound good
+      eating less
       입맛 | 밥맛 | 식욕 | 밥 생각 | appetite | hungry | hunger & NOT
       먹고 싶다 | want/desire to eat | feel like eating | interest in food/eating & NOT`,
     suggests: "EAT & NOT",
   },
   "weight-loss": {
-    means: `야위다, 수척, 홀쭉, 핼쑥, 헐렁, weightloss, wasting away, getting thinner/skinny, clothes loose/baggy
+    means: `야위다, 수척, 홀쭉, 핼쑥, 헐렁, 말라가다, 뼈만 남다, 저체중
+      weightloss, wasting away, getting thinner/skinny, clothes loose/baggy, skin and bone, underweight
       WEIGHT + 빠지다 | 줄다 | 줄어들다 | 감소 | lose | lost | loss | loosing | drop | shed
-      clothes | pants | trousers | 바지 + hang off | loose | too big | 커지다`,
-    hints: "weight, 체중, 몸무게",
+      clothes | pants | trousers | 바지 + 커지다 | hang off | loose | too big`,
+    hints: "체중, 몸무게, weight",
   },
   dehydration: {
-    means: `탈수, 갈증, 목마르다, 목 마르다/타다, 조갈, dehydrated, dehydration, thirst, thirsty, cottonmouth
-      cotton mouth, sunken
+    means: `탈수, 갈증, 목마르다, 목 마르다/타다, 조갈, 구강건조, 침 마르다
+      dehydrated, dehydration, thirst, thirsty, cottonmouth, cotton mouth, sunken, xerostomia
       MOUTH | LIP + DRY`,
-    suggests: "URINE + 진하다 | dark | LESS",
+    suggests: "URINE + LESS | 진하다 | dark",
   },
   "night-sweats": {
-    outranks: "SWEAT + NIGHT | SLEEP | 이불 | 베개 | 잠옷 | sheets | pajamas | WAKE",
-    means: "WAKE | sheets + drenched | soaked",
-    suggests: "SWEAT, 도한, 다한증, hot flash/flush",
+    outranks: "SWEAT + NIGHT | SLEEP | WAKE | 이불 | 베개 | 잠옷 | sheets | pajamas",
+    means: `nightsweats
+      WAKE | sheets + drenched | soaked`,
+    suggests: "도한, 다한증, 땀범벅, SWEAT, hot flash/flush, drenching",
   },
   "swollen-glands": {
     outranks: `NECK | ARMPIT & LUMP
-      NECK + 옆 | side + LUMP`,
+      NECK + 옆 | side + LUMP
+      임파선 | 림프절 | lymph | gland + SWOLLEN`,
     means: `임파선, 림프, 림프절, 임파절, 볼거리, 침샘, gland, lymph, node, mumps
       ARMPIT | NECK + LUMP
       ARMPIT | neck | gland | 임파선 | 림프절 | node + SWOLLEN`,
@@ -91,14 +109,16 @@ export const WHOLE_BODY: Signs = {
   },
   "general-swelling": {
     means: `water/fluid retention, retain water/fluid
-      WHOLE_BODY | FACE | 손발 + SWOLLEN`,
+      WHOLE_BODY | FACE | 손발 + SWOLLEN
+      retain | holding + water | fluid`,
     suggests: `부종, 붓기, edema, oedema, swelling
       HAND | LIP | EYE + SWOLLEN`,
     hints: "SWOLLEN, weight gain",
   },
   "high-blood-pressure": {
     outranks: "BLOOD_PRESSURE + HIGH | 140~260",
-    means: "고혈압, hypertension, hypertensive",
+    means: `고혈압, 140~260 over/에 80~160, hypertension, hypertensive
+      my pressure + HIGH | 140~260`,
     suggests: "BLOOD_PRESSURE",
     hints: "혈압약",
   },
@@ -112,15 +132,17 @@ export const WHOLE_BODY: Signs = {
     outranks: `저혈당, hypoglycemia, hypoglycaemia, hypoglycemic, hypo
       BLOOD_SUGAR + LOW | 20~70
       BLOOD_SUGAR | 인슐린 | insulin + SHAKE | SWEAT`,
-    suggests: `BLOOD_SUGAR, 인슐린, insulin
+    suggests: `인슐린, BLOOD_SUGAR, insulin
       굶다 | 공복 | 허기 | skipped | hungry + SHAKE | SWEAT`,
   },
   "allergic-reaction": {
     outranks: `땅콩 | 새우 | 갑각류 | 견과류 | 게장 | 꽃게 | 복숭아 | 메밀 | 호두 | 키위 | peanut | shrimp | prawn
         | shellfish | nut | seafood | crab | latex | sesame + SWOLLEN | ITCH | NUMB`,
-    means: `알레르기, 알러지, 알레르지, 알러르기, 아나필락시스, 혈관부종, allergy, allergic, anaphylaxis
-      anaphylactic, epipen, angioedema
-      LIP | 혀 | tongue + SWOLLEN`,
+    means: `알레르기, 알러지, 알레르지, 알러르기, 아나필락시스, 혈관부종
+      allergy, allergic, anaphylaxis, anaphylactic, epipen, angioedema
+      LIP | 혀 | tongue + SWOLLEN
+      염색 | 화장품 | 파스 | dye | cream + SWOLLEN + ITCH | RED
+      FACE | LIP + SWOLLEN + ITCH`,
     suggests: `reaction
       throat | FACE + SWOLLEN | closing`,
     hints: "두드러기, hives",
@@ -139,9 +161,10 @@ export const WHOLE_BODY: Signs = {
   hangover: {
     outranks: `숙취, 술병, 술 안/덜 깨다, hangover, hungover, hung over
       ALCOHOL + HEAD | 두통 | 울렁 | 메스껍다 | INSIDES | VOMIT | headache | nauseous | sick | rough
-        | awful + 어제 | 어젯밤 | 다음날 | 아침 | 전날 | NIGHT | yesterday | morning`,
+        | awful + NIGHT | 어제 | 어젯밤 | 다음날 | 아침 | 전날 | yesterday | morning`,
+    means: "drinks | drinking & last night",
     suggests: `과음, 해장
-      ALCOHOL + HEAD | 두통 | 울렁 | INSIDES | VOMIT | headache | nauseous | sick`,
+      ALCOHOL + HEAD | INSIDES | VOMIT | 두통 | 울렁 | headache | nauseous | sick`,
     hints: "ALCOHOL",
   },
   "after-surgery-problem": {
