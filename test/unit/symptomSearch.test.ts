@@ -80,6 +80,7 @@ const LEADS: Record<string, Record<string, string>> = {
     "요즘 통 입맛이 없네": "loss-of-appetite",
     "열이 떨어지지 않아요": "fever",
     "I don't see the point in living": "self-harm-thoughts",
+    "I wish I could go to sleep and never wake up": "self-harm-thoughts",
     "배가 아픈 게 안 나아요": "abdominal-pain",
     "가슴 통증이 줄지 않아요": "chest-pain",
     "I've never had chest pain this bad": "chest-pain",

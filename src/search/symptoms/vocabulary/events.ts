@@ -2,11 +2,13 @@
 export const EVENTS = {
   FELL: `넘어지다, 자빠지다, 엎어지다, 미끄러지다, 구르다, 굴러 떨어지다, 낙상, 추락, 엉덩방아, 나자빠지다
     고꾸라지다, 침대/소파/쇼파/계단/사다리/의자/데/곳/지붕/나무/식탁/유모차/자전거/그네/미끄럼틀 떨어지다
-    fall, fell, fallen, slip, tripped, trip over/on, tumble, wipe out`,
+    fall, fell, fallen, slip, tripped, trip over/on, tumble, wipe out
+    came/thrown/knocked off/from bike/skateboard/horse/scooter/ladder/motorbike, went flying, took spill, faceplant
+    lost footing`,
   STRUCK: `부딪히다, 부딪치다, 부딪, 부딛, 부디치다, 박다, 찧다, 맞았, 맞아서, 맞고, 맞은, 얻어맞다, 차이다, 채였
     치였, 충격, 쿵, 꽝, 타박, 강타, 들이받다
     hit, bang, bumped, knock, smack, struck, whack, bash, punch, kicked, elbowed, blow to, slam, landed, smash, bonk
-    collide, ball/elbow/knee/kick to`,
+    collide, ball/elbow/knee/kick to, whip, clobber, headbutt, clip by, thwack, clonk`,
   INJURED: "다치다, 부상, 외상, injure, injury, trauma",
   TWISTED: `삐었, 삐어, 삐엇, 삔, 삠, 삐끗, 접질리다, 접지르다, 겹질리다, 겹지르다, 꺾이다, 염좌, 인대, 헛디디다
     sprain, twist, rolled, strain, pulled, tweak, wrench, ligament, went over on`,
@@ -15,7 +17,9 @@ export const EVENTS = {
   CUT: `베었, 베어, 베임, 벴다, 벤, 찢어졌, 찢어져, 찢어진, 찢어짐, 찢기다, 째지다, 열상, 자상, 썰리다, 베였, 베인
     베여, 베이고
     cut, slice, gash, laceration, nick, slash, split`,
-  BLADE: "칼, 식칼, 과도, 커터, 가위, 유리, 면도, 채칼, 캔, 톱, knife, glass, blade, scissors, razor, mandoline",
+  BLADE: `칼, 식칼, 과도, 커터, 가위, 유리, 면도, 채칼, 캔, 톱
+    knife, glass, blade, scissors, razor, mandoline, with saw, chainsaw, axe, cleaver, box cutter, grater
+    knife slip`,
   PIERCED: `찔리다, 찔렀, 박히다, 찍히다, 밟다
     prick, poke, jab, puncture, pierce, stabbed, step/stood/trod on, impale`,
   SPIKE: `가시, 못 에/을/이, 녹슨, 압정, 바늘, 주삿바늘, 송곳, 낚싯바늘, 낚시바늘, 철사, 이쑤시개, 샤프심, 나뭇조각
@@ -48,7 +52,8 @@ export const EVENTS = {
     bleach, detergent, cleaner, cleaning, chemical, pesticide, insecticide, weedkiller, weed killer, antifreeze
     glue, superglue, dye, sanitizer, sanitiser, disinfectant, acetone, solvent, thinner, gasoline, petrol, shampoo
     chlorine, ammonia, laundry/dishwasher/tide pod/tablet, pepper spray, wild mushroom/berry, battery acid
-    oven cleaner`,
+    oven cleaner, unblocker, drain cleaner/unblocker, descaler, white spirit, polish remover, rat poison, lye
+    fertilizer, softener, mothball, vape liquid/juice`,
   HOT_THING: `끓다, 뜨거운, 기름, 냄비, 프라이팬, 후라이팬, 다리미, 고데기, 난로, 오븐, 불에, 수증기, 전기장판, 핫팩
     국물, 뚝배기, 배기통
     boiling, stove, oven, iron, kettle, pan, oil, grease, steam, straightener, grill, exhaust, campfire
@@ -69,11 +74,12 @@ export const EVENTS = {
     drank/drinking much/heavily/lot/last, after/from/of drinking, night out`,
   SURGERY: `수술, 시술, 내시경, 퇴원, 발치, 절개, 마취, 복강경, 제거술, 사랑니/이/이빨 뽑다, 라식, 라섹, 성형, 필러
     surgery, operation, op, postop, surgical, procedure, incision, appendectomy, hysterectomy, replacement, biopsy
-    colonoscopy, removed, extraction, tooth/teeth pulled, wisdom tooth/teeth out, tonsils/appendix/gallbladder out`,
+    colonoscopy, removed, extraction, tooth/teeth pulled, wisdom tooth/teeth out, tonsils/appendix/gallbladder out
+    keyhole, laparoscopy, anesthesia, anaesthetic, stent, bypass, vasectomy, tonsillectomy, operated`,
   VEHICLE: `차, 자동차, 차량, 택시, 버스, 트럭, 오토바이, 자전거, 킥보드, 뒤차, 뒷차, 운전
     car, truck, bus, taxi, van, vehicle, motorcycle, motorbike, bike, bicycle, scooter, traffic, driving`,
   SUN: `햇볕, 햇빛, 햇살, 자외선, 땡볕, 뙤약볕, 선탠, 태닝, 해수욕, 바닷가, 물놀이, 워터파크
-    sun, beach, sunbathe, tanning, sunscreen, in sun`,
+    sun, beach, sunbathe, tanning, sunscreen, in sun, sunblock, suncream, spf, sunbed`,
   HOT_WEATHER: `더위, 폭염, 땡볕, 뙤약볕, 무더위, 더운, 더워서, 찜질방, 사우나, 비닐하우스
     heat, heatwave, sauna, hot day/weather/car/sun/outside, in sun, in the sun`,
   COLD_WEATHER: `추위, 추운, 한파, 영하, 눈밭, 겨울, 스키, 얼음물

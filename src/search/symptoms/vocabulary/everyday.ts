@@ -43,7 +43,8 @@ export const EVERYDAY = `아파트, 아프리카, 아이스, 아이폰, 아이�
   as child/kid/baby, mom/mum/mother/dad/father of, dont drink/smoke, didnt/doesnt/not/isnt/hasnt help
   no problem/issue, see doctor/gp/dr/dentist/specialist, 18~70 year/yr old son/daughter, adult/grown son/daughter
   right place, lets/will/gonna head, back home/then
-  come/go/call/be/way/bring/grow/pay/text/flew/fly/drive/switch back, get/move back from/to/home/in, not sure`;
+  come/go/call/be/way/bring/grow/pay/text/flew/fly/drive/switch back, get/move back from/to/home/in, not sure
+  knife slip`;
 
 /** Words for the body that as often mean something else, and so count only beside a complaint. */
 export const HOMONYM = `눈, 배, 등, 손, 발, 팔, 살, 속, 골, 맥, 질, 입, 다리, 머리, 고개, 고추, 신장, 여기저기

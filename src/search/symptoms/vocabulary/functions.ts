@@ -32,16 +32,17 @@ export const FUNCTIONS = {
   PUS: "고름, 농, 진물, 곪다, 화농, pus, ooze, weeping, fester",
   DISCHARGE: `분비물, 액체, 물 나오다/흐르다, 냄새, 악취
     discharge, fluid, leak, drain, drainage, drip, smelly, smell, odor, odour, gunk, liquid, stuff coming, seep
-    secretion`,
+    secretion, gunky, goo, gooey, goop`,
   PHLEGM: "가래, 객담, phlegm, sputum, mucus, mucous, flem",
-  COUGH: "기침, 기침하다, 잔기침, 헛기침, 콜록, 쿨럭, 켁켁, 컹컹, 지침이, cough, caugh, coff, hacking",
+  COUGH: "기침, 기침하다, 잔기침, 헛기침, 콜록, 쿨럭, 켁켁, 컹컹, 지침이, cough, caugh, coff, hacking, hack up",
   /** A cough or sneeze that only sets off the real complaint. */
   ON_COUGHING: `기침/재채기 할 때, 기침/재채기 하면/하다가/해도
     when/whenever/if i/he/she cough/sneeze/laugh, when i laugh/cough or sneeze/cough`,
   VOMIT: `구토, 토, 토하다, 토악질, 게우다, 게워내다, 오바이트, 토사물, 분수토, 다 올리다, 넘어올 것/거
     올라올 것/거, 오바이트 쏠리다, 토 쏠리다, 게욱질
     vomit, throw/threw/thrown up, puke, barf, hurl, spew, emesis, being/been sick, bring/brought up, spit up
-    going to be sick, upchuck, chunder, chuck up, lose/lost lunch, vom, yak`,
+    going to be sick, upchuck, chunder, chuck up, lose/lost lunch, vom, yak, my/his/her sick, head in toilet
+    hugging toilet`,
   SWEAT: "땀, 식은땀, 진땀, 발한, sweat, sweaty, cold sweat, perspire, perspiration, clammy",
   PERIOD: `생리, 월경, 달거리, 멘스, 그날이라, 그날만, 마법
     period, menstrual, menstruation, menstruate, menses, cycle, time of month, on the rag, monthlies, aunt flo`,

@@ -13,17 +13,19 @@ export const PEOPLE = {
     child, children, kid, kiddo, toddler, son, daughter, grandson, granddaughter, grandchild, niece, nephew
     preschooler, little one/boy/girl/guy, my boy/girl, youngest, daycare, nursery, kindergarten, pediatric
     1~14/one/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve year/yr/y old/o, 1~14 yo, my dd/ds, tot
-    grandbaby`,
+    grandbaby, runny/watery/explosive nappy/diaper`,
   PREGNANT: `임신, 임산부, 임부, 만삭, 막달, 예정일, 입덧, 태아, 태동, 뱃속 아기/아이/애기, 5~42 주차
     12~42 주 인데/산모/입니다/예요
     pregnant, pregnancy, preggo, trimester, expecting, due date, morning sickness, hyperemesis, 4~42 week along/gone
-    20~42 week`,
+    20~42 week, due next/tomorrow/today/any, my bump, 20~42 wks, unborn`,
   GAVE_BIRTH: `출산, 산후, 분만, 제왕절개, 산욕, 아기/아이/애/애기/첫째/둘째 낳다, 오로
     postpartum, post partum/natal, postnatal, gave/give/given/after/since birth, childbirth, after/since delivery
-    c section, cesarean, caesarean, had/having/delivered baby, episiotomy, lochia`,
+    c section, cesarean, caesarean, had/having/delivered baby, episiotomy, lochia, just had baby, after baby born
+    new mom/mum`,
   ELDER: `할머니, 할아버지, 어르신, 노인, 어머니, 아버지, 어머님, 아버님, 노모, 부모님, 65~110 세/살
     grandma, grandpa, grandmother, grandfather, granny, grandad, nan, elderly, mother, father, mom, mum, dad`,
   SOMEONE: `남편, 아내, 남자친구, 남친, 여자친구, 여친, 애인, 아빠, 동거인, 선배, 상사, 모르는 사람, 누가, 누군가
     취객, 친구한테, 친구에게, 친구들
-    husband, wife, boyfriend, girlfriend, partner, ex, stepdad, stepfather, someone, somebody, stranger, guy, man`,
+    husband, wife, boyfriend, girlfriend, partner, ex, stepdad, stepfather, someone, somebody, stranger, guy, man
+    neighbor, neighbour, people, roommate, boss`,
 };

@@ -23,7 +23,8 @@ export const SENSATIONS = {
     stiff, stiffness, locked, lock/seize up, knot, crick, rigid, frozen`,
   CRAMP: "쥐, 경련, 뭉치다, 꼬이다, 뒤틀리다, 오그라들다, 오그라지다, cramp, crampy, spasm, knot, knot up",
   SWOLLEN: `붓다, 부기, 붓기, 부종, 퉁퉁, 땡땡, 띵띵, 탱탱, 부풀다, 푸석, 주먹만
-    swollen, swell, puffy, puffiness, puff up, edema, oedema, balloon, enlarged, huge, size of`,
+    swollen, swell, puffy, puffiness, puff up, edema, oedema, balloon, enlarged, huge, size of, twice size
+    double size, fat and tight`,
   INFLAMED: "염증, 감염, 덧나다, 부르트다, inflamed, inflammation, infected, infection",
   LUMP: `혹, 멍울, 몽우리, 몽울, 덩어리, 응어리, 결절, 볼록, 불룩, 튀어나오다, 만져지다, 잡히다, 동그란 게
     딱딱한 게, 콩알, 알갱이, 뽈록, 봉긋
@@ -32,8 +33,9 @@ export const SENSATIONS = {
     red, redness, reddish, pink, flush`,
   YELLOW: "노랗다, 누렇다, 노래지다, 누래지다, 노리끼리, 누리끼리, 샛노랗다, yellow, yellowish, orange",
   BLACK: `검다, 까맣다, 새까맣다, 시커멓다, 검정, 짜장, 자장면, 흑색, 커피색, 콜라색, 커피 찌꺼기
-    black, tar, tarry, maroon, coffee ground, cola`,
-  HOT: "뜨겁다, 뜨끈, 뜨뜻, 열감, 불덩이, 후끈, 펄펄, 절절 끓다, hot, warm, heat, boiling",
+    black, tar, tarry, maroon, coffee ground, cola, dark brown, grainy`,
+  HOT: `뜨겁다, 뜨끈, 뜨뜻, 열감, 불덩이, 후끈, 펄펄, 절절 끓다
+    hot, warm, heat, boiling, roasting, scorching, baking hot, like furnace/radiator/oven`,
   ITCH: `가렵다, 가려움, 간지럽다, 근지럽다, 간질간질, 간질거리다, 근질, 개럽다, 소양, 긁다
     itch, itchy, itchiness, scratching`,
   NUMB: `저리다, 저릿, 절이다, 쩌릿, 무감각, 먹먹, 남의 살, 감각 없다/둔하다/무디다/이상/떨어지다/둔해지다, 무디다
@@ -51,12 +53,12 @@ export const SENSATIONS = {
     shake, shaky, shakey, shakiness, tremble, twitch, quiver, jerk, vibrate`,
   DROOP: `처지다, 쳐지다, 돌아가다, 비뚤다, 삐뚤다, 비뚤어지다, 삐뚤어지다, 일그러지다, 비대칭, 내려앉다
     한쪽 쏠리다, 안 올라가다
-    droop, droopy, sag, lopsided, crooked, uneven, dropped, pull to one side`,
+    droop, droopy, sag, lopsided, crooked, uneven, dropped, pull to one side, has fallen`,
   SPOTS: `발진, 반점, 오돌토돌, 오톨도톨, 우둘투둘, 울긋불긋, 좁쌀, 두드러기 같은, 뭐 나다/올라오다, 돌기
     빨간/붉은 점, 뾰록, 도돌도돌, 우툴두툴, 얼룩덜룩, 홍반, 구진, 닭살처럼
     rash, spots, bumps, blotch, blotchy, patch, dots, splotch, speckle, rush all/on, bumpy, eruption, petechiae
-    pinprick`,
-  BLISTER: "물집, 수포, blister",
+    pinprick, mark`,
+  BLISTER: "물집, 수포, blister, watery/water/fluid bubble, fluid filled",
   ULCER: "헐다, 궤양, 패이다, 파이다, ulcer, sores, a sore on/in/inside, lesion",
   DRY: "건조, 마르다, 뻑뻑, 메마르다, 바짝, 바싹, dry, dryness, gritty, parched",
   BLOCKED: "막히다, 맥히다, 맹맹, blocked, clogged, plugged, stuffy, stuffed, congested, congestion, bunged",

@@ -6,7 +6,8 @@ export const CHEST_AND_BELLY: Signs = {
     means: `흉통, 협심증, 심근경색, 심장마비, 늑간, 늑연골염, 기흉, angina, heart attack, costochondritis, pleurisy
       CHEST | HEART + PAIN | TIGHT | 찌릿 | 따끔 | 터지다 | 불편 | discomfort | sitting on
       RIB & PAIN
-      CHEST + 돌덩이 | 바위 | 먹먹 | 미어지다 | 막히다 | weight | band | brick`,
+      CHEST + 돌덩이 | 바위 | 먹먹 | 미어지다 | 막히다 | weight | band | brick
+      RIB + TIGHT`,
     suggests: `RIB + PAIN
       CHEST + UNWELL | BURNING | CRAMP | STIFF | NUMB
       under/below right/left rib | under/below rib | 갈비뼈 아래/밑 + PAIN
@@ -39,6 +40,7 @@ export const CHEST_AND_BELLY: Signs = {
   wheezing: {
     outranks: `쌕쌕, 색색, 쎅쎅, 천식, 천명, 흡입기, wheeze, wheezy, asthma, inhaler
       BREATH | CHEST + 휘파람 | 쇳소리 | 그렁 | 가랑가랑 | 피리 | whistle | rattle`,
+    means: "BREATH | CHEST + squeak | squeaky | noisy",
     suggests: `copd
       BREATH & NOISE`,
   },
@@ -55,6 +57,7 @@ export const CHEST_AND_BELLY: Signs = {
     outranks: `객혈, 각혈, 혈담, 피가래, hemoptysis, haemoptysis
       COUGH | PHLEGM + BLOOD
       ON_COUGHING + BLOOD`,
+    means: "COUGH + RED + streak | fleck | froth",
     suggests: `PHLEGM + RED | rusty
       뱉다 | spit + BLOOD`,
   },
@@ -63,7 +66,8 @@ export const CHEST_AND_BELLY: Signs = {
       choke, heimlich, windpipe, wrong way/pipe
       THROAT + STUCK + BREATH
       떡 | 사탕 | 젤리 | 고기 | 포도 | candy | grape + STUCK + THROAT
-      STUCK + THROAT + 켁켁 | 캑캑 | 컥컥`,
+      STUCK + THROAT + 켁켁 | 캑캑 | 컥컥
+      STUCK + 파래지다 | go/turn blue | cant speak`,
     means: `캑캑, 컥컥, airway
       떡 | 사탕 | 젤리 | 고기 + STUCK`,
     suggests: "gag",
@@ -85,7 +89,7 @@ export const CHEST_AND_BELLY: Signs = {
   },
   indigestion: {
     outranks: "체하다, 급체, 체기, 체끼, 얹히다, 식체",
-    means: `소화불량, 더부룩, 소화제, 그득하다, 언치다, 얹치다, 손 땄다/따도/따고 |활명수, 까스활명수, 담적
+    means: `소화불량, 더부룩, 소화제, 그득하다, 언치다, 얹치다, 손 땄다/따도/따고, 활명수, 까스활명수, 담적
       indigestion, dyspepsia, upset stomach/tummy, stomach upset, uncomfortably/too/overly full, fullness
       sour stomach, unsettled stomach
       소화 | digest | digestion | digestive & NOT
@@ -116,7 +120,7 @@ export const CHEST_AND_BELLY: Signs = {
   bloating: {
     means: `팽만, 헛배, 방귀, 방구, 가스 차다, 복부팽만, 배 땡땡/남산
       bloat, gassy, flatulence, fart, distended, distension, trapped/pass wind/gas, windy, gaseous, gassiness
-      flatulent
+      flatulent, full of wind/gas/air
       BELLY + SWOLLEN | 빵빵 | 가스 | 부르다 | 딴딴 | 팽팽 | gas | gurgle | rumble | hard | tight`,
     suggests: `가스, 더부룩, 트림, 꾸르륵, 꾸룩, 부글, 꼬르륵, gas, wind, burp, belch
       배 & 소리`,
@@ -128,7 +132,7 @@ export const CHEST_AND_BELLY: Signs = {
       배멀미, 뱃멀미, 멀미 심하다
       VOMIT, nausea, nauseous, nauseated, queasy, queasiness, retch, heave, carsick, seasick, feel/felt sick
       motion/travel sickness, sick to stomach, cant/cannot/couldnt keep anything/food/water/fluids down
-      stomach churn/turn
+      stomach churn/turn, feel green, mouth keep watering
       냄새 | 음식 | 속 + 올라오다 | 역하다 | 비위`,
     suggests: `식중독, 장염, 멀미, food poisoning, stomach bug/flu, upset stomach, stomach upset, sickness, gag
       INSIDES + UNWELL`,
@@ -139,7 +143,8 @@ export const CHEST_AND_BELLY: Signs = {
       점액변
       diarrhea, diarrhoea, diarrea, diarhea, diahrea, the runs/trots/shits, gastroenteritis, norovirus
       food poisoning, stomach bug/flu, diarreah, diarrheah, direa, diorrhea, dioreah, dierrea
-      straight/right through me, the squirts, upset bowel
+      straight/right through me, the squirts, upset bowel, leave/off loo/toilet/bathroom, on toilet/loo all
+      dodgy tummy/stomach, delhi belly, runny/watery/explosive nappy/diaper
       STOOL + 묽다 | 무르다 | 물처럼 | 물 같다 | 좍좍 | 주룩 | loose | watery | runny | liquid | soft
         | explosive
       TOILET + OFTEN + BELLY | EAT | 물만
@@ -159,7 +164,8 @@ export const CHEST_AND_BELLY: Signs = {
       STOOL | go | TOILET + 일주일 한 번 | once week
       STOOL + MOVE & NOT
       쾌변 & NOT
-      blocked/bunged/bound/stopped up + STOOL | BELLY`,
+      blocked/bunged/bound/stopped up + STOOL | BELLY
+      havent/hasnt been/gone for/in + 3~20 day | three/four/five/six day | a week`,
     hints: "STOOL",
   },
   "vomiting-blood": {
@@ -187,7 +193,8 @@ export const CHEST_AND_BELLY: Signs = {
   },
   jaundice: {
     means: `황달, jaundice
-      EYE | SKIN | FACE | WHOLE_BODY | BABY | look | turn + YELLOW`,
+      EYE | SKIN | FACE | WHOLE_BODY | BABY | look | turn + YELLOW
+      gone | colour | color | tinge + YELLOW`,
     suggests: "간염, 간수치, 빌리루빈, hepatitis, liver, bilirubin",
   },
   "groin-lump": {
@@ -200,5 +207,6 @@ export const CHEST_AND_BELLY: Signs = {
   },
   hiccups: {
     outranks: "딸꾹, 딸꾹질, 딸국질, 딸깍질, 깔딱질, hiccup, hiccough, hickup",
+    means: "hic",
   },
 };

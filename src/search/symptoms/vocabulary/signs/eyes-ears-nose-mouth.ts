@@ -34,14 +34,16 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       EYE | 앞이 | 눈앞 | 시야 + 안 보이다 | 보이다 않다 | 캄캄 | 깜깜 | 가려지다 | 가리다 | 좁아지다 | 어둡다
       see & cant | cannot | couldnt | unable | barely
       vision | sight | eyesight & loss | lose | no | gone | went/gone black/dark
-      SEE + 그림자 | 깜깜 | 캄캄 | shadow | dark | missing`,
+      SEE + 그림자 | 깜깜 | 캄캄 | shadow | dark | missing
+      went/gone dark/black + EYE`,
     suggests: "안 보이다",
   },
   "flashes-floaters": {
     outranks: `SEE | EYE + 날파리 | 떠다니다 | 날아다니다 | 번쩍 | 아지랑이 | 실오라기 | 거미줄 | 검은/까만 점
         | 지그재그 | 반짝 | flash | float | cobweb | zigzag | squiggly | sparkle`,
     means: `비문증, 광시증, 섬광, floater, aura, flash of light, flash light
-      SEE & spots | dots | speck | stars`,
+      SEE & spots | dots | speck | stars
+      EYE | SEE + wiggly | spark | sparks | squiggle | shimmer | lightning | black dot/spot`,
   },
   "itchy-dry-eyes": {
     outranks: "EYE + 모래 + 것처럼 | 듯",
@@ -61,12 +63,14 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     outranks: `EYE + SPECK | INSECT | 속눈썹 | eyelash + WENT_IN | STUCK
       SPECK | eyelash & in & EYE`,
     means: `EYE & STUCK | 들어가다 | 이물감 | 이물질 | 까끌
-      렌즈 | lens + EYE + 넘어가다 | 찢어졌 | behind | lost`,
+      렌즈 | lens + EYE + 넘어가다 | 찢어졌 | behind | lost
+      SPECK + under | in + EYELID`,
   },
   "eye-injury": {
     outranks: `black eye
       EYE & STRUCK | INJURED | PIERCED | CUT | 긁히다 | 할퀴다 | scratched`,
     means: "EYE + STRUCK | INJURED | PIERCED | 멍",
+    suggests: "EYE + 나뭇가지 | 손톱 | 공 | branch | fingernail | ball",
   },
   "chemical-in-eye": {
     outranks: `EYE + CHEMICAL | acid
@@ -95,7 +99,8 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       EAR + HEAR & NOT
       ask + repeat
       말소리 + 웅웅 | 작게
-      hearing | 청력 + UNWELL | going`,
+      hearing | 청력 + UNWELL | going
+      turn + tv | telly | radio + up`,
     hints: "EAR",
   },
   tinnitus: {
@@ -150,7 +155,8 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       hoarse, hoarseness, laryngitis, raspy, croaky, husky, whisper, frog in throat, croak
       VOICE + NOT | UNWELL | 쉬다 | 쉬었 | 잠기다 | 갈라지다 | 변하다 | 가다 | 허스키 | 걸걸 | 이상하다 | gone
         | is/has gone | crack | rough | weak | whisper | change | deep | gravelly | scratchy | squeaky
-      목 가다/나가다 + 노래 | 소리`,
+      목 가다/나가다 + 노래 | 소리
+      squeak | rasp + SPEAK | shout | sing`,
     hints: "VOICE",
   },
   "trouble-swallowing": {
@@ -161,14 +167,16 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
       EAT | 알약 | pill + STUCK | stick + THROAT | CHEST
       THROAT + 이물감 | 매핵기
       EAT + STUCK + 내려가다 | down
-      EAT | pill | tablet + get down + NOT`,
+      EAT | pill | tablet + get down + NOT
+      meat | bread | solids | pill + wont/not/doesnt go down`,
     suggests: `밥 안 넘어가다
       SWALLOW + PAIN | UNWELL
       THROAT + STUCK | TIGHT | BLOCKED`,
   },
   "bone-in-throat": {
     outranks: `THROAT | SWALLOW + 가시 | 생선 | 뼈 | bone | fishbone
-      가시 | 생선 | 뼈 | bone | fishbone + STUCK + THROAT`,
+      가시 | 생선 | 뼈 | bone | fishbone + STUCK + THROAT
+      fish | salmon | mackerel | chicken | 갈치 | 고등어 | 조기 | 매운탕 + STUCK + THROAT | SWALLOW`,
     means: `생선 가시, fish bone, fishbone
       THROAT + STUCK | 생선 가시 | fish bone
       가시 + 걸리다`,
@@ -190,7 +198,8 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     outranks: "GUM + PAIN | BLOOD | SWOLLEN | PUS | RED | INFLAMED | 내려앉다 | recede",
     means: `치은염, 치주염, 풍치, gingivitis, periodontitis
       양치 | 칫솔질 | brush | floss + BLOOD
-      GUM + LUMP | SPOTS | ULCER`,
+      GUM + LUMP | SPOTS | ULCER
+      brush | floss | 양치 + RED + TOOTH`,
     suggests: "GUM",
   },
   "mouth-ulcer": {
@@ -203,6 +212,7 @@ export const EYES_EARS_NOSE_MOUTH: Signs = {
     hints: "MOUTH, ULCER, LIP",
   },
   "jaw-pain": {
+    outranks: "PAIN | CLICK + yawn | 하품 | front of ear + CHEW | MOUTH",
     means: `턱관절, 이갈이, tmj, lockjaw, bruxism, grind/clench teeth, teeth grinding/clenching
       JAW + PAIN | STIFF | CLICK | TIGHT | 빠지다 | clench | lock | stuck
       MOUTH + 벌어지다 | 벌리다 | 다물어지다 | open & NOT`,

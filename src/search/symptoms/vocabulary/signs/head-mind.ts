@@ -33,9 +33,10 @@ export const HEAD_AND_MIND: Signs = {
     outranks: `기절, 실신, 졸도, 혼절, 까무러치다, 정신/의식 잃다
       fainted, fainting, syncope, pass/black out, lost/lose consciousness, loss of consciousness`,
     means: `쓰러지다, 정신 아득/놓다/나가다, 의식 끊기다/흐려지다, 미주신경
-      faint, blackout, collapse, keel over, swoon, conk out, vasovagal
+      faint, blackout, collapse, keel over, swoon, conk out, vasovagal, drop to floor/ground
       woke | came to + on floor/ground
-      next thing + on floor/ground`,
+      next thing + on floor/ground
+      came round/around + FELL | floor | ground`,
     suggests: `쓰러질 것/거/듯
       went black, going/about/gonna to faint/pass, might/nearly/almost faint, might/nearly/almost pass out
       going/about to pass out
@@ -47,7 +48,8 @@ export const HEAD_AND_MIND: Signs = {
       confused, confusion, disoriented, disorientated, disorientation, delirious, delirium, incoherent
       muddled, dazed, fog, foggy, fogginess, spacey, spaced out, out of it, talk nonsense
       act strange/strangely/weird, doesnt/dont know where/who, befuddled, bewildered, mental cloudiness/haze
-      fuzzy/cloudy/slow thinking/headed, not himself/herself
+      fuzzy/cloudy/slow thinking/headed, not himself/herself, all mixed up, think it 1900~2020
+      what day/year it, lost plot
       알아보다 | 어딘지 | 어디인지 & NOT | 모르다
       make sense | recognize | recognise | think straight/clearly | know where & NOT`,
     suggests: `멍하다, 정신 없다, 헷갈리다
@@ -73,14 +75,15 @@ export const HEAD_AND_MIND: Signs = {
       ONE_SIDE + MOVE & NOT
       LEFT_OR_RIGHT & ARM | LEG + 움직이다 | move & NOT
       왼팔 | 오른팔 + 움직이다 & NOT
-      ARM | HAND + WEAK`,
+      ARM | HAND + WEAK
+      LEFT_OR_RIGHT + ARM | HAND | LEG + hang | limp | floppy | cant grip | wont work`,
     suggests: `마비, 떨어뜨리다, paralysis, keep dropping
       LEG + WEAK
       ONE_SIDE + NUMB`,
   },
   "speech-trouble": {
     outranks: "어눌, 실어증, 구음장애, 혀 꼬이다/꼬부라지다/굳다, slur, aphasia, garbled",
-    means: `stutter, stammer, mumble
+    means: `stutter, stammer, mumble, sound drunk
       SPEAK & NOT | 꼬이다 | 새다 | 더듬다 | 뭉개지다 | 이상하다 | 부정확 | 둔하다 | jumbled | wrong | find
         | mix
       SPEAK + 꼬이다 | 더듬다 | 어둔 | 술 취한 사람/것/듯 | jumbled | mixed up | gibberish
@@ -133,6 +136,7 @@ export const HEAD_AND_MIND: Signs = {
   unresponsive: {
     outranks: `의식불명, 혼수, 무의식
       unconscious, unresponsive, coma, out cold, wont/not/cant/cannot/doesnt/isnt wake/rouse
+      cant/cannot/couldnt get him/her/them to wake/respond
       의식 | 반응 | respond | response | responsive | conscious & NOT
       깨우다 | 흔들다 | 불러도 + 안/못 일어나다/깨다/깨어나다 | 일어나다/깨다/깨어나다 않다/못하다 | 대답 없다`,
     means: "정신 못 차리다",
@@ -150,7 +154,7 @@ export const HEAD_AND_MIND: Signs = {
       죽을 것/거 + 공포 | 두렵다 | 무섭다
       긴장 | 걱정 + SHAKE | 너무 | 많이 | 심하다 | 항상
       걱정 + 떠나지 | 꼬리
-      worry + everything | constantly | all the time | much`,
+      worry + PERSISTS | everything | constantly | all the time | much | knot | sick with`,
     suggests: `긴장, 스트레스, 두렵다, 공포, 예민, 걱정 많다, 불안해서, 불안하네, 불안한 마음에
       stress, worrying, fear, tense, overwhelmed, irritable, irritability, freak out, uneasy, edgy, jumpy
       stress me out
@@ -168,7 +172,8 @@ export const HEAD_AND_MIND: Signs = {
       feel/felt down/low/empty/blue, crying spell, misery, been/am/im/i/so down/low, like failure/burden
       hate myself/life, heartbroken, heartbreak, broken heart, grief, grieving, gloomy, no point, pointless
       dont care about, emotional/emotionally pain/numb/hurt/flat, low spirits, down in dumps, cry easily
-      cry all time, dont/cant see point
+      cry all time, dont/cant see point, cant be bothered, burst into tears, in tears, numb/dead/empty inside
+      teary
       의욕 | 흥미 | 재미 | 낙이 | 희망 | 즐겁다 & NOT | LOW
       motivation | interest | enjoy | joy | pleasure | emotion & NOT
       매일 | 맨날 | 혼자 | 이유 없다 & 울다 | 울어 | 눈물`,
@@ -205,7 +210,8 @@ export const HEAD_AND_MIND: Signs = {
       dont want to live/exist, dont want to be here/alive, no reason/point to/in live, not worth living
       tired of living/life
       cut myself/himself/herself | hurt myself + want | wanna | urge | purpose | deliberately | again | think
-      dont/cant see point | no point + live | life | going on | alive`,
+      dont/cant see point | no point + live | life | going on | alive
+      wish | hope | want + never/not/wouldnt/didnt wake | never born | disappear | wasnt here/alive`,
     suggests: "cut myself/himself/herself, hurt myself",
   },
   hallucinations: {
@@ -214,7 +220,8 @@ export const HEAD_AND_MIND: Signs = {
       hear/heard/see/saw voices/things, arent/isnt/not there/real`,
     means: `voices
       아무도 없다 | 귀신 | 없는 사람/게/것/소리 + HEAR | SEE
-      SOMEONE + 욕하다 | spying | watching me | following me
+      SOMEONE + 욕하다 | spying | watching me | following me | spy | plotting | out to get
+        | poisoning him/her/me
       방 | 집 | 천장 | 벽 + 모르는 사람 | 누가 | INSECT + 있다고 | 보인다고`,
   },
   "assault-or-abuse": {
@@ -222,7 +229,7 @@ export const HEAD_AND_MIND: Signs = {
       assault, abuse, abusive, rape, molest, violence, violent, mugged, strangle, beat/beaten up/me, grope
       forced me, drink spiked
       SOMEONE + 때리다 | 맞았 | 맞아서 | 맞고 | 밀치다 | 협박
-        | hit/punch/slap/kick/choke/hurt/attack/threaten/push me`,
+        | hit/punch/slap/kick/choke/hurt/attack/threaten/push me | shove/grab/threw/beat/drag/smack/touch me`,
     suggests: "때리다, 싸우다, 괴롭힘, attacked, fight, bullied",
   },
 };

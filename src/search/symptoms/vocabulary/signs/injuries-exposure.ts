@@ -2,17 +2,19 @@ import type { Signs } from "../notation";
 
 export const INJURIES_AND_EXPOSURE: Signs = {
   cut: {
-    outranks: "CUT + BLADE",
+    outranks: `CUT + BLADE
+      knife slip + LIMB`,
     means: `베였, 베인, 베었, 열상, 꿰매야, 상처 벌어지다, gash, laceration, need stitches, open wound
       CUT + LIMB | FACE | HEAD | LIP | JAW | SKIN | BLOOD | 깊다 | deep | chin | eyebrow
       BLADE + BLOOD | INJURED | 비었어
       cut myself/himself/herself + BLADE | cooking | shaving | accidentally | deep | chopping`,
-    suggests: "상처, CUT, wound, cut myself/himself/herself",
+    suggests: `상처, CUT, wound, cut myself/himself/herself
+      BLADE + LIMB`,
     hints: "BLOOD, WOUND",
   },
   scrape: {
     outranks: `까지고, 까졌, 까져, 까진, 까짐, 쓸리다, 찰과상, 긁히다, 생채기, 갈렸
-      scrape, graze, skinned, abrasion, road rash, carpet/rug/friction burn, scuff
+      scrape, graze, skinned, abrasion, road rash, carpet/rug/friction burn, scuff, gravel rash
       껍질 | 살갗 | 피부 + 벗겨지다 + FELL`,
     means: `scratched, skin off, lost skin
       SKIN + 벗겨지다`,
@@ -21,7 +23,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "puncture-or-splinter": {
     outranks: `splinter, puncture, sliver
       SPIKE | 유리 | glass + PIERCED
-      SPIKE | 유리 | glass + STUCK + LIMB`,
+      SPIKE | 유리 | glass + STUCK + LIMB
+      SPIKE + went through/into`,
     means: `찔리다
       thorn | fishhook | 가시 + LIMB`,
     hints: "파상풍, tetanus, SPIKE",
@@ -46,8 +49,10 @@ export const INJURIES_AND_EXPOSURE: Signs = {
       HOT_THING + BLISTER | 쏟다 | 엎다 | 닿다 | 튀다 | 만지다 | 잡다 | 짚다 | burn | burnt | spill | spilt
         | splash | touch | grab
       burned | burnt & LIMB | MOUTH | myself`,
-    means: "a burn, degree/chemical burn",
-    suggests: "burned, burnt, burns",
+    means: `a burn, degree/chemical burn
+      HOT_THING + LIMB + caught | catch | brushed | against`,
+    suggests: `burned, burnt, burns
+      HOT_THING + LIMB`,
   },
   "ankle-sprain": {
     outranks: `ANKLE | FOOT + TWISTED | 돌아가다 | turned
@@ -62,7 +67,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: `골절, 탈구, 탈골, fracture, dislocate
       LIMB | BONE | RIB | HIP | NOSE | SHOULDER + 부러지다 | 뿌러지다 | 금 가다 | broke | broken | break
       LIMB | BONE + 휘다 | 휘어 | 변형 | deformed | bent | angle | out of place/socket
-      금 가다 + SWOLLEN + STRUCK | FELL`,
+      금 가다 + SWOLLEN + STRUCK | FELL
+      LIMB + funny/wrong/odd/weird shape/angle | wrong way | crooked`,
     means: `부러지다, 금 가다, 뿌라지다, 부라지다, 뿌러지다
       SHOULDER | ARM & 빠졌 | 빠진 | 빠져
       BONE + BROKEN | stick/poke out
@@ -75,7 +81,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "crushed-or-severed-finger": {
     outranks: `FINGER_OR_TOE + CRUSHED
       FINGER_OR_TOE + CUT + off
-      NAIL + 빠지다 | 들리다 | rip/torn/tore/came off`,
+      NAIL + 빠지다 | 들리다 | rip/torn/tore/came off
+      FINGER_OR_TOE + off + BLADE`,
     suggests: "FINGER_OR_TOE + STRUCK | INJURED | 떨어뜨리다 | dropped | stub",
   },
   "head-injury": {
@@ -83,14 +90,16 @@ export const INJURIES_AND_EXPOSURE: Signs = {
       HEAD + STRUCK | INJURED
       HEAD + STRUCK + FELL
       FELL + 머리부터 | on/onto head | head first
-      FELL + HEAD + BLOOD | CUT | 혹 | 멍 | bump | lump`,
+      FELL + HEAD + BLOOD | CUT | 혹 | 멍 | bump | lump
+      HEAD & crack | split open`,
     means: `knocked out, goose egg
       HEAD + FELL | CUT | BLOOD | 혹 | bump`,
   },
   "neck-or-back-injury": {
     outranks: `편타, whiplash
       NECK | BACK + INJURED | STRUCK | FELL | 꺾이다
-      NECK | BACK + INJURED | STRUCK + FELL`,
+      NECK | BACK + INJURED | STRUCK + FELL
+      FELL + NECK | BACK + PAIN`,
     means: "NECK | BACK + BROKEN | 다이빙 | 교통사고 | 사고 | dive | dove | accident | crash | tackle",
   },
   "chest-or-belly-injury": {
@@ -103,23 +112,27 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     means: `FELL
       FELL + 계단 | 사다리 | 화장실 | 욕실 | 빙판 | 못 일어나다 | stairs | ladder | shower | ice | roof
         | cant get up
-      사다리 + 떨어지다`,
+      사다리 + 떨어지다
+      ELDER + on floor/ground`,
   },
   "traffic-accident": {
     outranks: `교통사고, 접촉사고, 추돌, 뺑소니, rear ended, fender bender, run/ran over, collision
       VEHICLE + 사고 | 치이다 | 치였 | 받히다 | 박다 | 들이받다 | 충돌 | 부딪히다 | 전복 | accident | crash
         | wreck | hit | knock`,
+    means: "t boned, into back of me/us, pile up, sideswipe, head on crash, totaled",
     suggests: `사고, accident, airbag
       VEHICLE + FELL`,
   },
   "animal-bite": {
     outranks: `광견병, 공수병, 개물림, rabies, human bite
       ANIMAL + BITTEN | 긁히다 | scratch | scratched | claw | attack`,
+    means: "ANIMAL + teeth | snapped at | went for + LIMB",
     suggests: "물리다, bitten, bite",
   },
   "insect-bite": {
     outranks: "INSECT + BITTEN | STUNG",
-    means: `something | 뭐 | 뭔가 & BITTEN
+    means: `eaten alive
+      something | 뭐 | 뭔가 & BITTEN
       bites + ITCH`,
     suggests: `물리다, bitten, bite
       BITTEN + ITCH | SWOLLEN`,
@@ -146,7 +159,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: `음독, 독극물
       CHEMICAL + TOOK`,
     means: `중독, poison, toxic
-      버섯 | 담배 | mushroom | berries | cigarette & 먹다 | ate`,
+      버섯 | 담배 | mushroom | berries | cigarette & 먹다 | ate
+      CHILD | got into/under + CHEMICAL`,
     hints: "CHEMICAL",
   },
   "medicine-overdose": {
@@ -155,13 +169,15 @@ export const INJURIES_AND_EXPOSURE: Signs = {
       MEDICINE & TOO_MANY`,
     means: `took | swallowed & 6~200 & MEDICINE
       CHILD + 어른 | ELDER | got into + MEDICINE
-      MEDICINE + 잘못 | 실수로 | wrong | accidentally`,
+      MEDICINE + 잘못 | 실수로 | wrong | accidentally
+      TOOK + MEDICINE + tomorrow | by mistake | more than`,
   },
   "alcohol-poisoning": {
     outranks: `알코올/알콜 중독, alcohol poisoning
       ALCOHOL + 의식 | 인사불성 | 정신 못 차리다 | 정신/의식 잃다 | 깨우다 | 쓰러지다 | 못 가누다
         | unconscious | unresponsive | pass out | wont/not/cant wake
-      ALCOHOL + 의식 | 반응 | conscious | respond | responsive & NOT`,
+      ALCOHOL + 의식 | 반응 | conscious | respond | responsive & NOT
+      ALCOHOL + VOMIT + SLEEP | BREATH`,
     means: "만취, 인사불성, 고주망태, 꽐라, drunk, wasted, intoxicated",
     suggests: "ALCOHOL + VOMIT | TOO_MANY",
     hints: "ALCOHOL",
@@ -169,6 +185,7 @@ export const INJURIES_AND_EXPOSURE: Signs = {
   "swallowed-object": {
     outranks: `OBJECT | SPIKE + SWALLOW
       OBJECT & 먹다 | ate | eaten`,
+    means: "OBJECT + MOUTH + 없어지다 | 사라지다 | gone | missing | is gone",
     suggests: "삼켰, swallowed",
   },
   "smoke-or-gas": {
@@ -185,6 +202,7 @@ export const INJURIES_AND_EXPOSURE: Signs = {
     outranks: `열사병, 일사병, 온열질환, 열탈진, 더위 먹다, heatstroke, sunstroke, heat/sun stroke/exhaustion, overheat
       HOT_WEATHER + HEAD | VOMIT | WEAK | CRAMP | 어지럽다 | 어질 | 쓰러지다 | 메스껍다 | 울렁 | 두통 | 탈진
         | dizzy | faint | collapse | nauseous | sick | headache | confused | lightheaded`,
+    means: "stopped sweating",
     hints: "HOT_WEATHER",
   },
   "cold-injury": {
@@ -192,7 +210,8 @@ export const INJURIES_AND_EXPOSURE: Signs = {
       COLD_WEATHER + NUMB | 하얗다 | 얼다 | 파랗다 | white | blue | waxy`,
     means: `COLD_WEATHER + 오래 | hours + SHAKE | shiver
       체온 | temperature & 낮다 | low
-      LIMB | EAR & 얼어 | 얼었 | 언`,
+      LIMB | EAR & 얼어 | 얼었 | 언
+      COLD_WEATHER + all night | hours | 밤새 + 졸리다 | drowsy | confused | sleepy`,
     suggests: "LIMB + 얼다 | 차갑다 | frozen | cold | freezing",
   },
   "electric-shock": {

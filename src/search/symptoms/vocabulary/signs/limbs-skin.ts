@@ -126,7 +126,7 @@ export const LIMBS_AND_SKIN: Signs = {
   hives: {
     outranks: `두드러기, 두드레기, 두더러기, 담마진, 팽진, 모기 물린 것/거 처럼/같다
       hives, urticaria, welt, wheal, weal, nettle rash
-      ITCH + 부풀다 | raised
+      ITCH + 부풀다 | raised | lumps | nettle
       SKIN + 부풀다 + 지도 | 없어지다 | 가라앉다 | 사라지다`,
     means: `ITCH + 부풀다 | 모기 물린 것/거 처럼/같다 | raised
       SKIN + 부풀다`,
@@ -148,7 +148,8 @@ export const LIMBS_AND_SKIN: Signs = {
       RED + SWOLLEN + HOT`,
     means: `RED + HOT | 번지다 | spread | streak
       SKIN + SWOLLEN | INFLAMED | HOT
-      SKIN | LIMB + RED + SWOLLEN`,
+      SKIN | LIMB + RED + SWOLLEN
+      HOT + patch | area + spread | bigger | angry`,
     suggests: "RED + SWOLLEN",
   },
   "boil-or-lump": {
@@ -180,6 +181,7 @@ export const LIMBS_AND_SKIN: Signs = {
   "ingrown-nail": {
     outranks: `내향성, 생인손, 조갑주위염, paronychia, hangnail
       NAIL + PUS | SWOLLEN | INFLAMED | 파고들다 | 파고 | 내성 | ingrown | ingrowing | dig | grow into
+        | cut into
       FINGER_OR_TOE + RED | PUS | SWOLLEN + NAIL`,
     means: `거스러미
       NAIL + PAIN | RED`,
@@ -190,7 +192,8 @@ export const LIMBS_AND_SKIN: Signs = {
         | change | bigger | grow | grown | darker | irregular`,
     means: `흑색종, 피부암, 검버섯, mole, melanoma, skin cancer
       점 + 생기다
-      dark/black/brown spot/patch + SKIN | change | bigger | grow | new`,
+      dark/black/brown spot/patch + SKIN | change | bigger | grow | new
+      mark | spot | patch + ragged | uneven/irregular edge/border | change color/colour/shape`,
     suggests: "검은/까만 점",
   },
   "hair-loss": {
@@ -213,7 +216,8 @@ export const LIMBS_AND_SKIN: Signs = {
     outranks: `일광화상, sunburn, sunburnt
       SUN + RED | BURNING | BLISTER | 탔다 | 타서 | 익다 | 화상 | 벗겨지다 | 껍질 | burnt | peel`,
     means: `SKIN | BACK | SHOULDER | FACE & 탔다 | 타서 | 익었
-      fried | burnt | lobster + WATER | peel`,
+      fried | burnt | lobster + WATER | peel
+      SUN + lobster | too long | forgot`,
     hints: "SUN",
   },
   "wound-infection": {

@@ -36,7 +36,8 @@ export const PELVIS_AND_CHILDREN: Signs = {
       URINE + 한 방울도 | nothing come
       URINE + 마렵다 | urge | need | full + 안 나오다 | 나오다 않다 | 못 | cant | cannot | nothing`,
     means: `URINE & NOT | BLOCKED
-      URINE + 줄기 | 가늘다 | stream | dribble | trickle | empty`,
+      URINE + 줄기 | 가늘다 | stream | dribble | trickle | empty
+      bursting | desperate + nothing come | cant go`,
     suggests: "전립선, 소변줄, prostate, catheter",
     hints: "URINE",
   },
@@ -110,7 +111,8 @@ export const PELVIS_AND_CHILDREN: Signs = {
       PELVIS + PAIN | CRAMP | TIGHT
       SEX | 배란 | 배란기 | ovulation + PAIN
       LOWER_BELLY + PAIN + PELVIS | SEX
-      PERIOD_ENDED + LOWER_BELLY + PAIN`,
+      PERIOD_ENDED + LOWER_BELLY + PAIN
+      PAIN + between hip | low down`,
     suggests: "LOWER_BELLY + PAIN | CRAMP | TIGHT",
     hints: "PELVIS, LOWER_BELLY",
   },
@@ -119,7 +121,8 @@ export const PELVIS_AND_CHILDREN: Signs = {
       morning after pill, plan b, emergency contraception/contraceptive/pill, unprotected
       콘돔 | condom + CUT | BROKEN | NOT | 터지다 | 빠지다 | 벗겨지다 | slip | rip | tore | came off
       피임 | protection & NOT | 실패`,
-    means: "피임약 | birth control | contraceptive | the pill + 깜빡 | 빼먹다 | 잊다 | miss | forgot",
+    means: `임신 될까/가능성, dont want to get/be pregnant, didnt use protection/anything, didnt pull out
+      피임약 | birth control | contraceptive | the pill + 깜빡 | 빼먹다 | 잊다 | miss | forgot`,
     suggests: "피임, 피임약, 콘돔, condom, contraception",
   },
   "pregnancy-bleeding-or-pain": {
@@ -140,13 +143,15 @@ export const PELVIS_AND_CHILDREN: Signs = {
       baby + kick + NOT | LESS
       felt/feel baby move/kick & NOT`,
     means: `felt/feel baby move/kick
-      BABY + 움직이다 | 움직임 | move | movement & NOT | LESS`,
+      BABY + 움직이다 | 움직임 | move | movement & NOT | LESS
+      PREGNANT + bump | baby + LESS | still`,
     hints: "PREGNANT",
   },
   "labor-signs": {
     outranks: `진통, 가진통, 양수, 이슬 비치다, 자궁 수축
       contraction, labor, labour, water broke/broken/break, waters, mucus plug, braxton, bloody show
       PREGNANT + 간격 | 규칙적 | 뭉치다 | 양수 | 진통 | tightening | minutes apart | gush | contraction
+        | tightenings | regular
       PREGNANT + 간격 | 규칙적 | 분마다 | every 1~60 | minutes apart + PAIN | CRAMP | TIGHT + BELLY
       PREGNANT + 물 | fluid + 쏟아지다 | 왈칵 | 새다 | 흐르다 | leak
       PREGNANT + PAIN | CRAMP + every 1~60`,
@@ -154,14 +159,16 @@ export const PELVIS_AND_CHILDREN: Signs = {
   },
   "after-birth-problem": {
     outranks: `GAVE_BIRTH + BLOOD | PAIN | PUS | DISCHARGE | SWOLLEN | WOUND | 열 | 하혈 | 우울 | 오한 | fever | clot
-        | depression | heavy bleeding | headache | pad`,
+        | depression | heavy bleeding | headache | pad
+      BABY + soak | clot + pad`,
     means: "GAVE_BIRTH",
   },
   "child-fever": {
     means: "CHILD & HOT",
   },
   "child-cough": {
-    outranks: "크룹, 컹컹, 모세기관지염, croup, croupy, bronchiolitis, rsv",
+    outranks: `크룹, 컹컹, 모세기관지염, croup, croupy, bronchiolitis, rsv
+      CHILD + seal | bark`,
     suggests: "CHILD + 쌕쌕 | 그렁 | 감기 | 콧물 | wheeze | a cold",
   },
   "child-rash": {
@@ -181,7 +188,8 @@ export const PELVIS_AND_CHILDREN: Signs = {
   "poor-feeding": {
     outranks: `수유량, 수유/분유/젖병 거부
       CHILD + FEED | EAT | TOOK & NOT | LESS | 거부 | refuse`,
-    means: "BABY + FEED + 잠만 | 졸리다 | sleepy | half | uninterested",
+    means: `BABY + FEED + 잠만 | 졸리다 | sleepy | half | uninterested
+      BABY + only + FEED | ounce | oz | ml`,
   },
   "newborn-jaundice": {
     outranks: "BABY + YELLOW | 황달 | jaundice | bilirubin + SKIN | EYE | FACE",
@@ -192,6 +200,7 @@ export const PELVIS_AND_CHILDREN: Signs = {
       CHILD + WALK & NOT | refuse
       CHILD + ARM | LEG + MOVE | 쓰다 | 들다 | use | using & NOT | refuse
       CHILD + ARM + 빠지다 | 늘어뜨리다 | 잡아당기다 | pulled | dangle | hang`,
+    means: "CHILD + ARM + swung | yank | hold",
     suggests: "CHILD + ARM | LEG | HIP | KNEE + PAIN",
   },
 };

@@ -18,6 +18,7 @@ export const WHOLE_BODY: Signs = {
     means: `오한, 으슬, 오슬, 으실, 한기, 오들오들, 추위 타다, 닭살 돋다, 몸 시리다, 뼛속 시리다, 냉기
       chills, shiver, shivery, rigor, teeth chatter, hot and cold, cant/cannot get warm
       feel/felt/am/always/so cold/chilly/freezing, cold to bone, cold intolerance, goose bump
+      cant/cannot warm up
       춥다 + SHAKE
       WHOLE_BODY + 춥다 | 추운 | cold | freezing
       cold | freezing + SHAKE`,
@@ -30,9 +31,10 @@ export const WHOLE_BODY: Signs = {
     means: `감기, 독감, 코감기, 몸살감기, 감기몸살, 고뿔, 코로나, 인플루엔자, 냉방병
       flu, influenza, covid, corona, a/head/bad/common/caught/catch cold, sniffles, come/came down with
       under weather, stinking/nasty/terrible/horrible/slight/heavy/chest/summer/rotten/awful/this cold
-      have/has/with cold
+      have/has/with cold, man flu, lurgy
       콧물 | 재채기 | 코막힘 | runny | sneeze | stuffy + COUGH | 열 | fever + THROAT
-      콧물 | COUGH | runny + 으슬 | 몸살 | 오한 | chills | achy`,
+      콧물 | COUGH | runny + 으슬 | 몸살 | 오한 | chills | achy
+      bug | virus + going round/around | picked up | caught`,
     suggests: `목감기, flu like
       콧물 | 재채기 | runny | sneeze + COUGH | THROAT | 열 | fever`,
     hints: "콧물, 몸살, 감기약, 으슬, 오한, 열, 재채기, COUGH, runny, sneeze, cold, THROAT, NOSE, fever",
@@ -44,7 +46,8 @@ export const WHOLE_BODY: Signs = {
       like hit/run by/over bus/truck/train
       WHOLE_BODY | MUSCLE + PAIN | STIFF
       MUSCLE + scream | burn
-      flu like + PAIN`,
+      flu like + PAIN
+      PAIN + top to bottom/toe | head to foot`,
     suggests: `욱신욱신, 쑤시다, achy, achey, achiness, aches, soreness, stiffness
       BONE + PAIN
       MUSCLE + UNWELL | BURNING | WEAK | TIGHT | TWISTED
@@ -60,7 +63,8 @@ export const WHOLE_BODY: Signs = {
       shattered, weary, listless, malaise, worn/wiped/burnt/burned out, feel/am/so/bit run down, rundown
       sleepy, sleepiness, drowsy, drowsiness, groggy, grogginess, sleep day/much, no get up, no strength
       running on empty, nod/doze off, could sleep, exhausting, tiring, pooped, zonked, whacked, lassitude
-      feel/so/am wiped, no pep, somnolence, tire easily
+      feel/so/am wiped, no pep, somnolence, tire easily, could fall asleep, keep falling asleep
+      cant/cannot keep eyes open, cant/cannot stay awake, in the tank
       energy | stamina | 기운 | 기력 & NOT | LOW | zero
       WHOLE_BODY | MUSCLE + WEAK | 무겁다 | 처지다
       get out of bed & NOT`,
@@ -72,19 +76,23 @@ export const WHOLE_BODY: Signs = {
     means: `입맛, 밥맛, 식욕, 식욕부진, 먹기 싫다, 밥 안 넘어가다, 안 땡기다/당기다, 입 짧다/깔깔, 식음 전폐
       음식 거부, 먹는 양 줄다, 식사량 줄다
       appetite, anorexia, off food, force myself to eat, pick at food, food aversion, nothing taste/sound good
-      eating less
+      eating less, cant face food/eating
       입맛 | 밥맛 | 식욕 | 밥 생각 | appetite | hungry | hunger & NOT
-      먹고 싶다 | want/desire to eat | feel like eating | interest in food/eating & NOT`,
+      먹고 싶다 | want/desire to eat | feel like eating | interest in food/eating & NOT
+      EAT + plate | no interest | doesnt appeal`,
     suggests: "EAT & NOT",
   },
   "weight-loss": {
     means: `야위다, 수척, 홀쭉, 핼쑥, 헐렁, 말라가다, 뼈만 남다, 저체중
       weightloss, wasting away, getting thinner/skinny, clothes loose/baggy, skin and bone, underweight
       WEIGHT + 빠지다 | 줄다 | 줄어들다 | 감소 | lose | lost | loss | loosing | drop | shed
-      clothes | pants | trousers | 바지 + 커지다 | hang off | loose | too big`,
+      clothes | pants | trousers | 바지 + 커지다 | hang off | loose | too big
+      down | drop | lost & size | stone | notch
+      belt/dress size + down | drop`,
     hints: "체중, 몸무게, weight",
   },
   dehydration: {
+    outranks: "havent/hasnt/not/barely/cant drink + URINE | DRY | day",
     means: `탈수, 갈증, 목마르다, 목 마르다/타다, 조갈, 구강건조, 침 마르다
       dehydrated, dehydration, thirst, thirsty, cottonmouth, cotton mouth, sunken, xerostomia
       MOUTH | LIP + DRY`,
@@ -110,14 +118,15 @@ export const WHOLE_BODY: Signs = {
   "general-swelling": {
     means: `water/fluid retention, retain water/fluid
       WHOLE_BODY | FACE | 손발 + SWOLLEN
-      retain | holding + water | fluid`,
+      retain | holding + water | fluid
+      ring | rings + wont come off | dont fit | too tight`,
     suggests: `부종, 붓기, edema, oedema, swelling
       HAND | LIP | EYE + SWOLLEN`,
     hints: "SWOLLEN, weight gain",
   },
   "high-blood-pressure": {
     outranks: "BLOOD_PRESSURE + HIGH | 140~260",
-    means: `고혈압, 140~260 over/에 80~160, hypertension, hypertensive
+    means: `고혈압, 140~260 over/에 80~160, hypertension, hypertensive, 140~260 80~140
       my pressure + HIGH | 140~260`,
     suggests: "BLOOD_PRESSURE",
     hints: "혈압약",
@@ -142,7 +151,8 @@ export const WHOLE_BODY: Signs = {
       allergy, allergic, anaphylaxis, anaphylactic, epipen, angioedema
       LIP | 혀 | tongue + SWOLLEN
       염색 | 화장품 | 파스 | dye | cream + SWOLLEN + ITCH | RED
-      FACE | LIP + SWOLLEN + ITCH`,
+      FACE | LIP + SWOLLEN + ITCH
+      tongue | LIP | throat + thick | tingle | closing + EAT`,
     suggests: `reaction
       throat | FACE + SWOLLEN | closing`,
     hints: "두드러기, hives",
@@ -162,7 +172,8 @@ export const WHOLE_BODY: Signs = {
     outranks: `숙취, 술병, 술 안/덜 깨다, hangover, hungover, hung over
       ALCOHOL + HEAD | 두통 | 울렁 | 메스껍다 | INSIDES | VOMIT | headache | nauseous | sick | rough
         | awful + NIGHT | 어제 | 어젯밤 | 다음날 | 아침 | 전날 | yesterday | morning`,
-    means: "drinks | drinking & last night",
+    means: `drinks | drinking & last night
+      ALCOHOL + last night | morning after`,
     suggests: `과음, 해장
       ALCOHOL + HEAD | INSIDES | VOMIT | 두통 | 울렁 | headache | nauseous | sick`,
     hints: "ALCOHOL",
