@@ -13,6 +13,7 @@ const LEADS: Record<string, Record<string, string>> = {
     "a throbbing pain in my left heel": "foot-pain",
     "my back hurts me a lot": "back-pain",
     "muscle pain in my hip": "hip-pain",
+    "half her face is drooping": "facial-droop",
   },
   "a long story": {
     "안녕하세요 20대 여자입니다 일주일 전부터 오른쪽 관자놀이 쪽이 콕콕 찌르듯이 아픈데 왜 그런가요": "headache",

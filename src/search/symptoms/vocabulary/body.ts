@@ -21,7 +21,8 @@ export const BODY = {
     이마, 대그빡, 머리빡, 대갈통, 머리골, 눈썹 위, 눈썹뼈, 후두부, 전두부, 측두부, 뒤골, 뇌
     head, temple, forehead, skull, back of head/skull, noggin, brain, eyebrow, brow`,
   HAIR: "머리카락, 머리칼, 머리숱, 모발, 머리털, 가르마, hair, hairline",
-  FACE: "얼굴, 안면, 볼이, 볼에, 뺨, 광대, 미간, 낯, 낯짝, 콧잔등, 인중, face, facial, cheek, cheekbone, jawline",
+  FACE: `얼굴, 안면, 볼이, 볼에, 뺨, 광대, 미간, 낯, 낯짝, 콧잔등, 인중
+    face, facial, cheek, cheekbone, jawline, half face`,
   EYE: "눈, 눈알, 눈깔, 눈동자, 안구, 흰자, 각막, 눈가, 눈앞, 양눈, eye, eyeball, cornea, white of eye",
   EYELID,
   EAR: "귀, 귓속, 귓구멍, 귓불, 귓볼, 귓바퀴, 고막, ear, eardrum, earlobe",

@@ -103,7 +103,8 @@ export const HEAD_AND_MIND: Signs = {
       EYELID + DROOP`,
   },
   "numbness-tingling": {
-    outranks: "손발 | 손끝 | 발끝 + NUMB | 찌릿찌릿",
+    outranks: `손발 | 손끝 | 발끝 + NUMB | 찌릿찌릿
+      LIMB & keep falling asleep | fall/fell asleep`,
     means: `신경통, 말초신경, 마취한 것/듯, NUMB, neuropathy, paresthesia, nerve pain/damage
       LIMB | FACE | LIP + NUMB
       HAND | FOOT + 찌릿찌릿
