@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 /** The map fills the page, which scrolls only when large text or a banner leaves it too little room. */
 export function MapLayout({ children }: { children: ReactNode }) {

@@ -59,7 +59,7 @@ function best(places: Place[]): Place[] {
 }
 
 /** ERs the ranking leaves out that someone in an emergency must still hear of. */
-export type ErSection = { reason: "beyondReach" | "withBeds" | "nearestOpen"; places: Place[] };
+type ErSection = { reason: "beyondReach" | "withBeds" | "nearestOpen"; places: Place[] };
 
 function erSections(ers: Place[], ranked: Place[]): ErSection[] {
   const allFull = ranked.length > 0 && ranked.every(({ facility }) => facility.erBedsAvailable === 0);
@@ -75,7 +75,7 @@ function erSections(ers: Place[], ranked: Place[]): ErSection[] {
   return sections.filter(({ places }) => places.length > 0);
 }
 
-export type Recommendation = {
+type Recommendation = {
   /** At most five: open first, then ERs with beds, then the nearest. */
   ranked: Place[];
   /** How far the ranking had to look. */
