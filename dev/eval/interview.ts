@@ -13,7 +13,7 @@ import type { Question } from "../../src/catalog/schema";
 import { readingsFileOf, readingsOf, replay, type Case } from "./readings";
 import { readRows } from "./rows";
 
-const CASES_AT_A_TIME = 25;
+const CASES_AT_A_TIME = 40;
 
 const [casesFile, ...choices] = process.argv.slice(2);
 if (!casesFile) throw new Error("Name a file of cases");
