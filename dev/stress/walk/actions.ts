@@ -13,12 +13,15 @@ import type { Control, View } from "./view";
 import { isFixedWording, reads } from "./words";
 
 const MOST_MS_BETWEEN_TAPS = 180;
+/** Guides link to guides without end, so after this many steps the walk turns back. */
+const LONGEST_DETOUR = 8;
 const LEFTWARDS = { x: -160, y: 0 };
 const SWIPES = [LEFTWARDS, { x: 0, y: -250 }, { x: 0, y: 250 }];
 
 export type Action = {
   name: string;
-  weight: (view: View) => number;
+  /** `strayed` counts the steps since the walk was last on a tab or in a check. */
+  weight: (view: View, strayed: number) => number;
   /** Says what it did, or nothing if it could not be done here. */
   run: (view: View, dice: Dice) => Promise<string | undefined>;
 };
@@ -89,7 +92,7 @@ export function createActions(phone: Phone, backend: RunningBackend, judge: Judg
       weight: () => 14,
       run: (view, dice) => tap(view, aim(dice, view, judge.question()), dice.int(20, MOST_MS_BETWEEN_TAPS)),
     },
-    { name: "back", weight: () => 3, run: back },
+    { name: "back", weight: (_, strayed) => (strayed > LONGEST_DETOUR ? 400 : 3), run: back },
     { name: "type", weight: ({ controls }) => (controls.some(isField) ? 25 : 0), run: type },
     { name: "swipe", weight: (view) => (screenOf(view) === "History" ? 40 : 2), run: swipe },
     { name: "switch", weight: () => 10, run: flipSwitch },

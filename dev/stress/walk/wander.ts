@@ -10,13 +10,14 @@ import { pickWeighted } from "./aim";
 import type { Coverage } from "./coverage";
 import { createJudge } from "./judge";
 import type { Phone } from "./phone";
-import { screenOf } from "./screens";
+import { screenOf, type ScreenName } from "./screens";
 import { says } from "./words";
 
 /** Longer than any chain of loading states, so only a frozen page meets it. */
 const STEP_LIMIT_MS = 90_000;
 const TRIES_PER_STEP = 50;
 const ACTIONS_PRINTED = 25;
+const MAIN_ROAD: ScreenName[] = ["Home", "Map", "History", "Settings", "StepPicker", "Questions"];
 const STATES_COUNTED: TextKey[] = [
   "storage.saveFailed",
   "storage.failed",
@@ -35,20 +36,23 @@ export async function wander(phone: Phone, name: string, plan: Plan, coverage: C
   const judge = createJudge(phone.page, coverage, phone.hasStorageFailed);
   const actions = createActions(phone, backend, judge, coverage);
   const trail: string[] = [];
+  let strayed = 0;
 
   async function step(number: number) {
     const view = await judge.until("ready");
-    coverage.count("Screens", screenOf(view));
+    const screen = screenOf(view);
+    strayed = MAIN_ROAD.includes(screen) ? 0 : strayed + 1;
+    coverage.count("Screens", screen);
     for (const state of STATES_COUNTED) if (says(view, state)) coverage.count("Seen", state);
 
     // Each step has its own dice, so that a reply arriving a moment later does not change every later throw.
     const dice = createDice(`${seed}/${name}/${number}`);
     for (let tries = 0; tries < TRIES_PER_STEP; tries++) {
-      const action = pickWeighted(dice, actions, ({ weight }) => weight(view));
+      const action = pickWeighted(dice, actions, ({ weight }) => weight(view, strayed));
       const done = await action?.run(view, dice);
       if (!action || !done) continue;
       coverage.count("Actions", action.name);
-      return void trail.push(`${number}. ${screenOf(view)}: ${action.name} ${done}`);
+      return void trail.push(`${number}. ${screen}: ${action.name} ${done}`);
     }
     throw new Error("No action could be taken");
   }

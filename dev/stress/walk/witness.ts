@@ -5,13 +5,12 @@ import { careLevelOf } from "../../../src/triage/careLevel";
 import { walk, type AnswerIds } from "../../../src/triage/walk";
 import type { Coverage } from "./coverage";
 import { noteDeletion } from "./deletions";
+import { assertHarmless } from "./doubleTaps";
 import { entryOf, type Ledger } from "./ledger";
 import { screenOf, type ScreenName } from "./screens";
 import type { Report, Tap, View } from "./view";
 import { reads, says } from "./words";
 
-/** Android's double-tap timeout. */
-const DOUBLE_TAP_MS = 300;
 /** These open over a check and return to it. Any other screen starts one or is a way out of it. */
 const WITHIN_A_CHECK: ScreenName[] = ["Questions", "Emergency", "NoDialer"];
 
@@ -44,13 +43,12 @@ export function createWitness(ledger: Ledger, coverage: Coverage) {
     ok(current && says(view, current.text), `An answer was skipped or repeated: expected question ${current?.id}`);
   }
 
-  function answer(draft: Draft, { control: { label }, atMs }: Tap) {
+  function answer(draft: Draft, { control: { label } }: Tap) {
     const { symptom } = draft;
     const question = follow(symptom, draft.answers).current;
     const option = question?.options.find((candidate) => reads(label, candidate.label));
     if (reads(label, "common.back")) draft.answers.pop();
     if (!question || !option) return;
-    ok(!lastTap || atMs - lastTap.atMs > DOUBLE_TAP_MS, "The second half of a double tap answered a question");
     coverage.count("Checks", "answers");
 
     const answers = [...draft.answers, { questionId: question.id, optionId: option.id }];
@@ -70,6 +68,7 @@ export function createWitness(ledger: Ledger, coverage: Coverage) {
     follow({ taps, view }: Report) {
       for (const tap of taps.filter(({ control }) => control.enabled)) {
         see(tap.view);
+        if (lastTap) assertHarmless(lastTap, tap);
         const draft = drafts.at(-1);
         if (screen === "Questions" && draft) answer(draft, tap);
         else noteDeletion(tap, ledger, coverage);
