@@ -59,8 +59,8 @@ export const bothLegsWeak = redFlag(
 
 export const deepInfection = redFlag(
   "deep-infection",
-  "붉게 부은 곳이 참을 수 없이 아프거나 보라색, 검은색으로 변해요",
-  "A red, swollen area is unbearably painful, or turning purple or black",
+  "붉게 부은 곳이 번지면서 참을 수 없이 아프거나 보라색, 검은색으로 변해요",
+  "A red, swollen area is spreading and unbearably painful, or turning purple or black",
   "waiting-for-help",
 );
 

@@ -96,8 +96,8 @@ export const bloodInStool: SymptomEntry = {
         unplannedWeightLoss,
         needsDoctor(
           "lasting",
-          "출혈이 일주일 넘게 되풀이되거나 배변 습관이 달라졌어요",
-          "Bleeding for over a week, or with a changed bowel habit",
+          "일주일 넘게 거의 매일 피가 나거나, 몇 주째 변이 묽거나 가늘어요",
+          "Bleeding most days for over a week, or with weeks of looser or thinner stools",
         ),
         needsDoctor(
           "higher-risk",

@@ -132,7 +132,11 @@ export const constipation: SymptomEntry = {
             "50세가 넘어 배변 습관이 3주 넘게 달라졌어요",
             "A changed bowel habit for over 3 weeks, after age 50",
           ),
-          needsDoctor("no-relief", "변비약을 일주일 써도 그대로예요", "A week of laxatives has not helped"),
+          needsDoctor(
+            "no-relief",
+            "변비약을 일주일 쓰거나 식습관을 한 달 바꿔도 그대로예요",
+            "No better after a week of laxatives, or a month of more water and fibre",
+          ),
           weighs(10, "days", "3일 넘게 변을 못 봤어요", "No stool for over 3 days"),
           weighs(
             10,

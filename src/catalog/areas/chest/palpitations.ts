@@ -155,8 +155,8 @@ export const palpitations: SymptomEntry = {
         ),
         needsDoctor(
           "frequent",
-          "거의 매일 두근거리거나 점점 잦아져요",
-          "Palpitations most days, or more and more often",
+          "거의 매일 빠르게 뛰거나, 1분에도 여러 번 건너뛰어요",
+          "It races most days, or skips several times a minute",
         ),
         answer("skipped", "가끔 한두 번 건너뛰거나 덜컹하고 끝나요", "An occasional skip or thump, over in seconds"),
         answer(

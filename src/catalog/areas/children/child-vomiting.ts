@@ -148,7 +148,11 @@ export const childVomiting: SymptomEntry = {
         ),
       ),
       anyOf("course", "구토가 이렇게 진행되고 있나요?", "Is the vomiting going any of these ways?", [
-        needsDoctor("lasting", "구토가 24시간 넘게 이어져요", "Vomiting has gone on for over 24 hours"),
+        needsDoctor(
+          "lasting",
+          "구토가 24시간 넘게 이어져요 (젖을 조금 게우는 것은 제외)",
+          "Vomiting for over 24 hours (not just spitting up a little milk)",
+        ),
         drinkingLess,
         needsDoctor(
           "fever",

@@ -151,8 +151,8 @@ export const headache: SymptomEntry = {
         ),
         needsDoctor(
           "no-relief",
-          "진통제를 먹어도 일상생활이 어려워요",
-          "The headache stops daily life even with a painkiller",
+          "서서히 시작됐지만 지금까지 중 가장 심하거나, 진통제를 먹어도 일상생활이 어려워요",
+          "The headache built up slowly but is the worst so far, or stops daily life even with a painkiller",
         ),
       ]),
       ask("relief", "쉬고 물을 마시면 두통이 어떤가요?", "How is the headache after rest and water?", [

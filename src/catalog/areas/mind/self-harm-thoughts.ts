@@ -106,8 +106,8 @@ export const selfHarmThoughts: SymptomEntry = {
         ),
         needsEr(
           "growing",
-          "죽고 싶은 생각이 점점 강해지거나 떨칠 수 없어요",
-          "Thoughts of suicide are growing stronger, or will not let go",
+          "죽고 싶은 생각을 행동에 옮기려는 충동을 참기가 점점 힘들어요",
+          "The urge to act on thoughts of suicide is getting harder to resist",
           "suicidal-thoughts",
         ),
         needsEr(
@@ -160,8 +160,8 @@ export const selfHarmThoughts: SymptomEntry = {
       ask("thoughts", "요즘 마음에 가장 가까운 것은 무엇인가요?", "Which is closest to how it has been?", [
         needsDoctor(
           "passing",
-          "죽고 싶은 생각이 스치지만 실행할 마음은 없어요",
-          "Passing thoughts of suicide, with no wish to act on them",
+          "죽고 싶은 생각이 들지만 계획이나 실행할 마음은 없어요",
+          "Thoughts of suicide, with no plan or wish to act on them",
           "suicidal-thoughts",
         ),
         needsDoctor(

@@ -88,7 +88,16 @@ export const bloodInUrine: SymptomEntry = {
           "다른 이유 없이 소변이 붉거나 갈색이에요",
           "Red or brown urine with nothing to explain it",
         ),
-        needsDoctor("on-test", "검사에서 소변에 피가 나온다고 했어요", "A test found blood in the urine"),
+        needsDoctor(
+          "on-test",
+          "뚜렷한 이유 없이 검사에서 소변에 피가 나왔어요",
+          "A test found blood in the urine, with nothing to explain it",
+        ),
+        answer(
+          "test-explained",
+          "눈으로는 안 보이고, 심한 운동 직후나 생리 중에 한 검사에서만 나왔어요 (나중에 다시 검사하세요)",
+          "None is visible: it showed only on one test, just after hard exercise or during a period (repeat the test later)",
+        ),
         answer(
           "explained",
           "비트나 색이 변하는 약을 먹었거나 생리 중이고, 다른 증상은 없어요",

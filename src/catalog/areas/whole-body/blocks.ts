@@ -19,8 +19,8 @@ export const heatStrokeSigns = redFlag(
 
 export const ketoacidosisSigns = redFlag(
   "ketoacidosis",
-  "당뇨가 있는데(또는 며칠째 갈증과 소변이 부쩍 늘었는데) 계속 토하거나, 숨이 깊고 빠르거나, 자꾸 처져요",
-  "Diabetes (or days of unusual thirst and much more urine), with repeated vomiting, deep fast breathing or drowsiness",
+  "당뇨가 있거나 갈증과 소변이 부쩍 늘었는데 계속 토하거나, 숨이 깊고 빠르거나, 자꾸 처져요 (1형 당뇨는 갈증과 메스꺼움만 있어도)",
+  "Diabetes or new heavy thirst and urination, with repeated vomiting, deep fast breathing or drowsiness (in type 1, even thirst with nausea)",
   "high-blood-sugar",
 );
 

@@ -90,8 +90,8 @@ export const highBloodSugar: SymptomEntry = {
           ),
           needsEr(
             "unwell-on-treatment",
-            "1형 당뇨이거나 당을 소변으로 빼는 약을 먹는데, 메스껍고 몹시 기운이 없어요",
-            "Nauseous and very weak, with type 1 diabetes or on a tablet that passes sugar into the urine",
+            "1형 당뇨이거나 당을 소변으로 빼는 약을 먹는데, 메스껍거나 배가 아파요",
+            "Nausea or belly pain, with type 1 diabetes or on a tablet that passes sugar into the urine",
           ),
           cannotKeepFluids,
         ],
