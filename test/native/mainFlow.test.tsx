@@ -1,6 +1,6 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { configure, fireEvent, fireEventAsync, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { createApp } from "../../app/createApp";
 import { device } from "../../src/services/device";
@@ -33,9 +33,14 @@ function launch() {
   render(<App />);
 }
 
-async function press(name: string | RegExp, role = "button") {
-  const matches = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(matches.at(-1));
+/** A new page ignores taps for a moment, so that a double tap answers one question. */
+async function press(name: string) {
+  const control = await waitFor(() => {
+    const last = screen.queryAllByText(name).at(-1) ?? screen.getByLabelText(name);
+    expect(last).toBeEnabled();
+    return last;
+  });
+  await fireEventAsync.press(control);
 }
 
 async function answer(path: Answered[]) {
@@ -69,13 +74,13 @@ test("a Step Picker check shows a hospital, and is in History after a restart", 
 
   screen.unmount();
   launch();
-  await press("History", "tab");
+  await press("History");
   expect(await screen.findByText("Clear all")).toBeOnTheScreen();
   expect(await screen.findByText("See a doctor today")).toBeOnTheScreen();
 });
 
 test("a marker on the Google map opens its facility", async () => {
-  await press("Map", "tab");
+  await press("Map");
   fireEvent.press(await screen.findByLabelText(/^Riverside, ER/));
   expect(await screen.findByText("Emergency beds")).toBeOnTheScreen();
 });
