@@ -15,8 +15,11 @@ import { isFixedWording, reads } from "./words";
 const MOST_MS_BETWEEN_TAPS = 180;
 /** Guides link to guides without end, so after this many steps the walk turns back. */
 const LONGEST_DETOUR = 8;
-const LEFTWARDS = { x: -160, y: 0 };
-const SWIPES = [LEFTWARDS, { x: 0, y: -250 }, { x: 0, y: 250 }];
+const SWIPES = [
+  { x: -160, y: 0 },
+  { x: 0, y: -250 },
+  { x: 0, y: 250 },
+];
 
 export type Action = {
   name: string;
@@ -62,8 +65,9 @@ export function createActions(phone: Phone, backend: RunningBackend, judge: Judg
 
   async function swipe(view: View, dice: Dice) {
     const row = screenOf(view) === "History" && (await reach(view, dice.pick(view.controls.filter(isCheckRow))));
-    const by = row ? LEFTWARDS : dice.pick(SWIPES);
-    await phone.swipe(row || { x: SCREEN.width / 2, y: SCREEN.height / 2 }, by);
+    if (row) return phone.swipeRow(row).then(() => "a row");
+    const by = dice.pick(SWIPES);
+    await phone.swipe({ x: SCREEN.width / 2, y: SCREEN.height / 2 }, by);
     return JSON.stringify(by);
   }
 

@@ -30,6 +30,7 @@ const CONTENT_PULLS: Partial<Record<ScreenName, number>> = {
   StepPicker: 40,
   Suggestions: 20,
   Guides: 8,
+  History: 10,
   Map: 6,
   Nearest: 6,
 };

@@ -7,7 +7,8 @@ import type { Controls } from "../../browser/controls";
 import type { Spot } from "./view";
 
 export const SCREEN = { width: 390, height: 844 };
-const SWIPE_STEPS = 6;
+const ROW_INSET = 40;
+const SWIPE_STEPS = 10;
 /** Long enough for a swiped row to spring open and a flung list to stop. */
 const SWIPE_SETTLES_MS = 400;
 
@@ -42,6 +43,15 @@ export async function openPhone(browser: Browser) {
         await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints });
       }
       await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+      await sleep(SWIPE_SETTLES_MS);
+    },
+
+    /** With the mouse, because in a browser Gesture Handler takes a finger's swipe for a press. */
+    async swipeRow({ y }: Spot) {
+      await page.mouse.move(SCREEN.width - ROW_INSET, y);
+      await page.mouse.down();
+      await page.mouse.move(ROW_INSET, y, { steps: SWIPE_STEPS });
+      await page.mouse.up();
       await sleep(SWIPE_SETTLES_MS);
     },
 

@@ -37,6 +37,10 @@ export async function wander(phone: Phone, name: string, plan: Plan, coverage: C
   const actions = createActions(phone, backend, judge, coverage);
   const trail: string[] = [];
   let strayed = 0;
+  // React tells only the console what its error boundary caught.
+  phone.page.on("console", (message) => {
+    if (message.type() === "error" && message.args().length > 0) trail.push(`   console: ${message.text()}`);
+  });
 
   async function step(number: number) {
     const view = await judge.until("ready");
