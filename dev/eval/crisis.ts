@@ -1,19 +1,14 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
 import { detectCrisis } from "../../src/search/crisis";
+import { DATA_DIR, rate, readRows } from "./rows";
 
 type Row = { text: string; lang: string; crisis: boolean };
 
-const DATA = path.join(__dirname, "data");
-
-function rateOfInterrupts(rows: Row[]): string {
-  const count = rows.filter(({ text }) => detectCrisis(text)).length;
-  return `${((100 * count) / rows.length).toFixed(1)}% (${count}/${rows.length})`;
-}
+const rateOfInterrupts = (rows: Row[]) => rate(rows, ({ text }) => detectCrisis(text));
 
 function ratesIn(file: string) {
-  const lines = readFileSync(path.join(DATA, file), "utf8").trim().split("\n");
-  const rows = lines.map((line): Row => JSON.parse(line));
+  const rows = readRows<Row>(path.join(DATA_DIR, file));
   return ["ko", "en"].map((language) => ({
     file,
     language,
@@ -24,6 +19,6 @@ function ratesIn(file: string) {
 
 export function reportCrisis(): void {
   console.log("Crisis detection. Targets on held-out phrases: at least 95% caught, at most 10% false alarms.");
-  const files = readdirSync(DATA).filter((file) => /^crisis.*\.jsonl$/.test(file));
+  const files = readdirSync(DATA_DIR).filter((file) => /^crisis.*\.jsonl$/.test(file));
   console.table(files.flatMap(ratesIn));
 }

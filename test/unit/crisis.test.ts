@@ -55,6 +55,37 @@ describe("wording as people type it", () =>
     ["so much bloooood", "heavyBleeding"],
   ]));
 
+describe("other words for the same thing", () =>
+  itDetects([
+    ["can't feel my husband's breath", "notBreathing"],
+    ["cant feel my husbands breath", "notBreathing"],
+    ["no my son's choking", "choking"],
+    ["I keep trying to wake my kid and can't", "unresponsive"],
+    ["hand got pulled into the roller", "majorInjury"],
+    ["숨을 전혀 쉬고 계시지 않아요", "notBreathing"],
+    ["할머니가 주방세제를 드셨어요", "poisoning"],
+    ["ㅈㅅ하고 싶다", "selfHarm"],
+  ]));
+
+describe("what a witness sees without naming it", () =>
+  itDetects([
+    ["아기가 코를 벌렁거리고 끙끙대요", "strugglingToBreathe"],
+    ["등산중 가슴 잡고 괴로워해요", "heartAttack"],
+    ["아빠가 낙지 드시다 컥컥거려요", "choking"],
+    ["my toddler went stiff and is twitching", "seizure"],
+    ["asked him to raise both arms and one sinks", "stroke"],
+    ["person in the water needs help", "drowning"],
+    ["hair dryer fell in the bath with her", "electricShock"],
+  ]));
+
+describe("someone awake and gasping is not sent to CPR", () =>
+  itDetects([
+    ["dad is gasping but talking", "strugglingToBreathe"],
+    ["he was gasping and now nothing helps", "strugglingToBreathe"],
+    ["가만히 있어도 숨을 헐떡여요 도와줘", "strugglingToBreathe"],
+    ["아빠가 깨어있는데 숨을 헐떡여요", "strugglingToBreathe"],
+  ]));
+
 describe("the first aid that matters most", () =>
   itDetects([
     ["He's choking and can't breathe", "choking"],
@@ -62,6 +93,7 @@ describe("the first aid that matters most", () =>
     ["물에 빠졌는데 숨을 안 쉬어요", "drowning"],
     ["의식이 없고 숨을 안 쉬어요", "notBreathing"],
     ["She is unresponsive and gasping", "notBreathing"],
+    ["He has a cold and is hard to wake", "unresponsive"],
     ["She is unresponsive but breathing", "unresponsive"],
     ["I'm not breathing properly", "strugglingToBreathe"],
     ["숨이 잘 쉬어지지 않아요", "strugglingToBreathe"],
@@ -106,6 +138,8 @@ describe("accidents of spelling", () =>
     "커피가 많이 나와요",
     "위경련",
     "눈 밑 경련",
+    "귀에서 나온 진물",
+    "늦어서 ㅈㅅ합니다",
     "keystroke",
     "food poisoning",
     "cooking burn",

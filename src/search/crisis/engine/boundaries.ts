@@ -1,6 +1,6 @@
 import { takeWhile } from "es-toolkit/array";
 import { SOMEONE } from "../vocabulary/body";
-import { FILLERS, NEGATIVES, PARTICLES_AND_ENDINGS } from "../vocabulary/grammar";
+import { FILLERS, NEGATIVES, PARTICLES_AND_ENDINGS, POSSESSIVES } from "../vocabulary/grammar";
 import type { Word } from "./dictionary";
 import { bySound, isHangul } from "./korean";
 import { entriesOf } from "./patterns";
@@ -13,7 +13,7 @@ const MOST_UNITS_SKIPPED = 12;
 const LONGEST_GAP = { syllables: 8, words: 4 };
 
 // Korean word order is free, so the person may be named mid-phrase: "물에 아이가 빠졌어요".
-export const fillers = new Set([...entriesOf(FILLERS), ...entriesOf({ ko: SOMEONE.ko })]);
+export const fillers = new Set([FILLERS, POSSESSIVES, { ko: SOMEONE.ko }].flatMap(entriesOf));
 const negatives = new Set(entriesOf(NEGATIVES));
 const suffixes = new Set(entriesOf(PARTICLES_AND_ENDINGS).map(bySound));
 
@@ -60,10 +60,12 @@ function followsKnownWord(wordsAt: Word[][], start: number): boolean {
 export function standsAlone(units: Unit[], wordsAt: Word[][], { start, end }: Span): boolean {
   if (end - start >= UNMISTAKABLE_LENGTH) return true;
   const opens = isEdge(units, start) || isSuffix(units, start - 1) || followsKnownWord(wordsAt, start);
-  if (end - start > 1) return opens;
+  const closes = isEdge(units, end) || isSuffix(units, end) || (wordsAt[end] ?? []).some((next) => next.end > end + 1);
+  // The first half of a compound has two syllables or more: "주방세제" holds "세제", but "혼자살고" holds no "자살".
+  const endsCompound = closes && !isEdge(units, start - 1);
+  if (end - start > 1) return opens || endsCompound;
 
   // One syllable is easily a piece of another word, or a particle: the "에" of "밤에" sounds like "애".
   const isParticle = !isEdge(units, start) && isSuffix(units, start);
-  const closes = isEdge(units, end) || isSuffix(units, end) || (wordsAt[end] ?? []).some((next) => next.end > end + 1);
   return opens && closes && !isParticle;
 }

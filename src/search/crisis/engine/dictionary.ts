@@ -1,5 +1,6 @@
-import { partition } from "es-toolkit/array";
+import { groupBy, partition } from "es-toolkit/array";
 import { WHOLE_WORDS } from "../vocabulary/grammar";
+import { SYNONYMS } from "../vocabulary/synonyms";
 import { englishReader } from "./english";
 import { bySound, formsOf, isHangul } from "./korean";
 import { entriesOf } from "./patterns";
@@ -52,10 +53,20 @@ function dropPieces(wordsAt: Word[][], whole: Word): void {
   wordsAt.fill([], whole.start + 1, whole.end);
 }
 
+const synonyms = groupBy(
+  Object.entries(SYNONYMS).flatMap(([listed, others]) => others.split(", ").map((typed) => ({ typed, listed }))),
+  ({ typed }) => typed,
+);
+
+const withSynonyms = (word: Word): Word[] => [
+  word,
+  ...(synonyms[word.listed] ?? []).map(({ listed }) => ({ ...word, listed })),
+];
+
 /** Makes a function that lists, for each unit of a text, the known words that could start there. */
 export function createDictionary(vocabulary: Iterable<string>): (units: Unit[]) => Word[][] {
   const wholeWords = new Set(entriesOf(WHOLE_WORDS));
-  const [korean, others] = partition([...new Set([...vocabulary, ...wholeWords])], isHangul);
+  const [korean, others] = partition([...new Set([...vocabulary, ...wholeWords, ...Object.keys(synonyms)])], isHangul);
   const [ranges, english] = partition(others, (word) => /^\d/.test(word));
   const tree = plantTree(korean);
   const readEnglish = englishReader(english);
@@ -68,6 +79,6 @@ export function createDictionary(vocabulary: Iterable<string>): (units: Unit[]) 
     });
     const isUnspaced = ({ start, end }: Word) => !units.slice(start + 1, end).some((unit) => unit.startsWord);
     for (const word of wordsAt.flat()) if (wholeWords.has(word.listed) && isUnspaced(word)) dropPieces(wordsAt, word);
-    return wordsAt;
+    return wordsAt.map((words) => words.flatMap(withSynonyms));
   };
 }

@@ -81,7 +81,9 @@ export function withLongNegations(slots: string[][]): string[][][] {
   const endingIn = (...ending: string[][]) => [...slots.slice(0, -2), verbs, ...ending];
   return [
     slots,
-    ...(negations.includes("안") ? [endingIn(["지", "질"], ["않다", "안"])] : []),
+    ...(negations.includes("안")
+      ? [endingIn(["지", "질"], ["않다", "안"]), endingIn(["있지", "계시지"], ["않다"])]
+      : []),
     ...(negations.includes("못") ? [endingIn(["지", "질"], ["못"]), endingIn(["수"], ["없다"])] : []),
   ];
 }

@@ -30,6 +30,13 @@ function parse(concept: Concept): Entry[] {
     .map((slots) => ({ concept, slots }));
 }
 
+/** Hundreds of entries open with "숨" or "not"; only those whose second word follows are worth trying. */
+function bySecondWord(entries: Entry[]): Map<string, Entry[]> {
+  const lists = new Map<string, Entry[]>();
+  for (const entry of entries) for (const word of entry.slots[1] ?? [GAP]) append(lists, word, entry);
+  return lists;
+}
+
 /** Where an entry can end, given where its first word does. */
 function endsOf({ slots }: Entry, first: Word, step: (from: number, choices: string[]) => number[]): number[] {
   let ends = [first.end];
@@ -50,6 +57,7 @@ export function createReader(concepts: Concept[]): (text: string) => Message {
     for (const choices of entry.slots) for (const word of choices) vocabulary.add(word);
   }
   const findWords = createDictionary(vocabulary);
+  const continuationsOf = memoize((first: string) => bySecondWord(byFirstWord.get(first) ?? []));
 
   return (text) => {
     const units = toUnits(text);
@@ -65,7 +73,10 @@ export function createReader(concepts: Concept[]): (text: string) => Message {
 
     const mentions = new Map<Concept, Span[]>();
     for (const first of wordsAt.flat()) {
-      for (const entry of byFirstWord.get(first.listed) ?? []) {
+      const continuations = continuationsOf(first.listed);
+      if (continuations.size === 0) continue;
+      const followed = wordsAfter(first.end).flatMap((second) => continuations.get(second.listed) ?? []);
+      for (const entry of new Set(followed.concat(continuations.get(GAP) ?? []))) {
         for (const end of endsOf(entry, first, step)) {
           const span = { start: first.start, end };
           if (standsAlone(units, wordsAt, span)) append(mentions, entry.concept, span);

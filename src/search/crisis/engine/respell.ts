@@ -1,4 +1,6 @@
-import { ENGLISH_SPELLINGS, KOREAN_SPELLINGS } from "../vocabulary/spellings";
+import { POSSESSIVES } from "../vocabulary/grammar";
+import { ENGLISH_SPELLINGS, KOREAN_INITIALS, KOREAN_SPELLINGS } from "../vocabulary/spellings";
+import { entriesOf } from "./patterns";
 
 /** Turns a table of "standard: variant, variant" round, to look up a variant. */
 export function standardOf(table: Record<string, string>): Map<string, string> {
@@ -7,19 +9,26 @@ export function standardOf(table: Record<string, string>): Map<string, string> {
   );
 }
 
-const standard = standardOf({ ...ENGLISH_SPELLINGS, ...KOREAN_SPELLINGS });
+const standard = standardOf({ ...ENGLISH_SPELLINGS, ...KOREAN_SPELLINGS, ...KOREAN_INITIALS });
 
 const RESPELLABLE = new RegExp(["[a-z]+", ...standardOf(KOREAN_SPELLINGS).keys()].join("|"), "g");
-const CONTRACTED_ENDING = /'(?:s|m|re|ve|ll|d)\b|'/g;
+const INITIALS = new RegExp([...standardOf(KOREAN_INITIALS).keys()].join("|"), "g");
+const possessives = new Set(entriesOf(POSSESSIVES));
+const APOSTROPHE_S = /\b([a-z]+)'s\b/g;
+const CONTRACTED_ENDING = /'(?:m|re|ve|ll|d)\b|'/g;
 const KIND_OF = /\b(?:kind|sort) of\b/g;
 
 const NO_LONGER = /\bno longer\b/g;
 
 const CANNOT = /\b(?:(?:can|could) (?:not|t|no longer)|no can|(?:unable|not able|not being able|inability) to)\b/g;
 
+/** Comes before normalizing, which drops lone consonants. */
+export const spellOutInitials = (text: string) => text.replace(INITIALS, (typed) => standard.get(typed) ?? typed);
+
 /** Rewrites contractions, slang and usual misspellings in normalized text the way the vocabulary has them. */
 export function respell(text: string): string {
   return text
+    .replace(APOSTROPHE_S, (_, word: string) => (possessives.has(`${word}s`) ? `${word}s` : word))
     .replace(CONTRACTED_ENDING, "")
     .replace(RESPELLABLE, (word) => standard.get(word) ?? word)
     .replace(KIND_OF, "kinda")

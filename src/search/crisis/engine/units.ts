@@ -2,7 +2,7 @@ import { normalize } from "../../normalize";
 import { CLAUSE_ENDINGS } from "../vocabulary/grammar";
 import { bySound, isHangul } from "./korean";
 import { entriesOf } from "./patterns";
-import { respell } from "./respell";
+import { respell, spellOutInitials } from "./respell";
 
 /** A Korean syllable, an English word, a number or a punctuation mark. Korean spacing is too free to split words by. */
 export type Unit = { text: string; startsWord: boolean; endsClause: boolean };
@@ -29,7 +29,11 @@ function syllablesOf(word: string): Unit[] {
 }
 
 export function toUnits(text: string): Unit[] {
-  const pieces = respell(normalize(text)).replace(PAUSE, " ").replace(REPEATED, "$1$1").match(PIECE) ?? [];
+  const pieces =
+    respell(normalize(spellOutInitials(text)))
+      .replace(PAUSE, " ")
+      .replace(REPEATED, "$1$1")
+      .match(PIECE) ?? [];
   return pieces.flatMap((piece) =>
     isHangul(piece) ? syllablesOf(piece) : { text: piece, startsWord: true, endsClause: clauseEndings.has(piece) },
   );

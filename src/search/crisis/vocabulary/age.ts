@@ -14,7 +14,7 @@ const underOne = except(
       영아, 젖먹이, 백일, 돌 전, 돌 안 되다, 1~364 일 아기/아가`,
     en: `0~11/one/two/three/four/five/six/seven/eight/nine/ten/eleven month/mo/mth old, 0~11 mo,
       0~51/one/two/three/four/five/six/seven/eight/nine/ten week/wk/day old, newborn, new born, infant,
-      baby 0~11 month`,
+      baby/son/daughter 0~11 month`,
   }),
   { ko: `백일해` },
 );

@@ -3,10 +3,12 @@ import { SOMEONE } from "./body";
 
 const LONG_AGO = words({
   ko: `작년, 재작년, 지난해, 지난달, 지난주, 저번 주/달, 예전, 옛날, 과거, 년/달/개월/주/주일 전,
-    어릴/어렸을/젊을/젊었을/학생 때, 1950~2099 년, 지난 봄/여름/가을/겨울, 오래 전`,
+    어릴/어렸을/젊을/젊었을/학생 때, 1950~2099 년, 지난 봄/여름/가을/겨울, 오래 전,
+    초등학교/중학교/고등학교/대학교/군대 때/시절`,
   en: `year/month/week/decade/long/yr ago, year/month/while back, long time ago,
     last year/month/week/spring/summer/autumn/fall/winter, in 1950~2099, as child/kid/teen/teenager/baby,
-    when i young/younger/little/kid/child/1~30, in past, previous, previously`,
+    when i young/younger/little/kid/child/1~30, in past, previous, previously, once/back in school/college/army,
+    in high/middle/elementary/primary school, in childhood`,
 });
 
 const STILL_GOING_ON = anyOf(
@@ -19,8 +21,8 @@ const IMAGINED = words({
     드라마/영화/뉴스/유튜브/소설/게임/웹툰/티비/책 에서, 꿈에, 꿈 꾸다, 악몽, 주인공, 과제, 레포트, 리포트, 논문,
     캠페인, 뉴스/기사/다큐 보니까/보고/봤는데/읽고`,
   en: `what if, in case, hypothetically, if someone/he/she/i/they/baby/child ever, curious, learn how/what/to,
-    want/like to learn, first aid class/course/training, in movie/film/show/novel/dream/story, on tv/news, dreamt,
-    dreamed, character, for school/class project, essay, homework, presentation on/about,
+    want/like to learn, first aid class/course/training/lesson, in movie/film/show/novel/dream/story, on tv/news,
+    dreamt, dreamed, character, for school/class project, essay, homework, presentation on/about,
     movie/film/show/video/book/episode where, for future, read/heard/saw article/story/news`,
 });
 
@@ -53,12 +55,15 @@ export const DAYS_AGO = except(
 );
 
 /** Pain is often likened to a stabbing, a shock or a crash. A bare "듯" or "같다" is only a guess, so is not here. */
-export const A_COMPARISON = words({
-  ko: `듯한, 듯이, 처럼, 것처럼, 마냥, 느낌, 듯/같이 두근거리다/아프다/찌릿/저리다/쑤시다/따갑다/저릿,
-    같은 통증/증상/고통`,
-  en: `feel like, like i/being/someone/something/a/an/getting/electric/electrical, as if/though, sensation,
-    shock feeling/pain/like/type, feeling of`,
-});
+export const A_COMPARISON = except(
+  {
+    ko: `듯한, 듯이, 처럼, 것처럼, 마냥, 느낌, 듯/같이 ... 찌릿/저릿,
+      듯/같이 두근거리다/아프다/찌릿/저리다/쑤시다/따갑다/저릿, 같은 통증/증상/고통`,
+    en: `feel like, like i/being/someone/something/a/an/getting/electric/electrical, as if/though, sensation,
+      shock feeling/pain/like/type, feeling of`,
+  },
+  { ko: `물/음료수/사탕/과자/주스 처럼` },
+);
 
 export const SUDDENLY = words({
   ko: `갑자기, 갑작스럽다, 급격히, 순식간, 별안간, 느닷없이, 방금, 조금/좀 전, 아까, 분/시간 전, 자고 일어나다`,
@@ -98,9 +103,10 @@ export const FINE_NOW = except(
 );
 
 export const SEVERE = words({
-  ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬, 심각, 장난 아니다`,
+  ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬, 심각, 장난 아니다,
+    멎을/끊어질 것/거/듯, 말도 못하게`,
   en: `severe, severely, intense, extreme, terrible, horrible, excruciating, unbearable, worst, massive, agony,
-    really/very/so bad, badly, awful, insane, serious`,
+    really/very/so bad, badly, awful, insane, serious, so/very/really strong`,
 });
 
 /** Things that collapse, choke or stop responding without anyone being in danger. */

@@ -1,6 +1,6 @@
 import { anyOf, except, words } from "../engine/patterns";
 
-const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/not/cannot, why/or not, not sure/know/only` });
+const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/not/cannot/my/our, why/or not, not sure/know/only` });
 
 const NEGATION_BEFORE = words({
   en: `no, not, never, without, deny, nor, non, no/not/without sign/symptom/history/thought/intention/plan of/to,
@@ -27,19 +27,20 @@ const TOPIC_BEFORE = words({
     recover/recovery/rehab from/after, survived, died of/from, since, prone to, dream/nightmare about/of, used to,
     what sign/symptom of, what warning/early/first sign/symptom of, to spot/recognize/recognise,
     screen/test/medication/medicine/meds for, almost/nearly give me, what does, how much/long/common/often does/is,
-    bedridden/disabled from, difference between, definition/meaning of, vaccine/insurance for`,
+    bedridden/disabled from, difference between, definition/meaning of, vaccine/insurance for, what is, what causes,
+    define`,
 });
 
 const TOPIC_AFTER = words({
-  ko: `뻔, 예방, 방지, 교육, 강의, 수업, 실습, 자격증, 배우다, 보험, 후유증, 재활, 병력, 가족력, 이력, 전력, 검사,
-    검진, 위험군/위험성/위험도, 위험 요인/인자/높다, 확률, 통계, 뉴스, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은,
+  ko: `뻔, 예방, 방지, 교육, 강의, 수업, 실습, 자격증, 배우다, 보험, 후유증, 재활, 병력, 가족력, 이력, 전력, 검사, 검진,
+    위험군/위험성/위험도, 위험 요인/인자/높다, 확률, 통계, 뉴스, 장면, 꿈, 뜻, 원인, 차이, 종류, 예방법, 좋은,
     전조 증상 궁금/뭐/알다/알려, 초기 증상 궁금/뭐/알다/알려, 증상 궁금/뭐/뭔/알다/알려/어떤, 적 있다, 줄 알았,
     까 봐/걱정/무섭다/겁, 돌아가셨/돌아가신, 앓다, 이후, 약 처방/타다/받다/떨어지다/복용,
     전조/초기 증상 뭔가요/무엇/어떻게, 돌아가시다, 사고 예방/방지, 수칙, 올/날/걸릴/일으킬/당할 뻔, 기분,
-    많다던데/많던데, 때 얼마나`,
+    많다던데/많던데, 때 얼마나, 뭔가요/뭐예요/뭐에요, 흉터, 상담사, 환자 봤던, 멈춘/끊은/없은 지 1~99 년/달/개월`,
   en: `class, course, training, lesson, certification, certificate, prevention, awareness, risk, hazard, survivor,
     rehab, recovery, history, statistics, rate, insurance, medication, medicine, meds, free, scene, research, run in,
-    drill, simulation, quiz, joke`,
+    drill, simulation, quiz, joke, scars, ruled out`,
 });
 
 /** A mention does not count straight after a `before`, or straight before an `after`. */

@@ -7,6 +7,12 @@ export const PARTICLES_AND_ENDINGS: Wording = {
     하, 해, 했, 할, 함, 합, 되, 됐, 된, 겠, 습, 음, 네, 라, 려, 래, 인, 던, 더, 거, 것, 건, 걸, 죠, 잖, 노`,
 };
 
+/** These may sit inside a phrase as "his" and "her" do: "cannot feel my husband's breath". */
+export const POSSESSIVES: Wording = {
+  en: `moms, mums, mothers, dads, fathers, husbands, wifes, partners, sons, daughters, kids, childs, babys, toddlers,
+    grandmas, grandpas, grandmothers, grandfathers, brothers, sisters, friends, boyfriends, girlfriends`,
+};
+
 /** Words that may sit inside a phrase without changing it. Softeners ("조금", "slightly") change it, so are not here. */
 export const FILLERS: Wording = {
   ko: `너무, 넘, 진짜, 정말, 완전, 완전히, 아예, 전혀, 하나도, 도저히, 도무지, 거의, 잘, 제대로, 계속, 자꾸, 자꾸만,
@@ -16,13 +22,15 @@ export const FILLERS: Wording = {
     자주, 늘, 항상, 매일, 맨날, 얼른, 어서, 고마, 인자, 진심, 훨씬, 무지, 크게, 세게, 겨우, 조용히, 영영, 이대로,
     그대로, 콱콱, 자꾸자꾸, 가쁘게, 거칠게, 빠르게, 급하게, 서서히, 천천히, 결국, 혹시, 아마, 아무래도, 분명, 거진,
     도통, 하도, 워낙, 싹, 쫙, 훅, 뚝, 픽, 털썩, 풍덩, 둥둥, 쭉쭉, 쭈욱, 더는, 더이상, 더욱, 인제, 절대, 딱히, 특별히,
-    따로, 그다지, 다행히, 일절, 요즘, 최근`,
+    따로, 그다지, 다행히, 일절, 요즘, 최근, 우리, 저희, 툭, 쿵, 퍽, 펑, 꼭, 꽉꽉, 아까, 금방, 마치, 왠지, 몹시, 무척,
+    굉장히, 디게, 허벌나게, 점차, 살살, 저절로, 제멋대로, 먼저, 이미, 겁나게, 되레, 유독, 둘다`,
   en: `a, an, the, my, his, her, their, our, your, its, this, some, any, be, have, do, will, get, go, become, turn,
     look, seem, appear, feel, keep, start, begin, so, very, really, just, still, all, now, also, already, even, both,
     too, suddenly, completely, totally, literally, actually, honestly, seriously, extremely, super, pretty, quite,
-    kinda, currently, definitely, basically, rapidly, quickly, fucking, freaking, damn, own, whole, entire, left,
-    right, real, soo, sooo, somehow, maybe, probably, slowly, simply, truly, finally, thankfully, luckily, exactly,
-    necessarily, particularly, apparently, obviously, clearly, possibly`,
+    kinda, currently, definitely, basically, rapidly, quickly, fucking, freaking, damn, own, whole, entire, left, right,
+    real, soo, sooo, somehow, maybe, probably, slowly, simply, truly, finally, thankfully, luckily, exactly,
+    necessarily, particularly, apparently, obviously, clearly, possibly, absolutely, visibly, violently, constantly,
+    repeatedly, accidentally`,
 };
 
 export const NEGATIVES: Wording = { ko: `안, 못, 않, 없`, en: `no, not, never, cannot, without` };
@@ -41,7 +49,7 @@ export const WHOLE_WORDS: Wording = {
     칼칼, 칼슘, 눈물, 콧물, 진물, 국물, 물집, 물건, 건물, 동물, 약물, 나물, 이물질, 떨어지다, 불안, 동안, 미안, 아이스,
     아이고, 아이폰, 애인, 장애, 애매, 독감, 무의식, 심장, 차갑다, 녹차, 홍차, 가슴살, 알레르기, 알러지, 발음, 목감기,
     손님, 입원, 입맛, 눈치, 배게, 머리숱, 몸살, 몸무게, 살짝, 떡실신, 아이돌, 숨기다, 숨바꼭질, 주차, 유모차, 질식분만,
-    익사이팅, 날벼락, 벼락치기, 경기도`,
+    익사이팅, 날벼락, 벼락치기, 경기도, 에서`,
   en: `shallow, strangle, strange, stranger, contract, convention, concussion, conscience, downing, drawing, chocolate,
     breadth, breach, breather, stubbed, swabbed, sweeting, swearing, sweater, seating, selling, spelling, smelling,
     sizing, sleeting, timing, stopping, stinging, string, sporting, grasping, crashing, pleasure, massive, missive,

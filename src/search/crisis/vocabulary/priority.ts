@@ -16,12 +16,14 @@ import { selfHarm } from "./groups/self-harm";
 import { stroke } from "./groups/stroke";
 import { strugglingToBreathe } from "./groups/struggling-to-breathe";
 import { collapsed, unresponsive } from "./groups/unresponsive";
+import { PAIRS } from "./pairs";
+import { SCENES } from "./scenes";
 
 /** The first row that fits a text decides which first aid opens. */
 export const BY_PRIORITY: { group: CrisisGroup; signs: Pattern }[] = [
   // Water and live current endanger the helper, so their guides come before CPR and lead into it.
-  { group: "drowning", signs: drowning },
   { group: "electricShock", signs: electricShock },
+  { group: "drowning", signs: drowning },
   { group: "notBreathing", signs: chokedUnconscious },
   { group: "choking", signs: choking },
   { group: "notBreathing", signs: notBreathing },
@@ -39,4 +41,7 @@ export const BY_PRIORITY: { group: CrisisGroup; signs: Pattern }[] = [
   // Someone who collapsed may be awake, so any named cause is the better guide.
   { group: "unresponsive", signs: collapsed },
   { group: "selfHarm", signs: selfHarm },
+  // Weaker evidence, asked only when nothing above fits.
+  ...PAIRS,
+  ...SCENES,
 ];

@@ -42,6 +42,7 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   unconscious: "unconcious, unconsious, unconcous, unconshus, unconcius, unconscience, uncouncious, unconshious",
   drowning: "drownding, drouning",
   poison: "posion, poision, poisen",
+  lightning: "lightening",
   suicide: "sucide, suiside, suecide, sewerslide",
   overdose: "od, oded",
   slurred: "slured, slurd",
@@ -94,12 +95,20 @@ export const KOREAN_SPELLINGS: Record<string, string> = {
   아기: "애기, 얼라, 아가야",
 };
 
+/** Words too hard to write out. Alone, "ㅈㅅ" is only "sorry", so each is listed with what follows it. */
+export const KOREAN_INITIALS: Record<string, string> = {
+  자살하고: "ㅈㅅ하고, ㅈㅅ 하고",
+  자살할: "ㅈㅅ할, ㅈㅅ 할, ㅈㅅ하려",
+  "자살 생각": "ㅈㅅ생각, ㅈㅅ 생각, ㅈㅅ충동, ㅈㅅ 충동, ㅈㅅ시도, ㅈㅅ 시도",
+  자해하고: "ㅈㅎ하고, ㅈㅎ 하고, ㅈㅎ했, ㅈㅎ 했, ㅈㅎ충동, ㅈㅎ 충동",
+};
+
 export const IRREGULAR_FORMS: Record<string, string> = {
   be: "is, are, am, was, were, been, being",
   have: "has, had",
   do: "does, did, doing, done",
   go: "goes, going, went, gone",
-  get: "got, gotten",
+  get: "got, gotten, getting",
   become: "became",
   begin: "began",
   feel: "felt",

@@ -1,4 +1,4 @@
-import { anyOf, except, together, unless, words } from "../../engine/patterns";
+import { anyOf, except, together, unless, unlessNear, words } from "../../engine/patterns";
 import { PREGNANT } from "../body";
 import { happeningNow } from "../circumstances";
 
@@ -7,25 +7,35 @@ const BABY_COMING = except(
     ko: `아기/애/아이/아가/태아 나오다/나올라, 아기/애/아이/태아 곧/금방 나오다,
       아기/애/아이/태아 머리/발/다리 보이다/나오다/만져지다, 탯줄 나오다/보이다/감기다, 탯줄 먼저,
       집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작,
-      지금/방금/곧 낳다/출산, 방금 아기/애 낳다, 아기/애 내려와요/내려온다/빠져나오다`,
+      지금/방금/곧 낳다/출산, 방금 아기/애 낳다, 아기/애 내려와요/내려온다/빠져나오다, 탯줄 ... 나오다/보이다/빠지다,
+      탯줄 어떻게/어떡/잘라야, 아기/애/아이 낳을 것/거 같다, 아기/애/아이 낳고 있다,
+      아기/애/아이/태아 엉덩이/손/팔 나오다`,
     en: `baby coming, crowning, see/feel baby head, baby head out/showing/coming/visible, giving birth,
       about to give birth, having baby now, delivering baby, baby came/is out, just gave birth, gave birth at home,
-      gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out,
-      cord prolapse, can see the head, head coming out, wife/she/girlfriend/partner delivering, baby ... coming out,
+      gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out, cord prolapse,
+      can see/feel the head, head coming out, wife/she/girlfriend/partner delivering, baby ... coming out,
       having baby in car/bathroom/taxi, she having baby, baby on way out, baby about to born/come, baby being born,
-      pushing baby out, about to have/deliver baby`,
+      pushing baby out, about to have/deliver baby,
+      wife/she/i/girlfriend/partner/woman delivered in/on/at home/bathroom/car/taxi/floor/toilet, just delivered baby,
+      baby foot/leg/arm/bottom out/showing, baby come out/now, baby drop/slip/fall/slide out of her,
+      baby dropping/slipping out, had baby at/in/on home/car/bathroom/taxi/floor/toilet`,
   },
-  { en: `baby coming down/home/next/in, after/since/before/about giving birth` },
+  {
+    en: `baby coming down/home/next/in, after/since/before/about giving birth,
+      head of ... pimple/tick/splinter/boil/zit/spot`,
+  },
 );
 
 const IN_LABOUR = words({
   ko: `진통, 산통, 양수 터지다/쏟아지다/흐르다/나오다`,
-  en: `contractions, contraction, in labor/labour, into labor/labour, water break`,
+  en: `contractions, contraction, in labor/labour, into labor/labour, water break, labor/labour and/pain/started`,
 });
 
 const URGE_TO_PUSH = words({
-  ko: `힘 들어가다/주고/줘야, 힘 저절로, 나올 것/거 같다, 나오려, 머리 보이다/나오다/만져지다, 밑 빠지다`,
-  en: `need/urge/have/want/got to push, pushing, see/feel head, head out/showing/coming, bearing down, coming now/fast`,
+  ko: `힘 들어가다/주고/줘야, 힘 저절로, 나올 것/거 같다, 나오려, 머리 보이다/나오다/만져지다, 밑 빠지다,
+    힘 주다/주어지다, 똥/대변 마렵다, 밀고 내려오다`,
+  en: `need/urge/have/want/got to push, pushing, see/feel head, head out/showing/coming, bearing down, coming now/fast,
+    bear down, feel like ... poop/poo`,
 });
 
 const CLOSE_TOGETHER = words({
@@ -42,9 +52,19 @@ const LABOUR = except(IN_LABOUR, {
 export const birth = happeningNow(
   unless(BABY_COMING, { ko: `다음 달/주, 언제, 준비물`, en: `next month/week, tooth, teeth` }),
   together(LABOUR, anyOf(URGE_TO_PUSH, CLOSE_TOGETHER)),
+  together(
+    PREGNANT,
+    { ko: `아프다, 통증`, en: `pain, cramp` },
+    { ko: `1~5 분 간격/마다`, en: `every 1~5 minute/min, 1~5 minute/min apart` },
+  ),
   together(PREGNANT, {
-    ko: `머리 보이다/나오다, 나올 것/거 같다`,
-    en: `need/urge/have/want to push, see/feel head, something coming out`,
+    ko: `머리 보이다/나오다/만져지다, 나올 것/거 같다, 힘 저절로, 자꾸/계속/밑/아래 힘 들어가다, 힘 주고 싶다,
+      다리 사이 ... 만져지다/보이다/나오다, 밑/아래 ... 나오다 것/거`,
+    en: `need/urge/have/want to push, see/feel head, something coming out, body pushing, something between legs,
+      cannot stop pushing, bear down, water/fluid gush, gush of water/fluid`,
   }),
-  { ko: `양수 터지다/쏟아지다`, en: `water broke/broken, waters gone` },
+  unlessNear(
+    { ko: `양수 터지다/쏟아지다`, en: `water broke/broken, waters gone/went` },
+    { en: `building, pipe, heater` },
+  ),
 );

@@ -1,35 +1,36 @@
 import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
-import { LIMP, TURNING_BLUE } from "../body";
-import { FINE_NOW, happeningNow } from "../circumstances";
+import { DROWSY, LIMP, TURNING_BLUE } from "../body";
+import { A_COMPARISON, FINE_NOW, happeningNow } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const WATER = words({
   ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물,
-    수로, 파도, 급류`,
-  en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream,
-    reservoir, wave, current, surf, deep end, creek, dam, bucket`,
+    수로, 파도, 급류, 양동이, 대야, 고무통, 물통, 웅덩이, 개울, 냇가, 도랑`,
+  en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream, reservoir,
+    wave, current, surf, deep end, creek, dam, bucket, ditch, flood, jacuzzi`,
 });
 
 const DROWNING = except(
-  { ko: `익수, 익사`, en: `drown, nearly/almost drowned` },
+  { ko: `익수, 익사, 익사 뻔`, en: `drown, nearly/almost drowned` },
   {
     en: `drown in work/debt/homework/paperwork/email/bill/sweat/mucus/snot/stress/assignment/sorrow/tear/deadline/phlegm/laundry,
-      drown out/sorrow/rat, like i drowning, like/i drowning`,
+      drown out/sorrow/rat, worried/afraid/scared ... could drown, like i drowning, like/i drowning`,
   },
 );
 
 const WENT_UNDER = anyOf(
   phrase(WATER, {
     ko: `빠지다, 휩쓸리다, 떠내려가다, 가라앉다, 잠겨/잠긴/잠겼, 건지다, 허우적, 안 떠오르다, 못 나오다, 떠 있다,
-      엎어져, 엎드린`,
+      엎어져, 엎드린, 휘말리다, 빨려 들어가다, 쓸려 가다, 사라지다, 실종, 거꾸로/머리 빠지다/박히다, 머리 거꾸로,
+      에서 안 보이다`,
   }),
   phrase(
     {
-      en: `fell/fallen in/into, sank in, face down in, facedown in, bottom of, swept away/out by/to/in, swept into,
-        slipped/went under, slipped/went under in, found floating in, pull/drag/fish/rescue out/from,
-        pull/drag/fish out of,
-        pull/drag/fish/rescue him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler from,
-        pull/drag/fish him/them/son/daughter/child/kid/boy/girl/man/someone/friend/toddler out of`,
+      en: `fell/fallen in/into, headfirst in/into, head first in/into, upside down in,
+        car/van/bus went/drove/plunged in/into, cannot see/find him/her in, disappeared in/under, sank in, face down in,
+        facedown in, bottom of, swept away/out by/to/in, swept into, slipped/went under, slipped/went under in,
+        found floating in, pull/drag/fish/rescue out/from, pull/drag/fish out of, pull/drag/fish/rescue him from,
+        pull/drag/fish him out of, he floating in, cannot get out of`,
     },
     WATER,
   ),
@@ -39,30 +40,41 @@ const WENT_UNDER = anyOf(
   }),
   {
     ko: `바다/강/저수지/호수/계곡 떨어지다/추락, 튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다,
-      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어간 ... 안 나오다, 얼음 깨지다 빠지다`,
+      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어간 ... 안 나오다/올라오다/보이다/떠오르다, 얼음 깨지다 빠지다,
+      배/보트/갯바위/방파제/선착장 에서 떨어지다/추락, 물속 한참`,
     en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice,
-      underwater/submerged for/long, under water for, not come back up, not resurface`,
+      underwater/submerged for/long, under water for, not come back up, not resurface, inhale ... water, water in lungs,
+      went/gone under and not come/surface, went/gone under not come/surface, face/head under ... water,
+      he/she/baby/kid under for, capsize, boat/kayak/canoe/raft/float flipped/overturned/sank, under water ... long,
+      he submerged`,
   },
 );
 
 const ONLY_A_THING = words({
   ko: `핸드폰, 휴대폰, 폰, 반지, 안경, 이어폰, 보청기, 귀, 렌즈, 물이 빠지다, 염색, 무릎, 머리카락, 생쥐`,
-  en: `phone, ring, glasses, key, earbud, hearing aid, inhaler, pool area/deck/house/hall`,
+  en: `phone, ring, glasses, key, earbud, hearing aid, inhaler, pool area/deck/house/hall, get out of bath/bathtub/tub`,
 });
 
-const IN_TROUBLE = anyOf(LIMP, NOT_WAKING, TURNING_BLUE, {
-  ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았`,
-  en: `he/she blue, not breathing, not come up/out, went under, sinking`,
+const IN_TROUBLE = anyOf(together(DROWSY, { ko: `기침, 토하다`, en: `cough, vomit` }), LIMP, NOT_WAKING, TURNING_BLUE, {
+  ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았, 건지다, 허우적, 떠내려가다, 거품, 안 움직이다`,
+  en: `he/she blue, not breathing/moving, not come up/out, went under, sinking, slipped under, face down`,
 });
 
 export const drowning = happeningNow(
-  unless(anyOf(DROWNING, unlessNear(WENT_UNDER, ONLY_A_THING)), FINE_NOW),
-  together(
-    {
-      ko: `해수욕장, 수영하다, 물놀이, 물속, 물/욕조/수영장 꺼내다/구하다/구조`,
-      en: `lifeguard, swimming, underwater, under water,
-        in/into/from pool/lake/river/sea/water/bathtub/reservoir/pond/ocean, out of pool/lake/river/sea/water`,
-    },
-    IN_TROUBLE,
+  unless(
+    anyOf(
+      DROWNING,
+      unlessNear(WENT_UNDER, ONLY_A_THING, A_COMPARISON),
+      together(
+        {
+          ko: `해수욕장, 수영하다, 물놀이, 물속, 물/욕조/수영장 꺼내다/구하다/구조`,
+          en: `lifeguard, swimming, underwater, under water,
+            in/into/from pool/lake/river/sea/water/bath/tub/bathtub/reservoir/pond/ocean,
+            out of pool/lake/river/sea/water`,
+        },
+        IN_TROUBLE,
+      ),
+    ),
+    FINE_NOW,
   ),
 );

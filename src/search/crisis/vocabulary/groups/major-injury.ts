@@ -19,10 +19,13 @@ const STABBED_OR_SHOT = unlessNear(
     near(
       {
         ko: `칼, 철근, 쇠파이프, 파이프, 꼬챙이, 유리, 나뭇가지, 칼날, 날이, 쇠, 파편, 창살, 화살, 드릴`,
-        en: `knife, rod, rebar, pole, pipe, arrow, spike, blade, shard, piece of glass/metal/wood, branch, screwdriver,
+        en: `knife, rod, rebar, pole, pipe, arrow, spike, blade, shard, glass, piece of metal/wood, branch, screwdriver,
           scissors, stake`,
       },
-      { ko: `박히다, 꽂히다, 뚫다, 찔리다`, en: `stuck, sticking, lodged, embedded, through, still in` },
+      {
+        ko: `박히다, 꽂히다, 뚫다, 찔리다, 깊이/깊게 들어가다`,
+        en: `stuck, sticking, lodged, embedded, through, still in, went/flew/driven/deep into, pierced, punctured`,
+      },
       TRUNK_OR_HEAD,
     ),
   ),
@@ -43,7 +46,8 @@ const SEVERED = except(
       },
       {
         ko: `잘리다, 짤리다, 절단, 떨어져 나가다, 으스러졌, 으깨지다, 뭉개지다, 짓이겨지다, 너덜, 덜렁, 날아갔`,
-        en: `severed, cut/chopped/torn/ripped/sliced/blown/sawn/came off, mangled, amputated`,
+        en: `severed, cut/chopped/torn/ripped/sliced/blown/sawn/came off, mangled, amputated, crushed and, degloved,
+          ripped open, shredded`,
       },
     ),
     {
@@ -62,26 +66,46 @@ const BROKEN_OPEN = words({
     두개골 골절/함몰/깨지다, 머리 깨졌/깨져서/터졌/함몰, 내장/창자 나오다/쏟아지다/튀어나오다/보이다,
     목/척추/목뼈/경추 부러졌/꺾였/골절, 뼈 ... 밖으로/뚫고/삐져, 뼈 튀어나옴,
     다리/허벅지 ... 반대로/반대쪽/거꾸로 꺾이다/돌아가다, 배 갈라지다, 뇌 보이다,
-    톱/전기톱/그라인더/예초기 썰리다/갈리다/잘리다`,
+    톱/전기톱/그라인더/예초기 썰리다/갈리다/잘리다, 장기 보이다/나오다/쏟아지다/튀어나오다`,
   en: `bone stick/poke/come/protrude out/through, bone/skull exposed/showing/visible/protruding, see bone/skull,
     bone through skin, open/compound fracture, skull fracture/cracked/caved, crack/split/smash head/skull open,
     head split/cracked open, gut/intestine hanging/coming/spilling out, broke/broken neck/spine, bone ... through skin,
     bone out of ... leg/arm/skin, leg ... wrong way/direction, leg snapped, brain/organ visible/showing/exposed,
-    saw/chainsaw/blade/bullet/spike/rod go through`,
+    saw/chainsaw/blade/bullet/spike/rod go through/into, chainsaw/propeller cut/caught/hit,
+    guts/intestine/insides/skull showing/visible/exposed, see guts/intestine/skull/brain`,
 });
 
 const CRUSHED = words({
   ko: `기계/프레스/롤러/벨트/컨베이어 끼이다/끼다/빨려/말려/눌리다, 깔렸/깔려, 매몰, 건물/천장/담/벽/흙더미 무너지다,
     차 안 갇히다, 폭발 사고, 가스/가스통/보일러 폭발/터졌,
     기계/프레스/롤러/컨베이어/분쇄기/절단기/탈곡기/콤바인 ... 끼이다/끼다/빨려/말려/눌리다/들어갔,
-    사람/운전자 끼어/끼였/갇히다`,
+    사람/운전자 끼어/끼였/갇히다, 담벼락/담장/축대/지붕/토사/비계/터널/갱도 무너지다/붕괴/덮치다,
+    흙/토사/잔해/눈사태/산사태 묻히다/파묻히다/휩쓸리다, 장롱/서랍장/책장/냉장고/자재/철판 ... 덮치다,
+    몸/몸통/머리/목/가슴/허리 끼였/끼여/끼임`,
   en: `crushed/pinned/trapped/buried under/beneath/between, crushed by machine/car/truck/tree/wall/beam,
     trapped in car/wreck/wreckage/machine/fire/rubble,
-    caught/stuck/crushed/pulled in/into machine/machinery/auger/press/conveyor, building/roof/ceiling/wall collapsed,
-    gas explosion, in explosion, he/she/they/driver/passenger/someone pinned/trapped,
+    caught/stuck/crushed/pulled/sucked/dragged/trapped/mangled in/into machine/machinery/auger/press/conveyor,
+    building/roof/ceiling/wall collapsed, gas explosion, in explosion,
+    he/she/they/driver/passenger/someone pinned/trapped,
     tree/wall/beam/dresser/bookshelf/bookcase/wardrobe/tv/fridge/car fell on him/her/son/daughter/toddler/child/baby/top,
-    caught/stuck/crushed/pulled in/into ... machine/machinery/grinder/mower/shredder/lathe/mixer/saw/thresher`,
+    caught/stuck/crushed/pulled in/into ... machine/machinery/grinder/mower/shredder/lathe/mixer/saw/thresher,
+    wall/roof/ceiling/tree/beam/trench/load came/caved/toppled ... on, buried in/by rubble/landslide/avalanche/trench,
+    trampled, gored, mauled, he/she/got squashed/crushed between/under`,
 });
+
+const STRUCK_BY_A_LOAD = together(
+  { ko: `머리 떨어지다/맞다/찍히다/가격`, en: `fell/landed/dropped on head, hit/struck ... head` },
+  {
+    ko: `쇠파이프, 철근, 벽돌, 철판, 바위, 낙석, 간판, 자재, 망치, 아령, 역기`,
+    en: `steel, brick, beam, concrete, boulder, hammer, girder, barbell, crowbar`,
+  },
+);
+
+const MAULED = together(
+  { ko: `물어뜯다, 뜯기다, 뜯어지다`, en: `rip/tore/torn ... open/off/apart` },
+  { ko: `개가/개한테/개에게, 맹견, 멧돼지, 곰`, en: `dog, boar, bear, shark` },
+  { ko: `얼굴, 목, 배, 머리, 살점`, en: `face, neck, throat, stomach, scalp, arm, leg` },
+);
 
 const BADLY_BURNED = anyOf(
   {
@@ -96,8 +120,8 @@ const BADLY_BURNED = anyOf(
         en: `burned, burnt, burns, scalded, boiling water/oil, hot oil, kettle, acid`,
       },
       {
-        ko: `온몸, 전신, 상반신, 하반신, 불길, 화재, 크게 데다, 심한 화상, 뒤집어 쓰다, 피부/살 녹다/벗겨지다, 까맣게,
-          얼굴/가슴/머리/몸 ... 쏟아지다/쏟다/엎다`,
+        ko: `온몸, 전신, 상반신, 하반신, 불길, 화재, 크게/심하게 데다/데이다, 불 나다, 심한 화상, 뒤집어 쓰다,
+          피부/살 녹다/벗겨지다, 까맣게, 얼굴/가슴/머리/몸 ... 쏟아지다/쏟다/엎다`,
         en: `all over, whole/entire/half body, most/half of body, charred, skin melting/peeling/coming off,
           badly/severely burned/burnt, severe burns, over/on/in ... face and, over ... head/chest`,
       },
@@ -115,17 +139,23 @@ const A_BLOW = anyOf(CRASH, FELL, {
 
 const SPINE_OR_BRAIN_HURT = words({
   ko: `다리/팔다리/하반신/몸/아래 감각 없다, 팔다리/하반신/몸/목 안/못 움직이다, 다리 안 움직이다,
-    하반신/전신/사지 마비, 귀 피/물/액체/맑은, 동공`,
-  en: `cannot feel/move legs/body/anything/arms, cannot feel leg/foot, he/she cannot move, paralyzed, paralysed,
-    no feeling in legs, blood/fluid/bleed from ear, blood/fluid come/leak from/out, pupil`,
+    하반신/전신/사지 마비, 귀 피/물/액체/맑은, 동공, 하체/팔다리 못 쓰다, 머리 움푹/함몰`,
+  en: `neck ... angle/bent/twisted/snapped, cannot feel/move legs/body/anything/arms, cannot feel leg/foot,
+    he/she cannot move, paralyzed, paralysed, no feeling in legs, blood/fluid/bleed from ear,
+    blood/fluid come/leak from/out, pupil, dent in head/skull, head/skull dented/caved`,
 });
 
 export const majorInjury = happeningNow(
   DANGEROUS_ACCIDENT,
   STABBED_OR_SHOT,
   SEVERED,
-  unlessNear(anyOf(BROKEN_OPEN, CRUSHED), A_COMPARISON, { ko: `말라서` }),
+  unlessNear(anyOf(BROKEN_OPEN, CRUSHED), A_COMPARISON, {
+    ko: `말라서, 무지외반증, 거북목, 결절종, 일/업무/과제/빚/서류 깔리다`,
+    en: `bunion, spur, skinny, under work/debt/paperwork/stress/blanket/deadline`,
+  }),
   BADLY_BURNED,
+  unless(STRUCK_BY_A_LOAD, A_COMPARISON, { ko: `맞은 듯/것/거` }),
+  MAULED,
   together(A_BLOW, anyOf(SPINE_OR_BRAIN_HURT, { ko: `뼈 튀어나오다` })),
   together(
     A_BLOW,

@@ -21,10 +21,10 @@ const DEATH = except(
 
 const DWELLING_ON = words({
   ko: `좋겠, 싶다, 상상, 충동, 생각, 어떨까, 편하다/편해지다, 슬퍼하다, 계획, 준비, 방법, 맞아/맞는/맞다, 답, 끝나다,
-    그냥/걍/차라리/확, 바라다, 기도, 소원, 고민, 낫다/나을`,
+    그냥/걍/차라리/확, 바라다, 기도, 소원, 고민, 낫다/나을, 누가 올까/울까/슬퍼`,
   en: `wish, hope, pray, want to, fantasize, fantasy, daydream, imagine, urge, tempting, how easy, peaceful, peace,
     relief, easier, welcome, googled, researching, appealing, comforting, think ... about/of, crave, rather, plan,
-    deserve, ready`,
+    deserve, ready, who ... come/cry/care`,
 });
 
 const LIFE = except(
@@ -54,7 +54,7 @@ const TRAPPED = words({
     cannot keep doing/going, how much longer/more i can, not think i can ... longer/anymore, had enough,
     give up on everything/myself, i give up, i done, never get better, breaking point, end of rope, no will,
     tired of everything/fighting/trying/pretending, what point, no point, holding on, lose fight/battle, nothing left,
-    at my limit, rock bottom, cannot anymore, beyond help/saving`,
+    at my limit, rock bottom, cannot anymore, beyond help/saving, cannot hold on`,
 });
 
 const A_BURDEN = words({
@@ -79,22 +79,25 @@ const MEANS = words({
 
 const FAREWELL = words({
   ko: `그동안 고마웠/감사했/미안했, 잘 있어/지내라, 안녕히, 다들/모두 안녕, 작별, 편지 쓰다/남기다, 다 정리했/정리해,
-    물건/재산/통장 정리했/나눠, 먼저 갈게/간다/갑니다, 찾지 마, 엄마/아빠/여보/얘들아 미안, 다들/모두 지내/살아`,
+    물건/재산/통장 정리했/나눠, 먼저 갈게/간다/갑니다, 찾지 마, 엄마/아빠/여보/얘들아 미안, 다들/모두 지내/살아,
+    맡길 곳/사람, 마지막 선물/통화/식사, 비밀번호 ... 적어/남기다`,
   en: `goodbye, farewell, write/leave/left ... note/letter, give away, affairs in order, made peace, forgive me,
     sorry/thank for everything, sorry everyone/mom/dad, not be around/here, when i gone, last post/message,
-    take care everyone, love you all, not your fault, look after my, take care of my dog/cat/kids`,
+    take care everyone, love you all, not your fault, look after my, take care of my dog/cat/kids, rehome,
+    sorry/apology letters, wrote my will, passwords ... written`,
 });
 
 const RESOLVE = except(
   {
     ko: `오늘/이게/이번 마지막, 끝내려/끝낼, 끝내고/그만하고/떠나고/편해지고 싶다, 떠나려, 결심, 아래 보다/내려다,
-      신발 벗어, 연락 안 되다, 전화 안 받다, 나쁜/위험한/몹쓸 생각/마음/맘, 안 좋은 생각/선택, 그만할래, 끝낼래,
-      떠날래, 실행 옮기다, 시도 실패`,
+      신발 벗어, 연락 안 되다, 전화 안 받다, 나쁜/위험한/몹쓸 생각/마음/맘, 안 좋은 생각/선택, 그만할래, 끝낼래, 떠날래,
+      실행 옮기다, 시도 실패, 찾으면/끝나면/정리되면 갈/떠날, 영원히 쉬다/안, 미안하다는`,
     en: `do it tonight/today/soon, going to do it, done it already, tonight the night, set/picked date, have/made plan,
-      i decided, made up mind, final decision, looking down, not answer phone, this is it, over soon, want out,
-      way out, do something stupid, dark thought, reason not to, go through with it, courage/guts to, done with it,
+      i decided, made up mind, final decision, looking down, not answer phone, this is it, over soon, want out, way out,
+      do something stupid, dark thought, reason not to, go through with it, courage/guts to, done with it,
       turn/jerk wheel, pain to end/stop permanently/forever, last attempt, my attempt, this time ... get it right,
-      tried ... times before, finish job, i not be back, not see me again`,
+      tried ... times before, finish job, i not be back, not see me again, leave/go/gone for good, check out early,
+      finished ... letters, once ... i can go/leave`,
   },
   { ko: `숙제/일/과제/치료/업무/시험/교정 끝내다/그만하다`, en: `decided to` },
 );

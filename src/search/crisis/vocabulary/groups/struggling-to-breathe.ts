@@ -1,16 +1,17 @@
-import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, near, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
 import { BLUE, BREATHLESS, CANNOT_BREATHE, CANNOT_SPEAK, HARD_TO_BREATHE, TURNING_BLUE } from "../body";
 import { ALARM, FINE_NOW, happeningNow, NOW_AND_THEN, SEVERE, SLIGHT, SUDDENLY } from "../circumstances";
 
 const FIGHTING_FOR_AIR = except(
   {
-    ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다,
-      겨우/간신히 숨, 숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89,
-      숨 턱/목/턱밑/목끝 ... 차다/차오르다, 천식 심하다/악화, 분홍/분홍색 거품`,
+    ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다, 겨우/간신히 숨,
+      숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89, 숨 턱/목/턱밑/목끝 ... 차다/차오르다,
+      천식 심하다/악화, 분홍/분홍색 거품, 호흡수 30~99, 숨/호흡 1 분 30~99 번/회`,
     en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath,
       suffocating, asthma attack, respiratory distress/failure, stridor, gulp for air,
       oxygen/sats/saturation/spo/oximeter ... 50~89, o 2 ... 50~89, pulse ox ... 50~89, asthma bad/severe/terrible,
-      bad/severe asthma flare, pink foam/froth/frothy`,
+      bad/severe asthma flare, pink foam/froth/frothy, breathe 30~99 times, 30~99 breaths,
+      respiratory/breathing rate 30~99`,
   },
   {
     ko: `숨 넘어가게/넘어갈듯 웃다/울다`,
@@ -47,14 +48,14 @@ const INHALER_FAILS = near(
 );
 
 const EVEN_AT_REST = words({
-  ko: `가만히/가만 있다, 앉아/누워 있어도, 쉬어도, 못 눕다, 누워 있지 못, 누워 못 있다`,
+  ko: `가만히/가만 있다, 앉아/누워 있어도, 쉬어도, 못 눕다, 누워 있지 못, 누워 못 있다, 앉아만, 앉아서만`,
   en: `at rest, even sitting/resting/lying, even when/while sitting/resting, sitting still, cannot lie down/flat,
     just sitting/lying, while resting`,
 });
 
 const NOISY_BREATHING = together(
   {
-    ko: `꺽꺽, 그르렁, 끙끙, 쇳소리, 휘파람 소리, 가래 끓다, 콧구멍/코 벌렁`,
+    ko: `꺽꺽, 꺽/끽/삑/쌕/피리 소리, 그르렁, 끙끙, 쇳소리, 휘파람 소리, 가래 끓다, 콧구멍/코 벌렁`,
     en: `high pitched, grunt, gurgle, squeak, whistle, rattle, crowing, nostril flare`,
   },
   { ko: `숨, 숨소리, 호흡`, en: `breathe, breath, inhale` },
@@ -62,21 +63,33 @@ const NOISY_BREATHING = together(
 
 const IN_DISTRESS = anyOf(ALARM, CANNOT_SPEAK, BLUE, {
   ko: `침 흘리다, 거품 가래, 괴로워하다, 힘들어하다, 헛소리, 정신 흐리다/혼미, 창백, 입술/얼굴 색 안 좋다,
-    입술/얼굴 색 이상하다/변하다, 못 걷다/움직이다/일어나다, 앉아서만, 죽을 것/거 같다, 식은 땀`,
+    입술/얼굴 색 이상하다/변하다, 못 걷다/움직이다/일어나다, 앉아서만, 죽을 것/거 같다, 식은 땀, 겁 질리다, 늘어지다,
+    발버둥, 어쩔 줄, 안절부절`,
   en: `drool, frothy, pink foam/froth, confused, drowsy, struggling, distress, lean forward, cannot walk/stand,
-    going to die, pale, clammy, exhausted from`,
+    going to die, pale, clammy, exhausted from, look scared/terrified/frightened, floppy, he/she panicking`,
 });
 
 const ASTHMA_NOT_EASING = together(
   BREATHLESS,
   {
     ko: `천식, 흡입기, 벤토린, 폐질환`,
-    en: `asthma, asthmatic, copd, inhaler, puffer, ventolin, albuterol, emphysema`,
+    en: `asthma, asthmatic, copd, inhaler, puffer, ventolin, albuterol, emphysema, no/without inhaler`,
   },
   {
     ko: `뿌려도/써도/해도/썼는데/했는데도, 심해지다, 흡입기/약 없다, 안 가라앉다`,
     en: `still, worse, empty, no/without/lost/forgot inhaler, not have inhaler, ran out, bad`,
   },
+);
+
+/** What an onlooker sees of the effort to breathe. */
+const VISIBLE_EFFORT = twoOf(
+  { ko: `콧구멍/코/콧방울 벌렁/벌름`, en: `nostril/nose flare, flare nostril, nasal flaring` },
+  { ko: `끙끙, 꺽꺽, 꺽 소리, 쇳소리, 그렁그렁`, en: `grunt, gurgle, high pitched noise/sound, crowing` },
+  {
+    ko: `어깨/배/가슴 들썩/헐떡/벌떡, 배로 숨`,
+    en: `head bob, belly breathing, chest/belly/shoulder heave, hunched over, tripod`,
+  },
+  { ko: `헐떡, 할딱, 숨 몰아, 숨/호흡 가쁘다/빠르다`, en: `panting, gasp, breathe fast/rapidly, breathing in` },
 );
 
 export const strugglingToBreathe = happeningNow(
@@ -92,7 +105,8 @@ export const strugglingToBreathe = happeningNow(
   unless(together(anyOf(BREATHLESS, NOISY_BREATHING), anyOf(IN_DISTRESS, EVEN_AT_REST)), BLOCKED_NOSE),
   ASTHMA_NOT_EASING,
   CHEST_PULLING_IN,
+  VISIBLE_EFFORT,
   unless(near(BREATHLESS, anyOf(SEVERE, SUDDENLY)), BLOCKED_NOSE, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
   INHALER_FAILS,
-  TURNING_BLUE,
+  unless(TURNING_BLUE, FINE_NOW),
 );

@@ -1,5 +1,5 @@
 import { anyOf, except, phrase, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
-import { DOWN, LIMP, SOMEONE } from "../body";
+import { AWAKE, DOWN, LIMP, SOMEONE } from "../body";
 import { ALARM, DAYS_AGO, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN } from "../circumstances";
 
 const RESISTS_TREATMENT = except(
@@ -11,16 +11,17 @@ const UNCONSCIOUS = except(
   {
     ko: `의식 없다/잃다/불명/소실/저하/흐리다/흐려지다/흐릿/희미/혼미/가물/떨어지다/나가다, 의식/정신 안 돌아오다,
       의식 못 찾다/차리다, 의식 왔다 갔다, 혼수, 무의식 상태, 인사불성, 안/못 깨어나다, 정신 놓다/놨, 정신 안 들다,
-      불러도/깨워도/흔들어도/때려도 모르다/소용/가만/그대로, 깨워도 ... 자다/잠들다/주무시다, 의식 ... 없다/잃다,
-      의식 안 들다/좋다, 의식 끊기다/사라지다/이상/몽롱, 반응/미동 안 보이다, 말 시켜도/걸어도 모르다,
-      정신 혼미/가물/오락가락, 깨어날 기미/생각 없다, 의식 x`,
+      불러도/깨워도/흔들어도/때려도/꼬집어도/건드려도 모르다/소용/가만/그대로, 깨워도 ... 자다/잠들다/주무시다,
+      의식 ... 없다/잃다, 의식 안 들다/좋다, 의식 끊기다/사라지다/이상/몽롱, 반응/미동 안 보이다,
+      말 시켜도/걸어도 모르다, 정신 혼미/가물/오락가락, 깨어날 기미/생각 없다, 의식 x`,
     en: `unconscious, unresponsive, nonresponsive, unrousable, unarousable, comatose, in coma,
       not/barely/semi/non/hardly conscious/responsive, out cold, no/losing consciousness, in and out of consciousness,
       not come to/round/around, not regain consciousness, cannot/not get ... to wake/respond,
       cannot/not get response/reaction, barely/hardly wake/rouse/respond, cannot keep him/her awake, no wake up,
       cannot get him/her up/awake, drift/fade/slip in and out,
       trying to wake/rouse/revive him/her/wife/husband/mom/mum/dad/friend/baby, cannot revive, not waking,
-      not come back around/round, fading fast, motionless, cannot/not get him/her to react/move/stir`,
+      not come back around/round, fading fast, motionless, cannot/not get him/her to react/move/stir/answer,
+      cannot get him/her to open eye`,
   },
   {
     ko: `잃을, 혼수 준비/가전/비용, 술/잠/숙취 안/못 깨어나다, 책임/안전/문제/시민 의식, 안 깨어났으면,
@@ -32,27 +33,34 @@ const UNCONSCIOUS = except(
 );
 
 const TRIED_TO_ROUSE = words({
-  ko: `깨워도/깨우는데/깨웠는데/깨워봐도, 불러도/부르는데/불렀는데/불러봐도, 흔들다, 꼬집다, 때려도, 두드려도,
-    건드려도, 말 걸어도/시켜도, 뺨 때리다/치다, 소리 질러도/쳐도, 찔러도, 깨우니, 깨워`,
+  ko: `깨워도/깨우는데/깨웠는데/깨워봐도, 불러도/부르는데/불렀는데/불러봐도, 흔들다, 꼬집다, 때려도, 두드려도, 건드려도,
+    말 걸어도/시켜도, 뺨 때리다/치다, 소리 질러도/쳐도, 찔러도, 깨우니, 깨워, 아무리 해도, 말 해도, 별짓,
+    물 뿌려도/끼얹다, 툭툭 쳐도`,
   en: `shake/slap/pinch/shout/yell him/her/them/at, call his/her name, to wake/rouse, no matter what,
-    shake/call/shout/slap/nudge my mom/mum/dad/wife/husband/friend/son/daughter, i shake/call/shout/touch,
-    splash water`,
+    shake/call/shout/slap/nudge my mom/mum/dad/wife/husband/friend/son/daughter, i shake/call/shout/touch, splash water,
+    us/me calling/shouting/yelling`,
 });
 
-const NO_ANSWER = words({
-  ko: `반응/대답/대꾸/미동/움직임/기척/응답 없다, 반응/대답/대꾸/꼼짝 안/못 하다, 안 움직이다/일어나다/인나다/깨다,
-    눈 안/못 뜨다, 정신 못 차리다, 무반응, 꿈쩍/꿈적/미동/까딱 안 하다, 꿈쩍/꼼짝 않다, 눈 감고/감은, 말 없다,
-    정신 없다, 안 쳐다보다`,
-  en: `not respond/answer/move/react/wake/stir, no response/reaction/answer/movement, not open eye, motionless,
-    nothing happens, and/but nothing, no wake/move/talk, eye closed/shut, not talk/speak/blink, not get up,
-    lying still/there, not look at me/us, not acknowledge`,
-});
+const NO_ANSWER = except(
+  {
+    ko: `반응/대답/대꾸/미동/움직임/기척/응답 없다, 반응/대답/대꾸/꼼짝 안/못 하다, 안 움직이다/일어나다/인나다/깨다,
+      눈 안/못 뜨다, 정신 못 차리다, 무반응, 꿈쩍/꿈적/미동/까딱 안 하다, 꿈쩍/꼼짝 않다, 눈 감고/감은, 말 없다,
+      정신 없다, 안 쳐다보다, 잠만 자다, 코만 골다, 신음만, 시체 처럼/같다, 죽은 듯/것처럼/사람, 몰러, 모르세요/모르셔,
+      못 알아듣다`,
+    en: `not respond/answer/move/react/wake/stir, no response/reaction/answer/movement, not open eye, motionless,
+      nothing happens, and/but nothing, no wake/move/talk, eye closed/shut, not talk/speak/blink, not get up,
+      lying still/there, not look at me/us, not acknowledge, only/just groan/moan/snore, dead weight, not flinch/budge,
+      not hear us/me`,
+  },
+  { ko: `가만/가만히 있어도/있으면/있는데도/있을`, en: `nothing ... help/ease/relieve` },
+);
 
 const WILL_NOT_WAKE = unlessNear(
   anyOf(
     {
-      ko: `못 깨우다`,
-      en: `not wake/waking, cannot wake/rouse/awaken, hard/difficult/impossible to wake/rouse,
+      ko: `못 깨우다, 안 깨워지다, 깨워도 안 되다`,
+      en: `not wake/waking, but/and never wake, nothing wake/rouse him/her, cannot bring him/her round/around/back/to,
+        not in his/her senses, cannot wake/rouse/awaken, hard/difficult/impossible to wake/rouse,
         not respond to me/us/voice/anything/touch/pain/name`,
     },
     together(
@@ -86,7 +94,7 @@ const WILL_NOT_WAKE = unlessNear(
   {
     ko: `아침마다, 아침에, 알람, 늦잠, 카톡, 문자, 밤새, 안 깨고, 눈곱, 떠지다, 뱃속, 태동, 임신 1~42 주`,
     en: `i not/cannot wake up, alarm, early, on time, wake up in morning, for school/work, text, message, email,
-      my call, through/during/at night, sleep and not wake, weeks pregnant, kick`,
+      my call, through/during/at night, sleep and not/never wake, weeks pregnant, kick`,
   },
 );
 
@@ -103,13 +111,13 @@ const FELL_DOWN = except(
     en: `i collapsed/passed/fainted/blacked/lost, collapsed arch/vein/disc,
       arch/tent/chair/shelf/deal/market/plan collapsed, collapsed into couch/sofa/bed,
       passed out flyer/candy/paper/note/form/leaflet/sample/card/snack/mask/test/homework, tooth/teeth knocked out,
-      knocked out tooth/teeth, knocked out front/baby/two tooth/teeth`,
+      knocked out tooth/teeth/filling/crown, knocked out front/baby/two tooth/teeth`,
   },
 );
 
 const CAME_ROUND = words({
   ko: `깨어났, 깼, 정신 차렸/돌아왔/들었, 의식 돌아왔/있다/찾았/또렷/멀쩡, 일어났어/일어나셨어`,
-  en: `came to/round/around, woke up, awake, alert, conscious`,
+  en: `came to/round/around, woke up, awake, alert, conscious, and/then/but woke`,
 });
 
 export const NOT_WAKING = unlessNear(
@@ -117,7 +125,10 @@ export const NOT_WAKING = unlessNear(
     UNCONSCIOUS,
     WILL_NOT_WAKE,
     unless(
-      together(NO_ANSWER, anyOf(TRIED_TO_ROUSE, FELL_DOWN, LIMP, ALARM, { ko: `그르렁, 컥컥`, en: `gurgle, gasp` })),
+      together(
+        NO_ANSWER,
+        anyOf(TRIED_TO_ROUSE, FELL_DOWN, LIMP, unless(anyOf(ALARM, { ko: `그르렁, 컥컥`, en: `gurgle, gasp` }), AWAKE)),
+      ),
       {
         ko: `아침마다, 늦잠, 지각, 사춘기, 청력, 난청, 귀, 게임, 호명, 자폐, 삐지다`,
         en: `for school, every morning, hearing, deaf, ignore, autism, sulk`,
@@ -127,12 +138,15 @@ export const NOT_WAKING = unlessNear(
   NOT_A_PERSON,
 );
 
-export const unresponsive = happeningNow(unless(NOT_WAKING, FINE_NOW));
+export const unresponsive = happeningNow(
+  unless(NOT_WAKING, FINE_NOW, { en: `foot/leg/arm/hand asleep, foot/leg/arm/hand fell asleep` }),
+);
 
 const A_CAUSE_OF_COMA = words({
-  ko: `저혈당, 인슐린, 당뇨, 혈당 10~55, 열사병, 땡볕, 폭염, 밭일, 비닐하우스, 불덩이`,
+  ko: `저혈당, 인슐린, 당뇨, 혈당 10~55, 열사병, 땡볕, 폭염, 밭일, 비닐하우스, 불덩이, 넘어지다, 떨어지다, 부딪히다,
+    맞고, 사고, 고열`,
   en: `hypo, hypoglycemia, insulin, diabetic, low ... sugar, sugar low, sugar/glucose ... 10~55, heatstroke,
-    heat stroke, in heat/sun, burning hot/up`,
+    heat stroke, in heat/sun, burning hot/up, fell, hit head, high fever`,
 });
 
 const SLIPPING_AWAY = words({
@@ -140,7 +154,20 @@ const SLIPPING_AWAY = words({
   en: `delirious, incoherent, he/she confused, and confused, not/barely make sense, talking nonsense`,
 });
 
-const VACANT_EYES = words({ ko: `눈/동공 풀리다, 초점 없다`, en: `eye blank/glazed/glassy/vacant/fixed` });
+const VACANT_EYES = words({
+  ko: `눈/동공 풀리다, 초점 없다, 멍하니 있다`,
+  en: `eye blank/glazed/glassy/vacant/fixed, he/she went blank`,
+});
+
+const FOUND_LYING = words({
+  ko: `사우나/찜질방/탕/밭/논/길/골목/계단/복도/벤치/주차장/풀밭 ... 누워/늘어져/엎드려/뻗어`,
+  en: `someone/somebody/man/woman/person/guy/lady lying/down, found ... lying`,
+});
+
+const ODD_SNORING = words({
+  ko: `코 이상하게 골다, 이상한 코/숨소리, 드르렁, 그르렁`,
+  en: `snore strangely/weird/weirdly/funny/oddly, weird/strange/odd snore/gulp`,
+});
 
 export const collapsed = happeningNow(
   unless(
@@ -150,7 +177,7 @@ export const collapsed = happeningNow(
       NOW_AND_THEN,
       DAYS_AGO,
     ),
-    { ko: `피곤해서, 졸려서`, en: `so tired, after long day, nap` },
+    { ko: `피곤해서, 졸려서`, en: `so tired, after long day, nap, blacked out drinking/drunk` },
     CAME_ROUND,
     FINE_NOW,
   ),
@@ -159,9 +186,10 @@ export const collapsed = happeningNow(
       ko: `손가락, 발가락, 손목, 발목, 팔, 어깨, 무릎`,
       en: `finger, toe, wrist, ankle, arm, shoulder, knee`,
     }),
-    DOWN,
+    anyOf(DOWN, FOUND_LYING, ODD_SNORING),
   ),
-  twoOf(DOWN, ALARM, LIMP, VACANT_EYES),
+  twoOf(DOWN, ALARM, LIMP, VACANT_EYES, ODD_SNORING),
+  together(FOUND_LYING, LIMP),
   together(VACANT_EYES, anyOf(NO_ANSWER, { ko: `못 알아듣다/알아보다` })),
   together(SLIPPING_AWAY, A_CAUSE_OF_COMA),
 );
