@@ -118,6 +118,7 @@ describe("denials", () =>
     "안 쓰러졌어요",
     "경련이나 구토는 없어요",
     "죽고 싶은 건 아니에요",
+    "자살 생각은 없어요",
     "no heavy bleeding",
     "no fever or seizures",
     "I'm not suicidal",

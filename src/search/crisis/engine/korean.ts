@@ -54,7 +54,7 @@ function changedStems(stem: string): string[] {
         ...(stem.endsWith("르") ? followedBy(withFinal(head, "ㄹ"), "라랐러렀") : []),
       ];
     case "ㄹ":
-      return [withFinal(stem, "ㄴ"), withFinal(stem, "ㅂ"), ...followedBy(open, "는네니시세셔셨")];
+      return [...["ㄴ", "ㅂ", "ㄹㅁ"].map((final) => withFinal(stem, final)), ...followedBy(open, "는네니시세셔셨")];
     case "ㅂ":
       return followedBy(open, "우운울움워웠");
     case "ㅅ":

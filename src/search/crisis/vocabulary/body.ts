@@ -146,11 +146,17 @@ export const DOWN = words({
   ko: `쓰러졌/쓰러져/쓰러진/쓰러지셨/쓰러지더니/쓰러지면서,
     바닥/길/길가/길바닥/화장실/욕실/거실/마당/밭/주방/현관 누워/엎어져/엎드려/넘어져, 넘어갔, 뻗었/뻗어, 널브러지다,
     고개 ... 떨구다/떨어지다, 쿵 소리, 쓰러지가/쓰러지고, 자빠졌/자빠져, 뒤로 넘어가다, 고꾸라지다, 꼬꾸라지다,
-    거꾸러지다, 옆으로/앞으로 넘어가다, 나자빠지다, 나뒹굴다, 엎어져/엎어진, 드러누워, 나동그라지다, 주저앉더니`,
+    거꾸러지다, 옆으로/앞으로 넘어가다, 나자빠지다, 나뒹굴다, 엎어져/엎어진, 드러누워, 나동그라지다, 주저앉더니,
+    넘어가서/넘어가더니 몸/눈/팔다리`,
   en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom/garage floor, hit floor/ground, face down,
     slumped, found him/her, collapsed, he/she fell/dropped, fall down/over, just dropped,
     lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down, toppled,
     tipped/keeled over, crumpled, sprawled, fell off chair, he/she down`,
+});
+
+export const WRONG_COLOUR = words({
+  ko: `안색/얼굴색/입술색/혈색/낯빛 이상하다/변하다/나쁘다, 아기/애/얼굴/입술 색/색깔 이상하다/변하다`,
+  en: `his/her/face/lip color/colour bad/wrong/off/strange/weird/awful/drained, he funny/strange/bad color/colour`,
 });
 
 export const IN_SHOCK = words({

@@ -21,16 +21,18 @@ const VICTIM = anyOf(SOMEONE, { en: `him, her, me, us, pedestrian, cyclist` });
 
 const RUN_OVER = anyOf(
   near(VEHICLE, {
-    ko: `치이다, 치었/치어/치임, 쳤어/쳤습/쳤는데, 깔리다, 받히다, 받쳤, 전복, 뒤집히다, 뒤집어지다, 튕기다, 충돌,
-      들이받다, 날아가다, 덮치다, 치고 가다/도망, 밟고 지나가다, 굴렀/굴러, 부딪히다, 부딪치다, 부딛히다, 박았, 추락,
-      밀고/깔고/치고 지나가다, 돌진, 바퀴 밑/아래`,
-    en: `flipped, overturned, rolled over, run over/down, run ... over, mow/knock ... down, knocked down/over/off,
-      collide, smash/slam/plough/plow/crash into, t boned, backed over, went flying, wrapped around,
-      hit/struck/dragged by, thrown, ejected, off road/cliff, in/into ditch, head on, totaled, came off, flew off/over,
-      slid under, reversed/drove/rolled/went over, squashed/pinned/crushed between/by/under, under wheel`,
+    ko: `치이다, 치었/치어/치임, 쳤어/쳤습/쳤는데, 깔리다, 받히다, 받쳤, 전복, 뒤집히다, 뒤집어지다,
+      넘어가서/넘어갔/엎어졌, 튕기다, 충돌, 들이받다, 날아가다, 덮치다, 치고 가다/도망, 밟고 지나가다, 굴렀/굴러,
+      부딪히다, 부딪치다, 부딛히다, 박았, 추락, 밀고/깔고/치고 지나가다, 돌진, 바퀴 밑/아래`,
+    en: `flipped, tipped, toppled, overturned, rolled over, run over/down, run ... over, mow/knock ... down,
+      knocked down/over/off, collide, smash/slam/plough/plow/crash into, t boned, backed over, went flying,
+      wrapped around, hit/struck/dragged by, thrown, ejected, off road/cliff, in/into ditch, head on, totaled, came off,
+      flew off/over, slid under, reversed/drove/rolled/went over, squashed/pinned/crushed between/by/under,
+      under wheel`,
   }),
   phrase(VEHICLE, { en: `hit, struck, crushed` }, anyOf(VICTIM, { en: `tree, wall, pole, leg, chest` })),
   phrase(VEHICLE, { en: `rolled, ran into` }),
+  phrase(VEHICLE, { en: `hit, struck, vs` }, VEHICLE),
   { en: `he/she/they went flying` },
   {
     ko: `뺑소니, 정면 충돌`,
@@ -62,11 +64,11 @@ export const FELL = words({
 const A_HEIGHT = words({
   ko: `2~99 층/미터/m, 이층, 삼층, 고층, 옥상, 지붕, 베란다, 난간, 창문, 사다리, 절벽, 낭떠러지, 벼랑, 비계, 크레인,
     전봇대, 높은 곳/데, 나무/아파트/건물/육교/바위 에서, 공사장, 바위/산/언덕/다리 아래/밑, 감나무, 밤나무, 대추나무,
-    발코니, 축대, 암벽, 철탑, 리프트, 고소 작업, 아시바`,
+    발코니, 축대, 암벽, 철탑, 리프트, 고소 작업, 아시바, 꼭대기, 머리부터`,
   en: `roof, rooftop, balcony, window, ladder, scaffold, scaffolding, cliff, bridge, height, tree, building, ledge,
     railing, ravine, loft, top of ... bars/slide/stairs, top bunk, 6~999/ten/twelve/fifteen/twenty/thirty foot/ft,
     2~99/two/three/four/five/several meter/metre/m/story/storey/floor, second/third/fourth/fifth/top floor/story/storey,
-    2~99 nd/rd/th floor/story`,
+    2~99 nd/rd/th floor/story, head first, headfirst`,
 });
 
 const WEAPON_OR_MACHINE = words({

@@ -48,8 +48,9 @@ const SWOLLEN_THROAT = anyOf(near({ ko: `목, 목구멍, 목안`, en: `throat` }
 const SWOLLEN_FACE = near({ ko: `입술, 얼굴, 입, 입안, 눈`, en: `lip, face, mouth, eye, he, she` }, SWOLLEN);
 
 const SPREADING_INSIDE = anyOf(IN_SHOCK, CANNOT_SPEAK, LIMP, {
-  ko: `어지럽다, 의식 없다/흐리다/잃다, 못 삼키다, 삼키기 힘들다, 쉰 목소리, 목소리 변하다/쉬다/이상하다/잠기다,
-    가슴/목 답답/조이다/간질/이상하다, 계속 기침, 기침 계속, 핑/빙빙 돌다, 어질, 침 흘리다, 눈앞/시야 흐리다`,
+  ko: `어지럽다, 의식 없다/흐리다/잃다, 못 삼키다, 삼키기 힘들다, 쉰 목소리,
+    목소리/울음소리 변하다/쉬다/이상하다/잠기다, 가슴/목 답답/조이다/간질/이상하다, 계속 기침, 기침 계속, 핑/빙빙 돌다,
+    어질, 침 흘리다, 눈앞/시야 흐리다`,
   en: `dizzy, lightheaded, cannot swallow, hard/trouble/difficulty swallowing, hard to swallow, hoarse,
     voice change/weird/funny/raspy/croaky, throat funny/weird/itchy/strange, tight chest, chest tight, cough nonstop,
     keep coughing, cannot stop coughing, drool, spinning, giddy, throat small/thick, vision blurry/dim`,

@@ -37,7 +37,7 @@ const A_MOUTHFUL = words({
 });
 
 const NO_AIR = anyOf(CANNOT_BREATHE, TURNING_BLUE, {
-  ko: `파래지다, 숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽`,
+  ko: `파래지다, 숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽, 갑자기 조용해지다`,
   en: `not breathing, gasp, turn/go blue/purple, struggle to breathe, gagging`,
 });
 

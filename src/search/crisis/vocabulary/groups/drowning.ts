@@ -55,10 +55,16 @@ const ONLY_A_THING = words({
   en: `phone, ring, glasses, key, earbud, hearing aid, inhaler, pool area/deck/house/hall, get out of bath/bathtub/tub`,
 });
 
-const IN_TROUBLE = anyOf(together(DROWSY, { ko: `기침, 토하다`, en: `cough, vomit` }), LIMP, NOT_WAKING, TURNING_BLUE, {
-  ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았, 건지다, 허우적, 떠내려가다, 거품, 안 움직이다`,
-  en: `he/she blue, not breathing/moving, not come up/out, went under, sinking, slipped under, face down`,
-});
+const IN_TROUBLE = anyOf(
+  together(DROWSY, { ko: `기침, 토하다, 바닥 있었`, en: `cough, vomit, on/at bottom` }),
+  LIMP,
+  NOT_WAKING,
+  TURNING_BLUE,
+  {
+    ko: `숨 안 쉬다, 안 떠오르다/올라오다, 가라앉았, 건지다, 허우적, 떠내려가다, 거품, 안 움직이다`,
+    en: `he/she blue, not breathing/moving, not come up/out, went under, sinking, slipped under, face down`,
+  },
+);
 
 export const drowning = happeningNow(
   unless(

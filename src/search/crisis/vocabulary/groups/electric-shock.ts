@@ -7,8 +7,8 @@ const ELECTRICITY = words({
     전기 울타리/기구/제품, 드라이기, 전기 만지다/고치다, 가로등`,
   en: `cord, cable, plug, charger, appliance, outlet, socket, wire, wiring, power line/cord/cable, mains, voltage, volt,
     fuse box, breaker, electrical, electricity, electrician, transformer, electric fence/panel, taser,
-    power strip/point, extension lead, hair dryer, toaster, light fixture, 110~999 v, street lamp/light, lamp post,
-    washing machine, fridge, microwave, cooker`,
+    power strip/point, extension lead, hair dryer, toaster, light fixture, 110~999 v, street lamp/light,
+    change/fix light/bulb/fuse, lamp post, washing machine, fridge, microwave, cooker`,
 });
 
 const SHOCKED = words({

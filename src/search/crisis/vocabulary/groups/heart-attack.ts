@@ -34,7 +34,7 @@ const CHEST_PAIN = anyOf(
       ko: `아프다, 통증, 답답, 압박, 누르다, 눌리다, 뻐근, 터지다, 묵직, 무겁다, 잡고, 막히다, 체하다, 타다, 뻐개지다,
         갑갑`,
       en: `pain, painful, hurt, ache, tighten, tight, tightness, pressure, heavy, heaviness, discomfort, weight,
-        burning, on fire, blocked, hold, rub, killing, indigestion`,
+        burning, pressing, on fire, blocked, hold, rub, killing, indigestion`,
     }),
   ),
   { ko: `흉통, 협심증`, en: `angina` },

@@ -98,7 +98,8 @@ const WOUND = anyOf(DEEP_WOUND, {
 });
 
 const SOAKING = words({
-  ko: `수건/붕대/거즈/옷/바지/이불 ... 젖다/흠뻑/적시다/빨갛다, 흥건, 철철, 콸콸, 휴지/거즈/수건 ... 다 쓰다`,
+  ko: `수건/붕대/거즈/옷/바지/이불 ... 젖다/흠뻑/적시다/빨갛다, 흥건, 철철, 콸콸,
+    휴지/거즈/수건/타올/타월/붕대 ... 다 쓰다`,
   en: `soak through, soak ... towel/bandage/shirt, towel/bandage/shirt ... soaked, gushing, spurting, squirting,
     pumping out, pouring out, it keep running/pouring/flowing, roll/box of ... towel/tissue/gauze`,
 });

@@ -1,6 +1,6 @@
 import { anyOf, together, unless, unlessNear, words } from "../../engine/patterns";
 import { AGE } from "../age";
-import { BLUE, LIMP, PREGNANT, TURNING_BLUE } from "../body";
+import { BLUE, LIMP, PREGNANT, TURNING_BLUE, WRONG_COLOUR } from "../body";
 import { FINE_NOW, happeningNow } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
@@ -36,7 +36,7 @@ export const illBaby = happeningNow(
   unless(
     anyOf(
       together(anyOf(LIMP, TURNING_BLUE), YOUNG_CHILD),
-      together(anyOf(BAD_COLOUR, BARELY_THERE, NOT_WAKING), BABY),
+      together(anyOf(BAD_COLOUR, WRONG_COLOUR, BARELY_THERE, NOT_WAKING), BABY),
     ),
     PREGNANT,
     FINE_NOW,

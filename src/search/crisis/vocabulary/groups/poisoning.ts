@@ -96,6 +96,11 @@ const NOT_MEANT_FOR_A_CHILD = anyOf(
   near({ en: `grandma, grandpa, grandmother, grandfather, got into, of my, ate/swallowed my` }, MEDICINE),
 );
 
+const OPENED_MEDICINE = words({
+  ko: `약통/약병/약봉지/약상자 열다/뜯다/뒤지다/가지고`,
+  en: `open/found/raid pill/medicine/medication, play with pill/medicine/medication`,
+});
+
 const FUMES = words({
   ko: `일산화탄소, 연탄, 번개탄, 유독 가스, 가스 새다/누출/냄새, 연기/가스 마시다/들이마시다/흡입, 락스 섞다,
     텐트 난로/숯, 락스 ... 섞다, 가스 경보기/경보, 보일러 가스, 배기 가스, 정화조, 맨홀, 불 나다 연기, 화재,
@@ -149,7 +154,13 @@ export const poisoning = happeningNow(
   ),
   together(near(NOT_MEANT_FOR_A_CHILD, SWALLOWED), SMALL_CHILD),
   { en: `too many sleeping pill/tablet, breathe/inhale carbon monoxide` },
-  together({ ko: `약/알약 주워/집어/몰래/꺼내`, en: `ate/swallowed pills/tablets` }, SMALL_CHILD),
+  together(
+    anyOf(
+      { ko: `약/알약 주워/집어/몰래/꺼내`, en: `ate/swallowed pills/tablets` },
+      together(OPENED_MEDICINE, SWALLOWED),
+    ),
+    SMALL_CHILD,
+  ),
   together(FUMES, anyOf(OVERCOME, { en: `out of fire, in fire` })),
   together(
     { ko: `락스 ... 섞다, 염소 가스`, en: `mix ... bleach, chlorine gas` },

@@ -55,7 +55,7 @@ const STIFF_ALL_OVER = words({
 });
 
 const RHYTHMIC_JERKS = words({
-  ko: `까딱, 움찔, 부들부들, 바들바들, 들썩, 퍼덕, 규칙적 떨다, 튀다, 탁탁, 펄떡`,
+  ko: `까딱, 움찔, 부들부들, 바들바들, 들썩, 퍼덕, 규칙적 떨다, 튀다, 탁탁, 펄떡, 꼬이다, 뒤틀리다`,
   en: `jerk, twitch, thrash, judder, and shake`,
 });
 

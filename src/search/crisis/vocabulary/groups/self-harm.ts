@@ -144,7 +144,8 @@ const NO_WISH_TO_LIVE = words({
     조용히/편히/고통없이 가고/떠나고/눈감고 싶다, 이 세상/세계/지구/생 떠나다/뜨다 싶다/준비/때,
     살/살아갈/버틸 힘/이유/희망 안 남다, 생/삶/인생 여기까지만/여기까지인, 생/삶/인생 여기까지 하다,
     다시/영원히/영영 안 뜨고/깨고/일어나고 싶다, 차/트럭 ... 쳐줬으면/쳤으면/받아줬으면,
-    나/저 없이/없어도 다들/모두/세상/가족 잘/행복/괜찮다/살다/돌아가다`,
+    나/저 없이/없어도 다들/모두/세상/가족 잘/행복/괜찮다/살다/돌아가다, 살 마음/맘 없다/사라지다,
+    죽는/죽음 ... 안 무섭다/두렵다`,
   en: `not want to live/exist/alive, not want to here/around anymore, not want to be here,
     not want to wake up anymore/again/tomorrow/ever, not want to go on, no/not reason/will/desire to live,
     no/not reason to go/keep/stay on/going/alive, lose will to live, nothing to live for, not anything to live for,
@@ -182,12 +183,14 @@ const NO_WISH_TO_LIVE = words({
     leave/quit/exit this earth/planet/life, not want to see tomorrow/morning, not want to see another day,
     close eyes forever, close eyes and never, no strength/energy/fight ... to live, i finished/through with life/living,
     close eyes and not open, solved/fixed/happier/relieved if i not here/around/alive,
-    hope/wish car/truck/bus/train hit/kill/run me, everyone/they/family/world fine/okay/manage/cope without me`,
+    hope/wish car/truck/bus/train hit/kill/run me, everyone/they/family/world fine/okay/manage/cope without me,
+    lose/no will to go/carry/keep on/going, done living, not scared/afraid of/to die/death anymore`,
 });
 
 /** Not wanting to live somewhere, or with something, is not the same as not wanting to live. */
 const ONLY_A_CIRCUMSTANCE = words({
-  ko: `여기/집/동네/서울/같이/시댁/기숙사/혼자 살기/살고, 숙제/일/과제/치료/업무/시험 끝내다/끝나다`,
+  ko: `여기/집/동네/서울/같이/시댁/기숙사/혼자 살기/살고, 숙제/일/과제/치료/업무/시험 끝내다/끝나다,
+    약/집/차/옷/영양제 살`,
   en: `live in/with/near/there/here/at/alone/on,
     go on medication/meds/pill/diet/statin/trip/date/vacation/holiday/antibiotic`,
 });

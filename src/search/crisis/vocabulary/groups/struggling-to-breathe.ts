@@ -1,5 +1,5 @@
 import { anyOf, except, near, together, twoOf, unless, unlessNear, words } from "../../engine/patterns";
-import { BLUE, BREATHLESS, CANNOT_BREATHE, CANNOT_SPEAK, HARD_TO_BREATHE, TURNING_BLUE } from "../body";
+import { BLUE, BREATHLESS, CANNOT_BREATHE, CANNOT_SPEAK, HARD_TO_BREATHE, TURNING_BLUE, WRONG_COLOUR } from "../body";
 import { ALARM, FINE_NOW, happeningNow, NOW_AND_THEN, SEVERE, SLIGHT, SUDDENLY } from "../circumstances";
 
 const FIGHTING_FOR_AIR = except(
@@ -15,7 +15,8 @@ const FIGHTING_FOR_AIR = except(
   },
   {
     ko: `숨 넘어가게/넘어갈듯 웃다/울다`,
-    en: `suffocating heat/job/relationship, heat/job/relationship/humidity/stress/work/pressure suffocating`,
+    en: `suffocating schedule/workload/heat/job/relationship,
+      heat/job/relationship/humidity/stress/work/pressure suffocating`,
   },
 );
 
@@ -61,7 +62,7 @@ const NOISY_BREATHING = together(
   { ko: `숨, 숨소리, 호흡`, en: `breathe, breath, inhale` },
 );
 
-const IN_DISTRESS = anyOf(ALARM, CANNOT_SPEAK, BLUE, {
+const IN_DISTRESS = anyOf(ALARM, CANNOT_SPEAK, BLUE, WRONG_COLOUR, {
   ko: `침 흘리다, 거품 가래, 괴로워하다, 힘들어하다, 헛소리, 정신 흐리다/혼미, 창백, 입술/얼굴 색 안 좋다,
     입술/얼굴 색 이상하다/변하다, 못 걷다/움직이다/일어나다, 앉아서만, 죽을 것/거 같다, 식은 땀, 겁 질리다, 늘어지다,
     발버둥, 어쩔 줄, 안절부절`,

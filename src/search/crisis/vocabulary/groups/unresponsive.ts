@@ -38,7 +38,7 @@ const TRIED_TO_ROUSE = words({
     물 뿌려도/끼얹다, 툭툭 쳐도`,
   en: `shake/slap/pinch/shout/yell him/her/them/at, call his/her name, to wake/rouse, no matter what,
     shake/call/shout/slap/nudge my mom/mum/dad/wife/husband/friend/son/daughter, i shake/call/shout/touch, splash water,
-    us/me calling/shouting/yelling`,
+    us/me calling/shouting/yelling, we shake/call/shout/touch/tap`,
 });
 
 const NO_ANSWER = except(
@@ -74,7 +74,7 @@ const WILL_NOT_WAKE = unlessNear(
       twoOf(
         { ko: `안 일어나다/깨다, 눈 안/못 뜨다`, en: `cannot open eyes, not get/wake up, eyes closed/shut` },
         {
-          ko: `대답/반응/대꾸/기척 없다, 대답/반응/대꾸/말 안/못 하다`,
+          ko: `대답/반응/대꾸/기척/말 없다, 대답/반응/대꾸/말 안/못 하다`,
           en: `cannot/not/or talk/speak, not answer/respond/react, no answer/response`,
         },
         { ko: `안 움직이다, 꼼짝 안 하다`, en: `not moving` },
