@@ -135,6 +135,15 @@ describe("known cases", () => {
     });
   });
 
+  test.each([
+    ["fever", /no spleen/],
+    ["high-blood-sugar", /type 1, even thirst with nausea/],
+    ["frequent-urination", /type 1, even thirst with nausea/],
+  ])("%s has a red flag for %s, which looks mild at first", (id, wording) => {
+    const options = questionsOf(findSymptom(id).questionSetId).flatMap((question) => question.options);
+    expect(options.find(({ label }) => wording.test(label.en))).toMatchObject({ redFlag: true });
+  });
+
   test.each(["common-cold", "mouth-ulcer", "insect-bite", "back-pain"])("an ordinary %s needs no doctor", (id) => {
     expect(["selfCare", "pharmacy"]).toContain(checkFor(id).careLevel);
   });

@@ -130,8 +130,8 @@ export const headache: SymptomEntry = {
         ),
         needsDoctor(
           "lasting",
-          "두통이 3일 넘게 계속되거나 점점 잦아져요",
-          "The headache has lasted over 3 days, or comes more and more often",
+          "두통이 3일 넘게 계속되거나, 몇 주째 되풀이되거나, 점점 잦아져요",
+          "The headache has lasted over 3 days, has kept coming back for weeks, or comes more and more often",
         ),
         needsDoctor(
           "fever",

@@ -5,8 +5,8 @@ import { worseningNow } from "../../blocks/followUps";
 
 export const feverOnChemotherapy = redFlag(
   "chemotherapy",
-  "항암 치료 중이거나 면역이 크게 떨어져 있는데 열이나 오한이 나요",
-  "Fever or chills during chemotherapy, or with very weak immunity",
+  "면역이 크게 떨어져 있는데(항암 치료, 장기 이식, 비장 절제) 열이나 오한이 나요",
+  "Fever or chills with very weak immunity (chemotherapy, a transplant or no spleen)",
   "waiting-for-help",
 );
 
