@@ -46,18 +46,17 @@ function clinic(row: SourceRow): SourceRow {
   return { ...withKind, x_departments: departmentsByName(withKind) };
 }
 
+/** Seoul's mirror fills a closed day with the row above, so such a day is blanked. */
+const blankDay = (day: number): SourceRow => ({ [`dutyTime${day}s`]: "", [`dutyTime${day}c`]: "" });
+
+/** This file does not mark its suspect days, so no weekend or holiday is trusted. */
 function paediatricClinic(row: SourceRow, index: number): SourceRow {
-  const filled = clinic(row);
+  const filled = clinic({ ...row, ...blankDay(6), ...blankDay(7), ...blankDay(8) });
   return { ...filled, hpid: `P${index + 1}`, x_departments: `${filled.x_departments},${DEPARTMENT_CODES.paediatrics}` };
 }
 
-/** The file's mirror fills a closed day with the row above. */
 function pharmacy(row: SourceRow): SourceRow {
-  return {
-    ...row,
-    ...(row.x_day7Suspect && { dutyTime7s: "", dutyTime7c: "" }),
-    ...(row.x_day8Suspect && { dutyTime8s: "", dutyTime8c: "" }),
-  };
+  return { ...row, ...(row.x_day7Suspect && blankDay(7)), ...(row.x_day8Suspect && blankDay(8)) };
 }
 
 function aedWithHours(row: SourceRow, index: number): SourceRow {
