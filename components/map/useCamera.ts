@@ -5,19 +5,14 @@ import { viewportAround } from "./viewport";
 
 /** Two searches whose centres are closer than this share of the radius find much the same places. */
 const SAME_AREA_SHARE = 0.15;
-/** The map moves only when its target changes, so each move differs by this much, even one back to the same view. */
-const NUDGE_M = 0.001;
 
 /** Where the map is told to go (`target`) and where it is (`view`). It frames each new search. */
 export function useCamera(centre: Point, radiusM: number) {
   const [framed, setFramed] = useState({ centre, radiusM });
-  const [{ target }, setMove] = useState({ count: 0, target: viewportAround(centre, radiusM) });
+  const [target, setTarget] = useState(viewportAround(centre, radiusM));
   const [view, setView] = useState(target);
   const isAwayFromCentre = (point: Point) => distanceM(point, centre) > radiusM * SAME_AREA_SHARE;
-
-  function moveTo(point: Point, reachM: number) {
-    setMove(({ count }) => ({ count: count + 1, target: viewportAround(point, reachM + (count + 1) * NUDGE_M) }));
-  }
+  const moveTo = (point: Point, reachM: number) => setTarget(viewportAround(point, reachM));
 
   if (framed.radiusM !== radiusM || isAwayFromCentre(framed.centre)) {
     setFramed({ centre, radiusM });

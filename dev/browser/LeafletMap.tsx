@@ -5,7 +5,7 @@ import { createPortal } from "react-dom";
 import type { MapMarker, MapViewProps, Viewport } from "../../src/services/mapView";
 
 /** The browser's map: the real markers on a plain grid, because map tiles need a network. */
-export default function LeafletMap({ viewport: { lat, lng, latSpan, lngSpan }, markers, onMoved }: MapViewProps) {
+export default function LeafletMap({ viewport, markers, onMoved }: MapViewProps) {
   const ground = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const reportMove = useEffectEvent(onMoved);
@@ -32,9 +32,10 @@ export default function LeafletMap({ viewport: { lat, lng, latSpan, lngSpan }, m
   }, []);
 
   useEffect(() => {
+    const { lat, lng, latSpan, lngSpan } = viewport;
     const bounds = latLngBounds([lat - latSpan / 2, lng - lngSpan / 2], [lat + latSpan / 2, lng + lngSpan / 2]);
     map?.fitBounds(bounds, { animate: false });
-  }, [map, lat, lng, latSpan, lngSpan]);
+  }, [map, viewport]);
 
   return (
     <div ref={ground} className="map">

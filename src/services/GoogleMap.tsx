@@ -10,12 +10,11 @@ const CENTRED = { x: 0.5, y: 0.5 };
 export default function GoogleMap({ viewport, markers, onMoved }: MapViewProps) {
   const map = useRef<MapView>(null);
   const [isReady, setReady] = useState(false);
-  const { lat, lng, latSpan, lngSpan } = viewport;
 
   useEffect(() => {
     // A map ignores a move until it is ready.
-    if (isReady) map.current?.animateToRegion(toRegion({ lat, lng, latSpan, lngSpan }));
-  }, [isReady, lat, lng, latSpan, lngSpan]);
+    if (isReady) map.current?.animateToRegion(toRegion(viewport));
+  }, [isReady, viewport]);
 
   return (
     <MapView

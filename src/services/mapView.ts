@@ -13,7 +13,7 @@ export type MapMarker = Point & {
 };
 
 export type MapViewProps = {
-  /** The map moves here whenever this value changes. */
+  /** The map moves here whenever it is given a new object, even one with the same numbers. */
   viewport: Viewport;
   markers: MapMarker[];
   onMoved: (viewport: Viewport) => void;
