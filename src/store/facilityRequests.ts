@@ -1,4 +1,4 @@
-import { createSlice, nanoid, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, nanoid, type PayloadAction } from "@reduxjs/toolkit";
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import pTimeout from "p-timeout";
 import { FACILITIES_DEADLINE_MS, facilitiesReplySchema, type FacilitiesRequest } from "../contracts/facilitiesNear";
@@ -42,7 +42,8 @@ export function loadFacilities(request: FacilitiesRequest): AppThunk<Promise<voi
     dispatch(requestSent({ key, attempt }));
 
     const facilities = await pTimeout(backend.facilitiesNear(request), { milliseconds: FACILITIES_DEADLINE_MS })
-      .then((reply) => facilitiesReplySchema.parse(reply))
+      // Frozen at the top, so that Immer does not walk through every row.
+      .then((reply) => freeze(facilitiesReplySchema.parse(reply)))
       .catch(() => null);
 
     // No longer awaited after a newer attempt, or after "Delete all local data".

@@ -1,5 +1,7 @@
-import type { UnknownAction } from "@reduxjs/toolkit";
+import { freeze, type UnknownAction } from "@reduxjs/toolkit";
+import { chunk } from "es-toolkit/array";
 import type { z } from "zod";
+import type { Storage } from "../../services/services";
 import { checkSchema } from "../../triage/check";
 import { checksLoaded } from "../checks";
 import { cachedListSchema, facilityListsLoaded } from "../facilityLists";
@@ -7,15 +9,19 @@ import { favouriteSchema, favouritesLoaded } from "../favourites";
 import type { RootState } from "../reducer";
 import { settingsLoaded, settingsSchema } from "../settings";
 import { prefixOf } from "./keys";
+import { readRecords } from "./readRecords";
+
+/** Records are read and checked this many at a time, so a tap gets its turn while a long History loads. */
+const KEYS_PER_READ = 100;
 
 /** Records by id. */
-export type Records = Record<string, unknown>;
+type Records = Record<string, unknown>;
 
 export type Collection = {
   prefix: string;
   recordsIn: (state: RootState) => Records;
-  /** The action that puts stored records into the state, and the ids of those that were valid. */
-  restore: (stored: Records) => { action: UnknownAction; ids: string[] };
+  /** The valid records under these keys, as stored, and the action that puts them into the state. */
+  read: (storage: Storage, keys: string[]) => Promise<{ records: Records; action: UnknownAction }>;
 };
 
 function collection<Value>(
@@ -24,15 +30,24 @@ function collection<Value>(
   parse: (value: unknown, id: string) => z.ZodSafeParseResult<Value>,
   loaded: (values: Value[]) => UnknownAction,
 ): Collection {
+  const prefix = prefixOf(name);
   return {
-    prefix: prefixOf(name),
+    prefix,
     recordsIn,
-    restore(stored) {
-      const valid = Object.entries(stored).flatMap(([id, value]) => {
-        const parsed = parse(value, id);
-        return value !== undefined && parsed.success ? [{ id, value: parsed.data }] : [];
-      });
-      return { action: loaded(valid.map(({ value }) => value)), ids: valid.map(({ id }) => id) };
+    async read(storage, keys) {
+      const records: Records = {};
+      const values: Value[] = [];
+      for (const batch of chunk(keys, KEYS_PER_READ)) {
+        for (const { key, record } of await readRecords(storage, batch)) {
+          const id = key.slice(prefix.length);
+          const parsed = parse(record, id);
+          if (record === undefined || !parsed.success) continue;
+          records[id] = record;
+          // Immer walks all through a new value unless its top is frozen.
+          values.push(freeze(parsed.data));
+        }
+      }
+      return { records, action: loaded(values) };
     },
   };
 }

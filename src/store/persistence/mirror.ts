@@ -4,7 +4,6 @@ import type { RootState } from "../reducer";
 import { settingsRead, type ReadOutcome } from "../storageStatus";
 import { CACHE, CHECKS, FAVOURITES, SETTINGS, USER_COLLECTIONS, type Collection } from "./collections";
 import { isFromNewerVersion } from "./keys";
-import { readRecords } from "./readRecords";
 
 /**
  * Keeps storage equal to the state. `save` always works from the state as it is now, so a deletion wins over
@@ -15,8 +14,11 @@ export function createMirror(storage: Storage, store: { getState: () => RootStat
   const stored = new Map<string, unknown>();
   /** Prefixes to empty, unreadable records included. */
   const wipes = new Set<string>();
+  /** The last state saved whole, so that starring a place need not look through all of History. */
+  let lastSaved: RootState | null = null;
 
   async function read(): Promise<ReadOutcome> {
+    lastSaved = null;
     const keys = await storage.getAllKeys();
     await restore(SETTINGS, keys);
     store.dispatch(settingsRead());
@@ -30,32 +32,30 @@ export function createMirror(storage: Storage, store: { getState: () => RootStat
   /** Returns the keys that could not be restored. */
   async function restore(collection: Collection, keys: readonly string[]): Promise<string[]> {
     const { prefix, recordsIn } = collection;
-    const records = await readRecords(
-      storage,
-      keys.filter((key) => !stored.has(key)),
-      prefix,
-    );
+    const unread = keys.filter((key) => key.startsWith(prefix) && !stored.has(key));
+    const { records, action } = await collection.read(storage, unread);
     if ([...wipes].some((wiped) => prefix.startsWith(wiped))) return [];
 
-    const { action, ids } = collection.restore(records);
     const changedMeanwhile = recordsIn(store.getState());
     store.dispatch(action);
     const restored = recordsIn(store.getState());
-    for (const id of ids) stored.set(prefix + id, id in changedMeanwhile ? records[id] : restored[id]);
-    return Object.keys(records)
-      .map((id) => prefix + id)
-      .filter((key) => !stored.has(key));
+    for (const id of Object.keys(records)) stored.set(prefix + id, id in changedMeanwhile ? records[id] : restored[id]);
+    return unread.filter((key) => !stored.has(key));
   }
 
   async function save(): Promise<void> {
     for (const prefix of wipes) await wipe(prefix);
+    const state = store.getState();
+    const mayDiffer = ({ recordsIn }: Collection) => !lastSaved || recordsIn(lastSaved) !== recordsIn(state);
     // Removals go first: they free room, and must not wait on a write that keeps failing.
-    for (const collection of [...USER_COLLECTIONS, CACHE]) await removeDeleted(collection);
-    for (const collection of USER_COLLECTIONS) await writeChanged(collection, writeMakingRoom);
+    for (const collection of [...USER_COLLECTIONS, CACHE].filter(mayDiffer)) await removeDeleted(collection);
+    for (const collection of USER_COLLECTIONS.filter(mayDiffer)) await writeChanged(collection, writeMakingRoom);
     await writeChanged(CACHE, (key, text) => storage.setItem(key, text).catch(() => undefined));
+    lastSaved = state;
   }
 
   async function wipe(prefix: string) {
+    lastSaved = null;
     await removeAllUnder(prefix);
     for (const key of stored.keys()) if (key.startsWith(prefix)) stored.delete(key);
     wipes.delete(prefix);

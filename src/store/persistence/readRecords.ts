@@ -1,21 +1,10 @@
-import { chunk } from "es-toolkit/array";
 import type { Storage } from "../../services/services";
-import type { Records } from "./collections";
 
-const KEYS_PER_READ = 200;
-
-/** The records under a prefix. One that cannot be read, or is not JSON, is there as `undefined`. */
-export async function readRecords(storage: Storage, allKeys: readonly string[], prefix: string): Promise<Records> {
-  const records: Records = {};
-  for (const keys of chunk(
-    allKeys.filter((key) => key.startsWith(prefix)),
-    KEYS_PER_READ,
-  )) {
-    // On Android one unreadable entry fails the whole batch.
-    const entries = await storage.multiGet(keys).catch(() => readOneByOne(storage, keys));
-    for (const [key, text] of entries) records[key.slice(prefix.length)] = parseJson(text);
-  }
-  return records;
+/** What each key holds. A record that cannot be read, or is not JSON, is `undefined`. */
+export async function readRecords(storage: Storage, keys: string[]) {
+  // On Android one unreadable entry fails the whole batch.
+  const entries = await storage.multiGet(keys).catch(() => readOneByOne(storage, keys));
+  return entries.map(([key, text]) => ({ key, record: parseJson(text) }));
 }
 
 function readOneByOne(storage: Storage, keys: string[]) {
