@@ -11,6 +11,7 @@ import { LanguageContext } from "../src/i18n/useT";
 import type { Services } from "../src/services/services";
 import { createStore } from "../src/store/store";
 import { FontScaleContext } from "../src/ui/fontScale";
+import { ReaderFocusContext } from "../src/ui/useArrivalFocus";
 import { RootNavigator } from "./navigation/RootNavigator";
 
 /** The store outlives a crash, so recovering from one loses nothing that was still being saved. */
@@ -41,11 +42,13 @@ function OnceStarted({ fallback, children }: { fallback: ReactNode; children: Re
 
 /** Hands components what they need to know about the user, so that they need no store or services. */
 function Preferences({ children }: { children: ReactNode }) {
-  const { deviceLanguage, fontScale } = useServices();
+  const { deviceLanguage, fontScale, screenReader, focusReader } = useServices();
   const [{ language }] = useSettings();
   return (
     <LanguageContext value={language ?? deviceLanguage()}>
-      <FontScaleContext value={useSignal(fontScale)}>{children}</FontScaleContext>
+      <FontScaleContext value={useSignal(fontScale)}>
+        <ReaderFocusContext value={useSignal(screenReader) ? focusReader : null}>{children}</ReaderFocusContext>
+      </FontScaleContext>
     </LanguageContext>
   );
 }

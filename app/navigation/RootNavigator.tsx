@@ -21,6 +21,7 @@ import { GuideStepsScreen } from "../first-aid/GuideStepsScreen";
 import { AboutScreen } from "../settings/AboutScreen";
 import { DisclaimerScreen } from "../settings/DisclaimerScreen";
 import { GateScreen } from "../settings/GateScreen";
+import { LicencesScreen } from "../settings/LicencesScreen";
 import { Tabs } from "./Tabs";
 import type { StackRoutes } from "./routes";
 
@@ -66,6 +67,7 @@ export function RootNavigator() {
             <Stack.Screen name="Region" getComponent={() => RegionScreen} />
             <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
           </>
         ) : (
           <Stack.Screen name="Gate" getComponent={() => GateScreen} />

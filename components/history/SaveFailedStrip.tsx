@@ -1,12 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../src/i18n/useT";
-import { color, radius, space, tones } from "../../src/ui/tokens";
+import { color, MAX_BAR_SCALE, radius, space, tones } from "../../src/ui/tokens";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-
-/** The strip stays on screen, so large text must not let it crowd out the page. */
-const MAX_SCALE = 1.25;
 
 export function SaveFailedStrip({ onRetry }: { onRetry: () => void }) {
   const t = useT();
@@ -14,7 +11,7 @@ export function SaveFailedStrip({ onRetry }: { onRetry: () => void }) {
     <View role="alert" aria-live="polite">
       <Touchable onPress={onRetry} style={styles.strip}>
         <Icon name="refresh" color={color.onSolid} />
-        <Text variant="label" color={color.onSolid} maxScale={MAX_SCALE}>
+        <Text variant="label" color={color.onSolid} maxScale={MAX_BAR_SCALE}>
           {t("storage.saveFailed")}
         </Text>
       </Touchable>

@@ -23,6 +23,7 @@ export function ConfirmButton({ label, question, consequence, onConfirm }: Props
         <Sheet title={question} onClose={() => setAsking(false)}>
           <Text>{consequence}</Text>
           <Button variant="danger" label={t("common.delete")} onPress={confirm} />
+          <Button variant="quiet" label={t("common.cancel")} onPress={() => setAsking(false)} />
         </Sheet>
       )}
     </>

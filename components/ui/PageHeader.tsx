@@ -1,14 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { EMERGENCY_NUMBER } from "../../src/emergency/numbers";
 import { useT } from "../../src/i18n/useT";
-import { color, radius, space, tones } from "../../src/ui/tokens";
+import { color, MAX_BAR_SCALE, radius, space, tones } from "../../src/ui/tokens";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-/** The bar stays on screen, so large text must not let it crowd out the page. */
-const MAX_SCALE = 1.25;
 
 export type PageHeaderProps = {
   title: string;
@@ -25,18 +22,18 @@ export function PageHeader({ title, label, onBack, onCall }: PageHeaderProps) {
       {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
       <View style={styles.words}>
         {label !== undefined && (
-          <Text variant="label" color={tones.primary.text} maxScale={MAX_SCALE}>
+          <Text variant="label" color={tones.primary.text} maxScale={MAX_BAR_SCALE}>
             {label}
           </Text>
         )}
-        <Text variant={onBack ? "heading" : "title"} role="heading" aria-level={1} maxScale={MAX_SCALE}>
+        <Text variant={onBack ? "heading" : "title"} role="heading" aria-level={1} maxScale={MAX_BAR_SCALE}>
           {title}
         </Text>
       </View>
       {onCall && (
         <Touchable aria-label={t("common.call119")} onPress={() => onCall()} style={styles.call}>
           <Icon name="call" color={color.onSolid} size="sm" />
-          <Text variant="strong" color={color.onSolid} maxScale={MAX_SCALE}>
+          <Text variant="strong" color={color.onSolid} maxScale={MAX_BAR_SCALE}>
             {EMERGENCY_NUMBER}
           </Text>
         </Touchable>

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../../src/i18n/useT";
-import { color, radius, size, space } from "../../src/ui/tokens";
-import { Button } from "./Button";
+import { color, MAX_BAR_SCALE, radius, size, space } from "../../src/ui/tokens";
+import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -24,12 +24,14 @@ export function Sheet({ title, onClose, children }: Props) {
       <View style={styles.scrim}>
         <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View style={styles.sheet}>
-          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
-            <Text variant="heading" role="heading" aria-level={2}>
+          <View style={styles.bar}>
+            <Text variant="heading" role="heading" aria-level={2} maxScale={MAX_BAR_SCALE} style={styles.title}>
               {title}
             </Text>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </View>
+          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
             {children}
-            <Button variant="quiet" label={t("common.cancel")} onPress={onClose} />
           </ScrollView>
         </View>
       </View>
@@ -49,5 +51,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
     backgroundColor: color.page,
   },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.xl },
+  bar: { flexDirection: "row", alignItems: "center", gap: space.sm, padding: space.lg },
+  title: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg },
 });

@@ -3,13 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { TextKey } from "../../src/i18n/translate";
 import { useT } from "../../src/i18n/useT";
 import type { IconName } from "../../src/ui/icons";
-import { color, size, space, tones } from "../../src/ui/tokens";
+import { color, MAX_BAR_SCALE, size, space, tones } from "../../src/ui/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-/** Four labels must fit across the narrowest phone. */
-const MAX_SCALE = 1.25;
 
 export type Tab<Name> = { name: Name; label: TextKey; icon: IconName; activeIcon: IconName };
 
@@ -26,7 +23,7 @@ export function TabBar<Name extends string>({ tabs, activeIndex, onSelect }: Pro
         return (
           <Touchable key={name} role="tab" aria-selected={active} onPress={() => onSelect(name)} style={styles.tab}>
             <Icon name={active ? activeIcon : icon} color={ink} />
-            <Text variant="label" color={ink} maxScale={MAX_SCALE}>
+            <Text variant="label" color={ink} maxScale={MAX_BAR_SCALE}>
               {t(label)}
             </Text>
           </Touchable>

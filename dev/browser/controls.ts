@@ -34,7 +34,7 @@ export const DEFAULT_CONTROLS: Controls = {
 };
 
 /** Something the app handed to the phone. A call is an `opened` `tel:` link. */
-export type Handoff = { kind: "opened" | "shared" | "spoken"; text: string };
+export type Handoff = { kind: "opened" | "shared" | "spoken" | "prompted" | "keptAwake"; text: string };
 
 declare global {
   interface Window {

@@ -1,5 +1,5 @@
 import type { LocationPermission, LocationService } from "../../src/services/services";
-import { controls, hang } from "./phone";
+import { controls, handOff, hang } from "./phone";
 
 const ASKED = "location asked";
 const PRECISE_M = 15;
@@ -10,6 +10,7 @@ const answer = (): LocationPermission => (controls().location === "denied" ? "de
 export const location: LocationService = {
   permission: async () => (sessionStorage.getItem(ASKED) ? answer() : "undetermined"),
   async requestPermission() {
+    handOff("prompted", "location");
     sessionStorage.setItem(ASKED, "yes");
     return answer();
   },

@@ -22,10 +22,18 @@ export const browserServices: Services = {
   speech: { say: (text) => handOff("spoken", text), stop: () => {} },
   sound,
   haptics,
-  keepAwake: () => () => {},
+  keepAwake() {
+    handOff("keptAwake", "on");
+    return () => handOff("keptAwake", "off");
+  },
   clock,
   online,
   screenReader: controlled(({ screenReader }) => screenReader),
+  focusReader(view) {
+    if (!(view instanceof HTMLElement)) return;
+    view.tabIndex = 0;
+    view.focus();
+  },
   fontScale: controlled(({ fontScale }) => fontScale),
   deviceLanguage: () => controls().language ?? deviceLanguage(),
   newId,

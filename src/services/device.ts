@@ -10,7 +10,7 @@ import { links } from "./links";
 import { location } from "./location";
 import { newId } from "./newId";
 import { online } from "./online";
-import { screenReader } from "./screenReader";
+import { focusReader, screenReader } from "./screenReader";
 import type { Services } from "./services";
 import { share } from "./share";
 import { sound } from "./sound";
@@ -30,6 +30,7 @@ export const device: Omit<Services, "backend"> = {
   clock,
   online,
   screenReader,
+  focusReader,
   fontScale,
   deviceLanguage,
   newId,

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, type View } from "react-native";
 import { watchedValue } from "./watchedValue";
 
 export const screenReader = watchedValue<boolean>({
@@ -6,3 +6,7 @@ export const screenReader = watchedValue<boolean>({
   read: () => AccessibilityInfo.isScreenReaderEnabled(),
   watch: (onChange) => AccessibilityInfo.addEventListener("screenReaderChanged", onChange),
 });
+
+export function focusReader(view: View): void {
+  AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+}

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { View } from "react-native";
 import type { Language } from "../catalog/localized";
 import type { FacilitiesRequest } from "../contracts/facilitiesNear";
 import type { SuggestRequest } from "../contracts/suggestSymptoms";
@@ -64,6 +65,8 @@ export type Services = {
   /** A hint only: it can be wrong in both directions. */
   online: Signal<boolean>;
   screenReader: Signal<boolean>;
+  /** Moves a running screen reader to a view. */
+  focusReader: (view: View) => void;
   fontScale: Signal<number>;
   deviceLanguage: () => Language;
   newId: () => string;

@@ -61,6 +61,9 @@ export type TextVariant = keyof typeof typeScale;
 /** Titles stop growing at this size, as both platforms' own do, so that a word still fits on a line. */
 export const MAX_SCALED_FONT_SIZE = 40;
 
+/** Text in a bar that stays on screen grows only this much, so that it never crowds out the page. */
+export const MAX_BAR_SCALE = 1.25;
+
 export const motion = { fadeMs: 160, pulseMs: 800 } as const;
 
 export const shadow = {

@@ -35,6 +35,8 @@ function appOn(page: Page, backend: RunningBackend) {
     opened: handedOff("opened"),
     shared: handedOff("shared"),
     spoken: handedOff("spoken"),
+    prompted: handedOff("prompted"),
+    keptAwake: handedOff("keptAwake"),
   };
 }
 

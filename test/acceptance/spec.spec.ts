@@ -9,7 +9,7 @@ import { searchDistricts } from "../../src/regions/searchDistricts";
 import { daily, facilityAt } from "../support/facilities";
 import { findPath } from "../support/findPath";
 import { test as base, expect } from "./fixtures";
-import { answer, button, openTab, pickSymptom, places, shown, showOnly } from "./steps";
+import { answer, button, openTab, pickSymptom, places, shown, showOnly, submitText } from "./steps";
 
 const test = base.extend<{ seeded: (rows: Partial<Dataset>) => Promise<string> }>({
   /** Starts the functions on these provider rows, and gives their URL. */
@@ -36,8 +36,7 @@ const pharmacyRow = (dutyName: string, dutyAddr: string, lat: number, lng: numbe
 
 async function search(page: Page, text: string) {
   const reply = page.waitForResponse((response) => response.request().method() === "POST");
-  await page.getByRole("textbox").fill(text);
-  await page.getByRole("textbox").press("Enter");
+  await submitText(page, text);
   return (await reply).json();
 }
 

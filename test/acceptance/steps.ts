@@ -1,5 +1,8 @@
 import { expect, type Page } from "@playwright/test";
+import { prefixOf } from "../../src/store/persistence/keys";
+import type { Check } from "../../src/triage/check";
 import type { Answered } from "../../src/triage/walk";
+import { pathFor } from "../support/answering";
 import { pickerSteps } from "../support/findPath";
 
 /** Screens beneath the top one stay in the page, hidden. */
@@ -24,6 +27,28 @@ export async function answer(page: Page, path: Answered[]) {
     await expect(shown(page, `Question ${index + 1}`)).toBeVisible();
     await button(page, option.label.en).click();
   }
+}
+
+export async function runCheck(page: Page, symptomId: string, wanted: string[] = []) {
+  await pickSymptom(page, symptomId);
+  await answer(page, pathFor(symptomId, wanted));
+}
+
+export const goBack = (page: Page) => page.getByRole("button", { name: "Back", exact: true }).click();
+
+export async function submitText(page: Page, text: string) {
+  await page.getByRole("textbox").fill(text);
+  await page.getByRole("textbox").press("Enter");
+}
+
+export const storedChecks = (checks: Check[]) =>
+  Object.fromEntries(checks.map((check) => [prefixOf("check") + check.id, JSON.stringify(check)]));
+
+/** What is really in storage, oldest first. */
+export async function savedChecks(page: Page): Promise<Check[]> {
+  const entries = await page.evaluate(() => Object.entries(localStorage));
+  const checks = entries.filter(([key]) => key.startsWith(prefixOf("check"))).map(([, text]) => JSON.parse(text));
+  return checks.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
 export async function showOnly(page: Page, kind: string) {

@@ -3,6 +3,7 @@ export const general = {
     appName: "Barogil",
     tagline: "The right way, right away",
     back: "Back",
+    close: "Close",
     cancel: "Cancel",
     retry: "Retry",
     delete: "Delete",

@@ -5,6 +5,7 @@ export const general: typeof english = {
     appName: "바로길",
     tagline: "아플 때, 바로 가는 길",
     back: "뒤로",
+    close: "닫기",
     cancel: "취소",
     retry: "다시 시도",
     delete: "삭제",

@@ -2,7 +2,7 @@
  * Each record has its own key, `barogil/v1/<collection>/<id>`. A write is then all or nothing, a bad record
  * costs only itself, and a later format's records are never read or written over.
  */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export const APP_PREFIX = "barogil/";
 
