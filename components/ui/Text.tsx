@@ -15,7 +15,12 @@ export function Text({ variant = "body", color = palette.text, centered, maxScal
     <NativeText
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
-      style={[useTypeStyle(variant, maxScale), { color, flexShrink: 1 }, centered && { textAlign: "center" }, style]}
+      style={[
+        useTypeStyle(variant, maxScale),
+        { color, flexShrink: 1, minWidth: 0 },
+        centered && { textAlign: "center" },
+        style,
+      ]}
       {...rest}
     >
       {Platform.OS === "android" && typeof children === "string" && !rest.selectable
