@@ -56,3 +56,6 @@ export async function showOnly(page: Page, kind: string) {
   await expect(chips).toHaveCount(5);
   for (const chip of await chips.filter({ hasNotText: kind }).all()) await chip.uncheck();
 }
+
+/** A font scale that throws when it is used as a number, which every piece of text does. */
+export const CRASH = { fontScale: { valueOf: null, toString: null } };
