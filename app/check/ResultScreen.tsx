@@ -16,6 +16,7 @@ import { useLanguage, useT } from "../../src/i18n/useT";
 import { checkUpdated } from "../../src/store/checks";
 import { isEmergency, needsDoctor } from "../../src/triage/careLevel";
 import type { Check } from "../../src/triage/check";
+import { AfterFirstPaint } from "../AfterFirstPaint";
 import { RecommendedPlaces } from "../facility/RecommendedPlaces";
 import { GoneScreen } from "../navigation/GoneScreen";
 import type { ScreenProps } from "../navigation/routes";
@@ -59,42 +60,44 @@ export function ResultScreen({ navigation, route }: ScreenProps<"Result">) {
         title={t("result.firstAid")}
         onPress={() => navigation.navigate("Guide", { guideId: check.firstAidId, patient })}
       />
-      {careLevel !== "selfCare" && (
-        <RecommendedPlaces
-          checkId={checkId}
-          careLevel={careLevel}
-          departments={check.departments}
-          patient={patient}
-          saved={check.facilitySnapshot}
-          onShown={(facilitySnapshot, from) =>
-            reopened || update({ facilitySnapshot, lat: from?.lat ?? null, lng: from?.lng ?? null })
-          }
+      <AfterFirstPaint>
+        {careLevel !== "selfCare" && (
+          <RecommendedPlaces
+            checkId={checkId}
+            careLevel={careLevel}
+            departments={check.departments}
+            patient={patient}
+            saved={check.facilitySnapshot}
+            onShown={(facilitySnapshot, from) =>
+              reopened || update({ facilitySnapshot, lat: from?.lat ?? null, lng: from?.lng ?? null })
+            }
+          />
+        )}
+        {symptom && !isEmergency(careLevel) && (
+          <Card
+            tone="warning"
+            icon="alert-circle"
+            title={t(needsDoctor(careLevel) ? "result.urgentIf" : "result.seekCareIf")}
+          >
+            <Bullets items={symptom.seekCareIf.map((sign) => t(sign))} />
+          </Card>
+        )}
+        <Row
+          icon="id-card"
+          title={t("staff.title")}
+          detail={t("staff.detail")}
+          onPress={() => navigation.navigate("ShowToStaff", { checkId })}
         />
-      )}
-      {symptom && !isEmergency(careLevel) && (
-        <Card
-          tone="warning"
-          icon="alert-circle"
-          title={t(needsDoctor(careLevel) ? "result.urgentIf" : "result.seekCareIf")}
-        >
-          <Bullets items={symptom.seekCareIf.map((sign) => t(sign))} />
-        </Card>
-      )}
-      <Row
-        icon="id-card"
-        title={t("staff.title")}
-        detail={t("staff.detail")}
-        onPress={() => navigation.navigate("ShowToStaff", { checkId })}
-      />
-      {related.length > 0 && (
-        <Section title={t("result.alsoConsider")}>
-          {related.map(({ id, name }) => (
-            <Row key={id} title={t(name)} onPress={() => startCheck(id)} />
-          ))}
-        </Section>
-      )}
-      <NoteField note={check.note} onChange={(note) => update({ note })} />
-      <ResultActions check={check} deletable={reopened} />
+        {related.length > 0 && (
+          <Section title={t("result.alsoConsider")}>
+            {related.map(({ id, name }) => (
+              <Row key={id} title={t(name)} onPress={() => startCheck(id)} />
+            ))}
+          </Section>
+        )}
+        <NoteField note={check.note} onChange={(note) => update({ note })} />
+        <ResultActions check={check} deletable={reopened} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from "react";
 import { CheckList } from "../../components/history/CheckList";
 import { Banner } from "../../components/ui/Banner";
 import { ConfirmButton } from "../../components/ui/ConfirmButton";
@@ -8,14 +9,21 @@ import { useAppDispatch, useAppSelector } from "../../src/hooks/useStore";
 import { useT } from "../../src/i18n/useT";
 import { checkDeleted, historyCleared, selectChecks } from "../../src/store/checks";
 import { readRequested } from "../../src/store/persistence/requests";
+import type { ReadOutcome } from "../../src/store/storageStatus";
+import type { Check } from "../../src/triage/check";
 import { useAppNavigation } from "../navigation/routes";
 
+/** Deferred, since the list stays mounted behind a new check, whose Result must not wait for it. */
 export function SavedChecks() {
+  const checks = useDeferredValue(useAppSelector(selectChecks));
+  const read = useDeferredValue(useAppSelector((state) => state.storageStatus.read));
+  return <Checks checks={checks} read={read} />;
+}
+
+const Checks = memo(function Checks({ checks, read }: { checks: Check[]; read: ReadOutcome | "reading" }) {
   const t = useT();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const checks = useAppSelector(selectChecks);
-  const read = useAppSelector((state) => state.storageStatus.read);
 
   const start = { label: t("history.start"), onPress: () => navigation.navigate("StepPicker") };
   const readAgain = { label: t("common.retry"), onPress: () => dispatch(readRequested()) };
@@ -48,4 +56,4 @@ export function SavedChecks() {
       onDelete={(checkId) => dispatch(checkDeleted(checkId))}
     />
   );
-}
+});

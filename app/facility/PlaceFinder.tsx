@@ -1,5 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useDeferredValue, useState } from "react";
+import { memo, useCallback, useDeferredValue, useState } from "react";
 import { FreshnessBanner } from "../../components/facility/FreshnessBanner";
 import { PlaceList } from "../../components/facility/PlaceList";
 import { FacilityMap } from "../../components/map/FacilityMap";
@@ -30,12 +29,14 @@ type Props = {
   origin: KnownOrigin;
   filters: MapFilters;
   view: FinderView;
+  inView: boolean;
   onFilter: (changes: Partial<MapFilters>) => void;
   onView: (view: FinderView) => void;
 };
 
 /** The same places and controls, as a map or as a list. */
-export function PlaceFinder({ origin, filters: tapped, view, onFilter, onView }: Props) {
+export const PlaceFinder = memo(function PlaceFinder(props: Props) {
+  const { origin, filters: tapped, view, inView, onFilter, onView } = props;
   const t = useT();
   const now = useNow();
   const navigation = useAppNavigation();
@@ -47,13 +48,7 @@ export function PlaceFinder({ origin, filters: tapped, view, onFilter, onView }:
   // A chip shows its tap at once, and the places follow.
   const filters = useDeferredValue(tapped);
   const centre = spot ?? origin.point;
-  const { places, freshness, capped, retry } = useMapPlaces({
-    filters,
-    centre,
-    from: origin.point,
-    now,
-    inView: useIsFocused(),
-  });
+  const { places, freshness, capped, retry } = useMapPlaces({ filters, centre, from: origin.point, now, inView });
 
   const open = useCallback(
     (ids: string[]) => {
@@ -130,4 +125,4 @@ export function PlaceFinder({ origin, filters: tapped, view, onFilter, onView }:
       )}
     </MapLayout>
   );
-}
+});

@@ -3,13 +3,12 @@ import { useNavigation, type CompositeScreenProps, type NavigatorScreenParams } 
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Patient } from "../../src/catalog/patient";
 import type { EmergencyCause } from "../../src/emergency/situation";
-import type { FacilityType } from "../../src/facilities/facility";
 import type { GuideAge } from "../../src/first-aid/guide";
 import type { SearchEnding } from "../../src/hooks/useSuggestions";
 
 export type TabRoutes = {
   Home: undefined;
-  Map: { only?: FacilityType } | undefined;
+  Map: undefined;
   History: undefined;
   Settings: undefined;
 };

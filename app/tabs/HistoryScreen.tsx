@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Margins } from "../../components/ui/layout";
 import { Segmented } from "../../components/ui/Segmented";
 import { useT } from "../../src/i18n/useT";
+import { AfterFirstPaint } from "../AfterFirstPaint";
 import { SavedChecks } from "../check/SavedChecks";
 import { FavouritesList } from "../facility/FavouritesList";
 import { Screen } from "../navigation/Screen";
@@ -22,7 +23,7 @@ export function HistoryScreen() {
           onChange={setList}
         />
       </Margins>
-      {list === "checks" ? <SavedChecks /> : <FavouritesList />}
+      <AfterFirstPaint>{list === "checks" ? <SavedChecks /> : <FavouritesList />}</AfterFirstPaint>
     </Screen>
   );
 }

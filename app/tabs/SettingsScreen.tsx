@@ -16,7 +16,6 @@ export function SettingsScreen({ navigation }: TabProps<"Settings">) {
   const t = useT();
   const dispatch = useAppDispatch();
   const [settings, change] = useSettings();
-  const { permission, changePermission } = useLocationPermission(useIsFocused());
   return (
     <Screen label={t("common.appName")} title={t("tabs.Settings")}>
       <Card icon="language" title={t("settings.language")}>
@@ -31,12 +30,7 @@ export function SettingsScreen({ navigation }: TabProps<"Settings">) {
           onChange={(unit) => change({ unit })}
         />
       </Card>
-      <Row
-        icon="location"
-        title={t("settings.location")}
-        detail={permission && t(`settings.permission.${permission}`)}
-        onPress={changePermission}
-      />
+      <LocationRow />
       <Row icon="shield-checkmark" title={t("settings.disclaimer")} onPress={() => navigation.navigate("Disclaimer")} />
       <Row icon="information-circle" title={t("about.title")} onPress={() => navigation.navigate("About")} />
       <ConfirmButton
@@ -46,5 +40,19 @@ export function SettingsScreen({ navigation }: TabProps<"Settings">) {
         onConfirm={() => dispatch(everythingErased())}
       />
     </Screen>
+  );
+}
+
+/** Apart from the page, so that each change of tab redraws only this row. */
+function LocationRow() {
+  const t = useT();
+  const { permission, changePermission } = useLocationPermission(useIsFocused());
+  return (
+    <Row
+      icon="location"
+      title={t("settings.location")}
+      detail={permission && t(`settings.permission.${permission}`)}
+      onPress={changePermission}
+    />
   );
 }

@@ -10,8 +10,10 @@ import { useAppDispatch, useAppSelector } from "./useStore";
 export function useFeeds(searches: Search[], { lat, lng }: Point, now: Date, inView: boolean) {
   const dispatch = useAppDispatch();
   const online = useSignal(useServices().online);
-  const facilityLists = useAppSelector((state) => state.facilityLists);
-  const facilityRequests = useAppSelector((state) => state.facilityRequests);
+  // A covered screen stops following the store, so the Map does not redraw for each reply to a Result.
+  const isUnchanged = (a: unknown, b: unknown) => !inView || a === b;
+  const facilityLists = useAppSelector((state) => state.facilityLists, isUnchanged);
+  const facilityRequests = useAppSelector((state) => state.facilityRequests, isUnchanged);
   const requests = useMemo(() => searches.map((search) => requestFor(search, { lat, lng })), [searches, lat, lng]);
   const asked = useRef({ online, keys: [] as string[] });
 
