@@ -7,6 +7,7 @@ import { Columns } from "../../components/ui/layout";
 import { Row } from "../../components/ui/Row";
 import { EMERGENCY_NUMBER } from "../../src/emergency/numbers";
 import { useAppSelector } from "../../src/hooks/useStore";
+import { useWarmUp } from "../../src/hooks/useWarmUp";
 import { useT } from "../../src/i18n/useT";
 import { selectChecks } from "../../src/store/checks";
 import { SymptomBox } from "../check/SymptomBox";
@@ -27,6 +28,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">) {
   const dial = useDial();
   const checks = useAppSelector(selectChecks);
   const read = useAppSelector((state) => state.storageStatus.read);
+  useWarmUp();
 
   // The box moves to the top when it is tapped, so that its suggestions show above the keyboard.
   const page = useRef<ScrollView>(null);

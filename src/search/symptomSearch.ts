@@ -21,28 +21,24 @@ export type SymptomMatch = {
 /** Room for the longest text the box accepts, even decomposed. The rest of a paste is not read. */
 const CHARACTERS_READ = 1500;
 
-const engine = once(() => {
-  const signs = createSignFinder(SIGNS);
-  const lexicon = createLexicon(CONCEPTS, signs.expressions, signs.fragments);
-  const catalog = createCatalogIndex(SYMPTOMS);
-  return { signs, lexicon, catalog, respell: createSpeller([...lexicon.words, ...catalog.words]) };
-});
+const signFinder = once(() => createSignFinder(SIGNS));
+const lexicon = once(() => createLexicon(CONCEPTS, signFinder().expressions, signFinder().fragments));
+const catalogIndex = once(() => createCatalogIndex(SYMPTOMS));
+const speller = once(() => createSpeller([...lexicon().words, ...catalogIndex().words]));
 
-/** Builds the index now, which the first search would otherwise have to do. */
-export function prepareSearch(): void {
-  engine();
-}
+/** Each builds a part of the index, which the first search would otherwise have to do. */
+export const INDEXING_STEPS = [signFinder, lexicon, catalogIndex, speller];
 
 /** The symptoms that a text describes, best first. */
 export function searchSymptoms(text: string): SymptomMatch[] {
   const normalized = normalize(text.slice(0, CHARACTERS_READ));
   const typed = splitWords(normalized);
   if (typed.length === 0) return [];
-  const { signs, lexicon, catalog, respell } = engine();
+  const [signs, { read }, catalog, respell] = [signFinder(), lexicon(), catalogIndex(), speller()];
 
-  const asTyped = lexicon.read(toPassage(typed));
+  const asTyped = read(toPassage(typed));
   const meant = respell(asTyped);
-  const reading = meant.some((word, at) => word !== typed[at]) ? lexicon.read(toPassage(meant)) : asTyped;
+  const reading = meant.some((word, at) => word !== typed[at]) ? read(toPassage(meant)) : asTyped;
 
   const denials = denialsIn(reading);
   const denied = denials.flatMap((denial) => denial.denied);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "@jest/globals";
 import fc from "fast-check";
 import { SYMPTOMS } from "../../src/catalog";
-import { prepareSearch, searchSymptoms } from "../../src/search/symptomSearch";
+import { searchSymptoms } from "../../src/search/symptomSearch";
 
 const found = (text: string) => searchSymptoms(text).map(({ symptomId }) => symptomId);
 
@@ -149,7 +149,6 @@ it.each([
 });
 
 it("gives at most five symptoms, each once, however long the text", () => {
-  prepareSearch();
   const ids = found("fever cough headache rash diarrhea dizzy earache ".repeat(3000));
   expect([ids.length, new Set(ids).size]).toEqual([5, 5]);
 });
