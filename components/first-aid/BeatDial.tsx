@@ -1,18 +1,16 @@
 import { millisecondsInSecond, secondsInMinute } from "date-fns/constants";
-import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import { useEffect, useState } from "react";
+import { Animated, StyleSheet, View } from "react-native";
 import { BEAT_MS, BEATS_PER_MINUTE, type Cue } from "../../src/first-aid/cprBeat";
 import { useT } from "../../src/i18n/useT";
 import { color, radius, size, space, tones } from "../../src/ui/tokens";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { useReducedMotion } from "../ui/useReducedMotion";
 
 /** Down at once and slowly back up, as the chest goes. */
-const PUSH = {
-  animationName: { from: { transform: [{ scale: 0.8 }] }, to: { transform: [{ scale: 1 }] } },
-  animationDuration: BEAT_MS * 0.8,
-};
+const PUSH = { scale: 0.8, riseMs: BEAT_MS * 0.8 };
 
 type Props = { cue: Cue | null; elapsedMs: number; instruction: string };
 
@@ -27,11 +25,7 @@ export function BeatDial({ cue, elapsedMs, instruction }: Props) {
       </Text>
       <View style={styles.line}>
         {cue?.action === "push" ? (
-          <Animated.View key={cue.count} style={[styles.disc, styles.pushing, !still && PUSH]}>
-            <Text variant="numeral" color={color.onSolid}>
-              {cue.count}
-            </Text>
-          </Animated.View>
+          <Push key={cue.count} count={cue.count} still={still} />
         ) : (
           <View style={[styles.disc, cue ? styles.breathing : styles.resting]}>
             <Icon name={cue ? "cloud" : "fitness"} color={cue ? color.onSolid : tones.danger.solid} size="xl" />
@@ -47,6 +41,22 @@ export function BeatDial({ cue, elapsedMs, instruction }: Props) {
         </View>
       </View>
     </Card>
+  );
+}
+
+function Push({ count, still }: { count: number; still: boolean }) {
+  const [scale] = useState(() => new Animated.Value(still ? 1 : PUSH.scale));
+
+  useEffect(() => {
+    Animated.timing(scale, { toValue: 1, duration: PUSH.riseMs, useNativeDriver: true }).start();
+  }, [scale]);
+
+  return (
+    <Animated.View style={[styles.disc, styles.pushing, { transform: [{ scale }] }]}>
+      <Text variant="numeral" color={color.onSolid}>
+        {count}
+      </Text>
+    </Animated.View>
   );
 }
 

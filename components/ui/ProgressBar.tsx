@@ -1,11 +1,19 @@
-import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import { useEffect, useState } from "react";
+import { Animated, StyleSheet, View } from "react-native";
 import { motion, radius, space, tones } from "../../src/ui/tokens";
+import { useReducedMotion } from "./useReducedMotion";
 
 /** `value` runs from 0 to 1. */
 export function ProgressBar({ value, label }: { value: number; label: string }) {
   const percent = Math.round(value * 100);
-  const transitionDuration = useReducedMotion() ? 0 : motion.fadeMs;
+  const duration = useReducedMotion() ? 0 : motion.fadeMs;
+  const [filled] = useState(() => new Animated.Value(value));
+  const width = filled.interpolate({ inputRange: [0, 1], outputRange: ["0%", "100%"] });
+
+  useEffect(() => {
+    Animated.timing(filled, { toValue: value, duration, useNativeDriver: false }).start();
+  }, [filled, value, duration]);
+
   return (
     <View
       accessible
@@ -16,7 +24,7 @@ export function ProgressBar({ value, label }: { value: number; label: string }) 
       aria-valuenow={percent}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, { width: `${percent}%`, transitionProperty: "width", transitionDuration }]} />
+      <Animated.View style={[styles.fill, { width }]} />
     </View>
   );
 }

@@ -1,20 +1,27 @@
-import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import { useEffect, useState } from "react";
+import { Animated, StyleSheet, View } from "react-native";
 import { color, motion, radius, size, space } from "../../src/ui/tokens";
 import { cardSurface } from "./Card";
+import { useReducedMotion } from "./useReducedMotion";
 
-const PULSE = {
-  animationName: { to: { opacity: 0.45 } },
-  animationDuration: motion.pulseMs,
-  animationDirection: "alternate",
-  animationIterationCount: "infinite",
-} as const;
+const FAINTEST = 0.45;
 
 /** Stands where rows are about to appear. `label` says what is loading. */
 export function Skeleton({ label, rows = 3 }: { label: string; rows?: number }) {
   const still = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (still) return;
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, { toValue, duration: motion.pulseMs, useNativeDriver: true });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(FAINTEST), fadeTo(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity, still]);
+
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.list, !still && PULSE]}>
+    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.list, { opacity }]}>
       {Array.from({ length: rows }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.tile} />
