@@ -1,6 +1,7 @@
 import { memoize } from "es-toolkit/function";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
+import { useErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -11,13 +12,16 @@ import { LanguageContext } from "../src/i18n/useT";
 import type { Services } from "../src/services/services";
 import { createStore } from "../src/store/store";
 import { FontScaleContext } from "../src/ui/fontScale";
-import { ReaderFocusContext } from "../src/ui/useArrivalFocus";
+import { ReaderContext } from "../src/ui/screenReader";
 import { RootNavigator } from "./navigation/RootNavigator";
 
 /** The store outlives a crash, so recovering from one loses nothing that was still being saved. */
 const storeFor = memoize(createStore);
 
 export default function App({ services, whileStarting }: { services: Services; whileStarting: ReactNode }) {
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => services.catchFatalErrors(showBoundary), [services, showBoundary]);
+
   return (
     <ServicesContext value={services}>
       <Provider store={storeFor(services)}>
@@ -42,12 +46,12 @@ function OnceStarted({ fallback, children }: { fallback: ReactNode; children: Re
 
 /** Hands components what they need to know about the user, so that they need no store or services. */
 function Preferences({ children }: { children: ReactNode }) {
-  const { deviceLanguage, fontScale, screenReader, focusReader } = useServices();
+  const { deviceLanguage, fontScale, screenReader, reader } = useServices();
   const [{ language }] = useSettings();
   return (
     <LanguageContext value={language ?? deviceLanguage()}>
       <FontScaleContext value={useSignal(fontScale)}>
-        <ReaderFocusContext value={useSignal(screenReader) ? focusReader : null}>{children}</ReaderFocusContext>
+        <ReaderContext value={useSignal(screenReader) ? reader : null}>{children}</ReaderContext>
       </FontScaleContext>
     </LanguageContext>
   );

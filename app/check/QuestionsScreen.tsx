@@ -1,8 +1,8 @@
-import { CommonActions } from "@react-navigation/native";
+import { CommonActions, useIsFocused } from "@react-navigation/native";
 import { QuestionView } from "../../components/check/QuestionView";
 import { ProgressBar } from "../../components/ui/ProgressBar";
 import { findSymptom } from "../../src/catalog";
-import { useJustArrived } from "../../src/hooks/useElapsed";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { useQuestions } from "../../src/hooks/useQuestions";
 import { useT } from "../../src/i18n/useT";
 import type { Draft } from "../../src/store/giveAnswer";
@@ -21,7 +21,7 @@ function Questions(draft: Draft) {
   const t = useT();
   const navigation = useAppNavigation();
   const { question, number, progress, answer, takeBack } = useQuestions(draft);
-  const justArrived = useJustArrived(number);
+  const justArrived = useJustArrived(useIsFocused() && number);
   useStepBack(number > 1, takeBack);
 
   function choose(questionId: string, optionId: string) {

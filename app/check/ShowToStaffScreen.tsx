@@ -8,6 +8,7 @@ import { romanisedName } from "../../src/facilities/romanise";
 import { useCheck } from "../../src/hooks/useCheck";
 import { useFacility } from "../../src/hooks/useFacility";
 import { useKeepAwake } from "../../src/hooks/useKeepAwake";
+import { useServices } from "../../src/hooks/useServices";
 import { useT } from "../../src/i18n/useT";
 import { walk } from "../../src/triage/walk";
 import { GoneScreen } from "../navigation/GoneScreen";
@@ -19,10 +20,12 @@ export function ShowToStaffScreen({ navigation, route }: ScreenProps<"ShowToStaf
   const t = useT();
   const check = useCheck(checkId);
   const facility = useFacility(facilityId);
+  const { version } = useServices().app;
   useKeepAwake();
   if (!check) return <GoneScreen />;
 
-  const symptom = findSymptom(check.symptomId);
+  // A later catalog may list signs that this person was never asked about.
+  const symptom = check.appVersion === version ? findSymptom(check.symptomId) : undefined;
   const { answered } = walk(symptom ? questionsOf(symptom.questionSetId) : [], check.answers);
   const destination = facility ?? check.facilitySnapshot.find((place) => place.facilityId === facilityId);
   const others = check.facilitySnapshot.filter((place) => place.facilityId !== facilityId);

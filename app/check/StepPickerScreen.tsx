@@ -5,7 +5,7 @@ import { Prompt } from "../../components/ui/Prompt";
 import { Row } from "../../components/ui/Row";
 import { Tiles } from "../../components/ui/Tiles";
 import { AREAS } from "../../src/catalog/areas";
-import { useJustArrived } from "../../src/hooks/useElapsed";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { useT } from "../../src/i18n/useT";
 import type { ScreenProps } from "../navigation/routes";
 import { Screen } from "../navigation/Screen";

@@ -7,7 +7,7 @@ import { Labelled } from "../../components/ui/Labelled";
 import { Columns } from "../../components/ui/layout";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { Text } from "../../components/ui/Text";
-import { useJustArrived } from "../../src/hooks/useElapsed";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { useSuggestions } from "../../src/hooks/useSuggestions";
 import { useT } from "../../src/i18n/useT";
 import type { ScreenProps } from "../navigation/routes";

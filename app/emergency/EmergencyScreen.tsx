@@ -1,25 +1,25 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { AbroadBanner } from "../../components/emergency/AbroadBanner";
 import { EmergencyHeading } from "../../components/emergency/EmergencyHeading";
 import { Helplines } from "../../components/emergency/Helplines";
 import { WhatToTell119 } from "../../components/emergency/WhatToTell119";
-import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Page } from "../../components/ui/Page";
 import { EMERGENCY_NUMBER } from "../../src/emergency/numbers";
-import { useJustArrived } from "../../src/hooks/useElapsed";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { useOwnPosition } from "../../src/hooks/useOwnPosition";
 import { useServices } from "../../src/hooks/useServices";
 import { useSituation } from "../../src/hooks/useSituation";
 import { useT } from "../../src/i18n/useT";
-import { isInKorea } from "../../src/regions/isInKorea";
 import { screenText } from "../../src/search/screening";
 import { useLargeText } from "../../src/ui/fontScale";
-import { useArrivalFocus } from "../../src/ui/useArrivalFocus";
+import { useArrivalFocus } from "../../src/ui/screenReader";
 import { GoneScreen } from "../navigation/GoneScreen";
 import type { ScreenProps } from "../navigation/routes";
+import { SaveFailure } from "../navigation/SaveFailure";
 import { useDial } from "../navigation/useDial";
 
 export function EmergencyScreen({ navigation, route: { params: cause } }: ScreenProps<"Emergency">) {
@@ -64,9 +64,9 @@ export function EmergencyScreen({ navigation, route: { params: cause } }: Screen
     <Page emergency>
       {inView && <StatusBar style="light" />}
       {callLeads && call}
-      <EmergencyHeading situation={situation} typed={cause.crisis !== undefined} />
+      <EmergencyHeading situation={situation} typed={cause.crisis !== undefined} onBack={navigation.goBack} />
       {!callLeads && call}
-      {position.status === "known" && !isInKorea(position.fix) && <Banner icon="globe" title={t("emergency.abroad")} />}
+      <AbroadBanner position={position} />
       {situation.selfHarm && (
         <Card>
           <Helplines onDial={dial} />
@@ -100,6 +100,7 @@ export function EmergencyScreen({ navigation, route: { params: cause } }: Screen
         onPress={dismiss}
       />
       <WhatToTell119 situation={situation} position={position} />
+      <SaveFailure />
     </Page>
   );
 }

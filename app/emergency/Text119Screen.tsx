@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Platform } from "react-native";
+import { AbroadBanner } from "../../components/emergency/AbroadBanner";
 import { OwnPositionLine } from "../../components/emergency/OwnPositionLine";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
@@ -41,6 +42,7 @@ export function Text119Screen({ route }: ScreenProps<"Text119">) {
 
   return (
     <Screen label={t("text119.detail")} title={t("text119.title")} footer={footer}>
+      <AbroadBanner position={position} />
       <Text>{t("text119.intro")}</Text>
       <Card icon="mail" title={t("text119.message")}>
         <Text variant="strong" selectable accessibilityLanguage="ko">

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useLayoutEffect, useMemo } from "react";
 import { FreshnessBanner } from "../../components/facility/FreshnessBanner";
 import { Loading } from "../../components/facility/Loading";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -12,8 +12,10 @@ import { useNearbyPlaces } from "../../src/hooks/useNearbyPlaces";
 import { useNow } from "../../src/hooks/useNow";
 import { useOrigin } from "../../src/hooks/useOrigin";
 import { useSettings } from "../../src/hooks/useSettings";
+import { useAppDispatch } from "../../src/hooks/useStore";
 import { radiusText } from "../../src/i18n/facilityText";
 import { useT } from "../../src/i18n/useT";
+import { areaChosen } from "../../src/store/position";
 import type { ScreenProps } from "../navigation/routes";
 import { Screen } from "../navigation/Screen";
 import { OriginControl } from "./OriginControl";
@@ -23,6 +25,13 @@ export function NearestScreen({ route }: ScreenProps<"Nearest">) {
   const { type } = route.params;
   const t = useT();
   const origin = useOrigin(useIsFocused(), { mayPrompt: true });
+  const dispatch = useAppDispatch();
+
+  // An AED is needed here, not in an area chosen earlier for someone else.
+  useLayoutEffect(() => {
+    if (type === "aed") dispatch(areaChosen(null));
+  }, [type, dispatch]);
+
   return (
     <Screen title={t(`nearest.${type}`)}>
       <Text>{t(`nearest.advice.${type}`)}</Text>

@@ -11,7 +11,7 @@ import { Text } from "../../components/ui/Text";
 import { guideForAge } from "../../src/first-aid/ageVersions";
 import { CPR_MODES, type CprMode } from "../../src/first-aid/cprBeat";
 import { useCprBeat } from "../../src/hooks/useCprBeat";
-import { useJustArrived } from "../../src/hooks/useElapsed";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { useKeepAwake } from "../../src/hooks/useKeepAwake";
 import { useT } from "../../src/i18n/useT";
 import { tones } from "../../src/ui/tokens";

@@ -9,7 +9,7 @@ import { Columns } from "../../components/ui/layout";
 import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Prompt } from "../../components/ui/Prompt";
 import { findGuide } from "../../src/first-aid";
-import { useJustArrived } from "../../src/hooks/useElapsed";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { useKeepAwake } from "../../src/hooks/useKeepAwake";
 import { useReadAloud } from "../../src/hooks/useReadAloud";
 import { useT } from "../../src/i18n/useT";

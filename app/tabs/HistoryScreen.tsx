@@ -3,8 +3,8 @@ import { Margins } from "../../components/ui/layout";
 import { Segmented } from "../../components/ui/Segmented";
 import { useT } from "../../src/i18n/useT";
 import { AfterFirstPaint } from "../AfterFirstPaint";
-import { SavedChecks } from "../check/SavedChecks";
-import { FavouritesList } from "../facility/FavouritesList";
+import { SavedChecks } from "../history/SavedChecks";
+import { FavouritesList } from "../history/FavouritesList";
 import { Screen } from "../navigation/Screen";
 
 const LISTS = ["checks", "favourites"] as const;

@@ -11,7 +11,7 @@ export function CallButton({ label, onPress }: { label: string; onPress: () => v
       <View style={styles.ring}>
         <View style={styles.disc}>
           <Icon name="call" color={color.onSolid} size="xl" />
-          <Text variant="title" color={color.onSolid} maxScale={1}>
+          <Text variant="title" color={color.onSolid} maxScale={1} centered style={styles.number}>
             {EMERGENCY_NUMBER}
           </Text>
         </View>
@@ -25,6 +25,8 @@ export function CallButton({ label, onPress }: { label: string; onPress: () => v
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", gap: space.sm },
+  // Full width, since it is first measured before the font has loaded.
+  number: { alignSelf: "stretch" },
   ring: {
     padding: space.xs,
     borderRadius: radius.round,

@@ -3,13 +3,19 @@ import type { Situation } from "../../src/emergency/situation";
 import { useT } from "../../src/i18n/useT";
 import { color, space } from "../../src/ui/tokens";
 import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 
-export function EmergencyHeading({ situation, typed }: { situation: Situation; typed: boolean }) {
+type Props = { situation: Situation; typed: boolean; onBack: () => void };
+
+export function EmergencyHeading({ situation, typed, onBack }: Props) {
   const t = useT();
   const { selfHarm, trigger } = situation;
   return (
     <View style={styles.heading}>
+      <View style={styles.back}>
+        <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />
+      </View>
       <Icon name={selfHarm ? "heart" : "warning"} color={color.onSolid} size="xl" />
       <Text variant="title" role="heading" aria-level={1} color={color.onSolid} centered>
         {t(selfHarm ? "selfHarm.title" : "emergency.title")}
@@ -34,5 +40,6 @@ export function EmergencyHeading({ situation, typed }: { situation: Situation; t
 }
 
 const styles = StyleSheet.create({
+  back: { position: "absolute", top: space.sm, left: 0 },
   heading: { alignItems: "center", gap: space.sm, paddingTop: space.xl, paddingBottom: space.sm },
 });

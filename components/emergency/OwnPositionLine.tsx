@@ -1,12 +1,9 @@
 import { describeFix } from "../../src/emergency/report";
+import type { OwnPosition } from "../../src/hooks/useOwnPosition";
 import { useT } from "../../src/i18n/useT";
-import type { Fix } from "../../src/services/services";
 import { color } from "../../src/ui/tokens";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
-
-export type OwnPosition =
-  { status: "locating" } | { status: "known"; fix: Fix } | { status: "unknown"; ask: () => void };
 
 export function OwnPositionLine({ position }: { position: OwnPosition }) {
   const t = useT();

@@ -1,12 +1,13 @@
 import { describePatient } from "../../src/emergency/report";
 import type { Situation } from "../../src/emergency/situation";
+import type { OwnPosition } from "../../src/hooks/useOwnPosition";
 import { useT } from "../../src/i18n/useT";
 import { color } from "../../src/ui/tokens";
 import { Bullets } from "../ui/Bullets";
 import { Card } from "../ui/Card";
 import { Labelled } from "../ui/Labelled";
 import { Text } from "../ui/Text";
-import { OwnPositionLine, type OwnPosition } from "./OwnPositionLine";
+import { OwnPositionLine } from "./OwnPositionLine";
 
 export function WhatToTell119({ situation, position }: { situation: Situation; position: OwnPosition }) {
   const t = useT();

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import { BEAT_MS, BEATS_PER_MINUTE, type Cue } from "../../src/first-aid/cprBeat";
 import { useT } from "../../src/i18n/useT";
+import { useAnnounce } from "../../src/ui/screenReader";
 import { color, radius, size, space, tones } from "../../src/ui/tokens";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -17,6 +18,7 @@ type Props = { cue: Cue | null; elapsedMs: number; instruction: string };
 /** With reduced motion the disc holds still, and the changing count shows the beat. */
 export function BeatDial({ cue, elapsedMs, instruction }: Props) {
   const t = useT();
+  useAnnounce(cue ? t(`cpr.${cue.action}`) : undefined);
   const still = useReducedMotion();
   return (
     <Card>
@@ -32,7 +34,7 @@ export function BeatDial({ cue, elapsedMs, instruction }: Props) {
           </View>
         )}
         <View style={styles.words}>
-          <Text variant="prompt" aria-live="assertive" centered>
+          <Text variant="prompt" centered>
             {cue ? t(`cpr.${cue.action}`) : t("cpr.perMinute", { beats: BEATS_PER_MINUTE })}
           </Text>
           <Text role="timer" color={color.muted} centered>

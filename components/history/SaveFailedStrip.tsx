@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../src/i18n/useT";
+import { useAnnounce } from "../../src/ui/screenReader";
 import { color, MAX_BAR_SCALE, radius, space, tones } from "../../src/ui/tokens";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -7,8 +8,9 @@ import { Touchable } from "../ui/Touchable";
 
 export function SaveFailedStrip({ onRetry }: { onRetry: () => void }) {
   const t = useT();
+  useAnnounce(t("storage.saveFailed"));
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert">
       <Touchable onPress={onRetry} style={styles.strip}>
         <Icon name="refresh" color={color.onSolid} />
         <Text variant="label" color={color.onSolid} maxScale={MAX_BAR_SCALE}>

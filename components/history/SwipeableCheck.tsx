@@ -33,11 +33,17 @@ export function SwipeableCheck({ check, onOpen, onDelete }: Props) {
         </Touchable>
       </Animated.View>
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-        <Animated.View style={swipe.front}>
+        <Animated.View
+          accessible
+          role="button"
+          accessibilityActions={[{ name: "activate" }, { name: "delete", label: t("common.delete") }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            (nativeEvent.actionName === "delete" ? onDelete : onOpen)(check.id)
+          }
+          style={swipe.front}
+        >
           <RectButton
-            accessibilityRole="button"
-            accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
-            onAccessibilityAction={() => onDelete(check.id)}
+            accessibilityRole="none"
             onPress={() => (swipe.isOpen ? swipe.close() : onOpen(check.id))}
             style={cardSurface}
           >

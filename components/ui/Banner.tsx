@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useLargeText } from "../../src/ui/fontScale";
 import type { IconName } from "../../src/ui/icons";
+import { useAnnounce } from "../../src/ui/screenReader";
 import { radius, size, space, tones, type Tone } from "../../src/ui/tokens";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -13,8 +14,9 @@ type Props = { title: string; detail?: string; tone?: Tone; icon?: IconName; act
 export function Banner({ title, detail, tone = "warning", icon = "alert-circle", action }: Props) {
   const { surface, border, text } = tones[tone];
   const largeText = useLargeText();
+  useAnnounce(title);
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: surface, borderColor: border }]}>
+    <View role="alert" style={[styles.banner, { backgroundColor: surface, borderColor: border }]}>
       <View style={styles.message}>
         {!largeText && <Icon name={icon} color={text} />}
         <View style={styles.words}>

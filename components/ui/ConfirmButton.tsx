@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useT } from "../../src/i18n/useT";
+import { useJustArrived } from "../../src/ui/useJustArrived";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
@@ -10,6 +11,7 @@ type Props = { label: string; question: string; consequence: string; onConfirm: 
 export function ConfirmButton({ label, question, consequence, onConfirm }: Props) {
   const t = useT();
   const [asking, setAsking] = useState(false);
+  const justAsked = useJustArrived(asking);
 
   function confirm() {
     setAsking(false);
@@ -22,7 +24,7 @@ export function ConfirmButton({ label, question, consequence, onConfirm }: Props
       {asking && (
         <Sheet title={question} onClose={() => setAsking(false)}>
           <Text>{consequence}</Text>
-          <Button variant="danger" label={t("common.delete")} onPress={confirm} />
+          <Button variant="danger" label={t("common.delete")} disabled={justAsked} onPress={confirm} />
           <Button variant="quiet" label={t("common.cancel")} onPress={() => setAsking(false)} />
         </Sheet>
       )}

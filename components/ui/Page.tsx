@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLargeText } from "../../src/ui/fontScale";
 import { color, size, space } from "../../src/ui/tokens";
@@ -30,9 +30,14 @@ export function Page({
 }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const footerScrolls = useLargeText() && scrolls;
+  const scrollViewAvoidsKeyboard = Platform.OS === "ios" && scrolls;
   const safeArea = { paddingTop: top, paddingBottom: aboveTabBar ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, emergency && styles.emergency]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!scrollViewAvoidsKeyboard}
+      style={[styles.page, emergency && styles.emergency]}
+    >
       {!emergency && <Backdrop />}
       <View style={[styles.column, safeArea]}>
         {header}
@@ -41,6 +46,7 @@ export function Page({
             key={scrollKey}
             ref={scrollRef}
             tabIndex={0}
+            automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import type { TextVariant } from "../../src/ui/tokens";
-import { useArrivalFocus } from "../../src/ui/useArrivalFocus";
+import { useArrivalFocus } from "../../src/ui/screenReader";
 import { Text } from "./Text";
 
 /** The question or instruction a page is about. A screen reader lands on each new one. */

@@ -17,11 +17,12 @@ export function Sheet({ title, onClose, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
+      <View style={styles.scrim} onAccessibilityEscape={onClose}>
         <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View style={styles.sheet}>
           <View style={styles.bar}>

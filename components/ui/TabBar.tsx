@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { TextKey } from "../../src/i18n/translate";
 import { useT } from "../../src/i18n/useT";
@@ -7,6 +7,9 @@ import { color, MAX_BAR_SCALE, size, space, tones } from "../../src/ui/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export type Tab<Name> = { name: Name; label: TextKey; icon: IconName; activeIcon: IconName };
 
@@ -21,7 +24,13 @@ export function TabBar<Name extends string>({ tabs, activeIndex, onSelect }: Pro
         const active = index === activeIndex;
         const ink = active ? tones.primary.text : color.muted;
         return (
-          <Touchable key={name} role="tab" aria-selected={active} onPress={() => onSelect(name)} style={styles.tab}>
+          <Touchable
+            key={name}
+            role={TAB_ROLE}
+            aria-selected={active}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
             <Icon name={active ? activeIcon : icon} color={ink} />
             <Text variant="label" color={ink} maxScale={MAX_BAR_SCALE}>
               {t(label)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useTypeStyle } from "../../src/ui/fontScale";
+import { useAnnounce } from "../../src/ui/screenReader";
 import { color, radius, size, space, tones } from "../../src/ui/tokens";
 import { Text } from "./Text";
 
@@ -8,6 +9,7 @@ import { Text } from "./Text";
 type Props = Omit<TextInputProps, "maxLength" | "style"> & { label: string; error?: string; trailing?: ReactNode };
 
 export function TextField({ label, error, trailing, ...input }: Props) {
+  useAnnounce(error);
   return (
     <View style={styles.field}>
       <Text variant="strong">{label}</Text>
@@ -22,7 +24,7 @@ export function TextField({ label, error, trailing, ...input }: Props) {
         {trailing}
       </View>
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="detail" color={tones.danger.text}>
+        <Text role="alert" variant="detail" color={tones.danger.text}>
           {error}
         </Text>
       )}

@@ -29,10 +29,18 @@ export const browserServices: Services = {
   clock,
   online,
   screenReader: controlled(({ screenReader }) => screenReader),
-  focusReader(view) {
-    if (!(view instanceof HTMLElement)) return;
-    view.tabIndex = 0;
-    view.focus();
+  reader: {
+    focus(view) {
+      if (!(view instanceof HTMLElement)) return;
+      view.tabIndex = 0;
+      view.focus();
+    },
+    announce: (text) => handOff("spoken", text),
+  },
+  catchFatalErrors(onFatal) {
+    const report = ({ error }: ErrorEvent) => error && onFatal(error);
+    window.addEventListener("error", report);
+    return () => window.removeEventListener("error", report);
   },
   fontScale: controlled(({ fontScale }) => fontScale),
   deviceLanguage: () => controls().language ?? deviceLanguage(),

@@ -1,9 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Storage } from "../../src/services/services";
-import { controls, hang } from "./phone";
+import { controls, onControlsChange } from "./phone";
+
+function nextChange() {
+  return new Promise<void>((resolve) => {
+    const stop = onControlsChange(() => resolve(stop()));
+  });
+}
 
 async function unless<Value>(fault: "full" | "unreadable", access: () => Promise<Value>): Promise<Value> {
-  if (controls().storage === "hanging") return hang();
+  while (controls().storage === "hanging") await nextChange();
   if (controls().storage === fault) throw new Error(`Storage is ${fault}`);
   return access();
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { cueAt, startBeat, type CprMode, type Cue } from "../first-aid/cprBeat";
+import { bestEffort } from "../services/bestEffort";
 import { useServices } from "./useServices";
 
 /** The beat goes on behind the AED list and the guides, and stops when the coach is left. */
@@ -12,7 +13,7 @@ export function useCprBeat(mode: CprMode) {
 
   useEffect(() => {
     // Without sound the beat is still seen and felt.
-    sound.prepare().catch(() => undefined);
+    bestEffort(sound.prepare());
   }, [sound]);
 
   useEffect(() => {

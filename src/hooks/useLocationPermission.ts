@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { bestEffort } from "../services/bestEffort";
 import type { LocationPermission } from "../services/services";
 import { useServices } from "./useServices";
 
@@ -18,7 +19,7 @@ export function useLocationPermission(inView: boolean) {
   function changePermission() {
     const changing =
       permission === "undetermined" ? location.requestPermission().then(setPermission) : links.openSettings();
-    changing.catch(() => undefined);
+    bestEffort(changing);
   }
 
   return { permission, changePermission };

@@ -17,7 +17,8 @@ export function useLocating(active: boolean, { mayPrompt }: { mayPrompt: boolean
   }, [active, mayPrompt, clock, dispatch]);
 }
 
-type OwnPosition = { status: "locating" } | { status: "known"; fix: Fix } | { status: "unknown"; ask: () => void };
+export type OwnPosition =
+  { status: "locating" } | { status: "known"; fix: Fix } | { status: "unknown"; ask: () => void };
 
 /** Where the phone really is: never a chosen area, and never prompting until `ask` is called. */
 export function useOwnPosition(): OwnPosition {

@@ -3,7 +3,7 @@ import { useFonts } from "expo-font";
 import bold from "../../assets/fonts/Pretendard-Bold.otf";
 import regular from "../../assets/fonts/Pretendard-Regular.otf";
 import { font } from "../ui/tokens";
-import { useElapsed } from "./useElapsed";
+import { useElapsed } from "../ui/useElapsed";
 import { useAppSelector } from "./useStore";
 
 /** After this long the app opens anyway, with the system's font and default settings. */

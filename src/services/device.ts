@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { appInfo } from "./appInfo";
 import { clock } from "./clock";
 import { deviceLanguage } from "./deviceLanguage";
+import { catchFatalErrors } from "./fatalErrors";
 import { fontScale } from "./fontScale";
 import { haptics } from "./haptics";
 import { keepAwake } from "./keepAwake";
@@ -10,7 +11,7 @@ import { links } from "./links";
 import { location } from "./location";
 import { newId } from "./newId";
 import { online } from "./online";
-import { focusReader, screenReader } from "./screenReader";
+import { reader, screenReader } from "./screenReader";
 import type { Services } from "./services";
 import { share } from "./share";
 import { sound } from "./sound";
@@ -30,7 +31,8 @@ export const device: Omit<Services, "backend"> = {
   clock,
   online,
   screenReader,
-  focusReader,
+  reader,
+  catchFatalErrors,
   fontScale,
   deviceLanguage,
   newId,

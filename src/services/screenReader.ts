@@ -1,4 +1,5 @@
-import { AccessibilityInfo, type View } from "react-native";
+import { AccessibilityInfo } from "react-native";
+import type { Reader } from "../ui/screenReader";
 import { watchedValue } from "./watchedValue";
 
 export const screenReader = watchedValue<boolean>({
@@ -7,6 +8,7 @@ export const screenReader = watchedValue<boolean>({
   watch: (onChange) => AccessibilityInfo.addEventListener("screenReaderChanged", onChange),
 });
 
-export function focusReader(view: View): void {
-  AccessibilityInfo.sendAccessibilityEvent(view, "focus");
-}
+export const reader: Reader = {
+  focus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
+  announce: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+};

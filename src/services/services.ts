@@ -1,9 +1,9 @@
 import type { ComponentType } from "react";
-import type { View } from "react-native";
 import type { Language } from "../catalog/localized";
 import type { FacilitiesRequest } from "../contracts/facilitiesNear";
 import type { SuggestRequest } from "../contracts/suggestSymptoms";
 import type { Point } from "../facilities/facility";
+import type { Reader } from "../ui/screenReader";
 import type { MapViewProps } from "./mapView";
 
 /** A value that changes outside the app, in the shape `useSyncExternalStore` reads. */
@@ -65,8 +65,9 @@ export type Services = {
   /** A hint only: it can be wrong in both directions. */
   online: Signal<boolean>;
   screenReader: Signal<boolean>;
-  /** Moves a running screen reader to a view. */
-  focusReader: (view: View) => void;
+  reader: Reader;
+  /** Hands over errors that would close the app, until the returned function is called. */
+  catchFatalErrors: (onFatal: (error: unknown) => void) => () => void;
   fontScale: Signal<number>;
   deviceLanguage: () => Language;
   newId: () => string;

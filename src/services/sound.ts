@@ -8,7 +8,7 @@ export const sound: Services["sound"] = {
   async prepare() {
     // Left to itself, iOS would shut the audio session after each click and start the next one late.
     player ??= createAudioPlayer(require("../../assets/click.wav"), { keepAudioSessionActive: true });
-    // Mixing lets the beat go on beside a 119 call on speaker and the steps being read aloud.
+    // Mixing lets the click play beside a 119 call on speaker, while the app is in front.
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
   },
   click() {

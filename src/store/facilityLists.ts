@@ -49,6 +49,11 @@ export const facilityListsSlice = createSlice({
   reducers: {
     facilityListsLoaded: (cache, { payload }: PayloadAction<CachedList[]>) => cacheOf([...listsIn(cache), ...payload]),
     listReceived: (cache, { payload }: PayloadAction<CachedList>) => cacheOf([payload, ...listsIn(cache)]),
+    /** After the clock is set back, these would pass for newer than any reply. */
+    futureListsDropped(cache, { payload: now }: PayloadAction<string>) {
+      const future = listsIn(cache).filter(({ asOf }) => Date.parse(asOf) > Date.parse(now));
+      for (const { id } of future) adapter.removeOne(cache, id);
+    },
     expiredListsDropped(cache, { payload: now }: PayloadAction<string>) {
       const expired = listsIn(cache).filter(({ asOf }) => hasExpired(Date.parse(asOf), new Date(now)));
       for (const { id } of expired) adapter.removeOne(cache, id);
@@ -56,7 +61,8 @@ export const facilityListsSlice = createSlice({
   },
 });
 
-export const { facilityListsLoaded, listReceived, expiredListsDropped } = facilityListsSlice.actions;
+export const { facilityListsLoaded, listReceived, futureListsDropped, expiredListsDropped } =
+  facilityListsSlice.actions;
 
 const { selectAll: selectLists } = adapter.getSelectors(facilityListsSlice.selectSlice);
 

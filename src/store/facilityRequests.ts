@@ -3,7 +3,7 @@ import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import pTimeout from "p-timeout";
 import { FACILITIES_DEADLINE_MS, facilitiesReplySchema, type FacilitiesRequest } from "../contracts/facilitiesNear";
 import { keyOf } from "../facilities/search";
-import { ageMs, expiredListsDropped, listReceived } from "./facilityLists";
+import { ageMs, expiredListsDropped, futureListsDropped, listReceived } from "./facilityLists";
 import type { AppThunk } from "./store";
 
 /** The function reads bed counts this often. Everything else changes daily at most. */
@@ -48,6 +48,7 @@ export function loadFacilities(request: FacilitiesRequest): AppThunk<Promise<voi
 
     // No longer awaited after a newer attempt, or after "Delete all local data".
     if (getState().facilityRequests[key]?.awaitedAttempt !== attempt) return;
+    if (facilities) dispatch(futureListsDropped(clock.now().toISOString()));
     dispatch(facilities ? listReceived({ id: key, asOf, facilities }) : requestFailed(key));
   };
 }

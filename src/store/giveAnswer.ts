@@ -14,7 +14,7 @@ export type Draft = { checkId: string; symptom: Symptom; inputText: string | nul
  * so "Change my answer" asks it again and the new ending replaces the same check.
  */
 export function giveAnswer({ checkId, symptom, inputText }: Draft, answer: AnswerIds): AppThunk<Check | undefined> {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState, { clock, app }) => {
     const answers = [...selectAnswers(getState(), checkId), answer];
     const { answered, current } = walk(questionsOf(symptom.questionSetId), answers);
     const isForAnEarlierQuestion = answered.length < answers.length;
@@ -24,7 +24,10 @@ export function giveAnswer({ checkId, symptom, inputText }: Draft, answer: Answe
       return undefined;
     }
     const note = selectCheck(getState(), checkId)?.note ?? null;
-    const check = { ...conclude({ id: checkId, symptom, inputText, answered, now: clock.now() }), note };
+    const check = {
+      ...conclude({ id: checkId, symptom, inputText, answered, now: clock.now(), appVersion: app.version }),
+      note,
+    };
     dispatch(checkSaved(check));
     return check;
   };

@@ -1,8 +1,11 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 import { checksSlice } from "./checks";
 import { draftsSlice } from "./drafts";
-import { facilitySlices } from "./facilitySlices";
+import { facilityListsSlice } from "./facilityLists";
+import { facilityRequestsSlice } from "./facilityRequests";
+import { favouritesSlice } from "./favourites";
 import { everythingErased } from "./persistence/requests";
+import { positionSlice } from "./position";
 import { settingsSlice } from "./settings";
 import { readEnded, storageStatusSlice } from "./storageStatus";
 import { typedTextSlice } from "./typedText";
@@ -13,7 +16,10 @@ const slices = combineSlices(
   draftsSlice,
   typedTextSlice,
   storageStatusSlice,
-  ...facilitySlices,
+  facilityListsSlice,
+  facilityRequestsSlice,
+  favouritesSlice,
+  positionSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

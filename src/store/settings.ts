@@ -1,6 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 import { LANGUAGES } from "../catalog/localized";
+import { MAP_APPS } from "../facilities/directions";
 import { pointSchema } from "../facilities/facility";
 
 /** Raise this when the disclaimer's meaning changes, and everyone is asked again. */
@@ -12,7 +13,7 @@ export const settingsSchema = z.object({
   unit: z.enum(["km", "mi"]),
   disclaimerVersionAccepted: z.int(),
   lastRegion: pointSchema.extend({ name: z.string() }).nullable(),
-  directionsApp: z.enum(["naver", "kakao", "apple", "google"]).nullable(),
+  directionsApp: z.enum(MAP_APPS).nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -12,7 +12,7 @@ export function createStore(services: Services) {
     middleware: (defaults) =>
       // The two checks walk the whole state on every action, which is too slow with a long History.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
-        persistTo(services.storage),
+        persistTo(services),
       ),
   });
   store.dispatch(readRequested());

@@ -23,6 +23,8 @@ export const checkSchema = z.object({
   lng: z.number().nullable(),
   note: z.string().nullable(),
   patient: patientSchema,
+  /** Only this version of the app is sure to hold the questions as they were asked. */
+  appVersion: z.string(),
 
   // Copied from the catalog, so that the check still reads the same after the catalog changes.
   symptomName: localizedSchema,

@@ -6,10 +6,17 @@ import { CARE_LEVELS, careLevelOf, scoreOf } from "./careLevel";
 import type { Check } from "./check";
 import type { Answered } from "./walk";
 
-type Finished = { id: string; symptom: Symptom; inputText: string | null; answered: Answered[]; now: Date };
+type Finished = {
+  id: string;
+  symptom: Symptom;
+  inputText: string | null;
+  answered: Answered[];
+  now: Date;
+  appVersion: string;
+};
 
 /** Turns a finished walk through a question set into the record that History keeps. */
-export function conclude({ id, symptom, inputText, answered, now }: Finished): Check {
+export function conclude({ id, symptom, inputText, answered, now, appVersion }: Finished): Check {
   const options = answered.map(({ option }) => option);
   const careLevel = careLevelOf(options, symptom.pharmacySuitable);
   const findings = sortBy(
@@ -32,6 +39,7 @@ export function conclude({ id, symptom, inputText, answered, now }: Finished): C
     lng: null,
     note: null,
     patient: options.reduce<Patient>((known, { patient }) => ({ ...known, ...patient }), {}),
+    appVersion,
     symptomName: symptom.name,
     findings: careLevel === "selfCare" ? [] : findings.flatMap(({ finding }) => finding ?? []),
     departments: symptom.departments,

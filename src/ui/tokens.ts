@@ -30,7 +30,7 @@ export type Tone = keyof typeof tones;
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radius = { sm: 10, md: 14, lg: 18, card: 24, round: 999 } as const;
+export const radius = { md: 14, lg: 18, card: 24, round: 999 } as const;
 
 export const size = {
   hairline: 1,

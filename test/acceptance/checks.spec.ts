@@ -22,6 +22,14 @@ test("a double tap answers one question", async ({ app, page }) => {
   await expect(shown(page, "Question 3")).toBeVisible();
 });
 
+test("a double tap on a deletion only asks", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open();
+  await openTab(page, "Settings");
+  await button(page, "Delete all local data").dblclick({ delay: 40 });
+  await expect(button(page, "Delete")).toBeEnabled();
+});
+
 test("going back drops abandoned answers, and leaving saves nothing", async ({ app, page }) => {
   await app.open();
   await pickSymptom(page, "headache");

@@ -18,6 +18,14 @@ test("a crash in a screen shows a recovery view with 119, and Restart recovers",
   await expect(button(page, "Headache")).toBeVisible();
 });
 
+test("so does an error in a timer", async ({ app, page }) => {
+  await app.open();
+  await expect(shown(page, "Recent checks")).toBeVisible();
+  await page.evaluate(() => void setTimeout(() => JSON.parse("{")));
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await expectWorking119(app, page);
+});
+
 test("so does a crash at start-up", async ({ app, page }) => {
   await page.route(/\/App-.*\.js/, (route) => route.abort());
   await app.open({ dialer: "none" });

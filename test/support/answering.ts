@@ -29,5 +29,12 @@ export function checkFor(
   wanted = [],
   { id = "check-1", inputText = null, now = new Date("2027-01-11T01:00:00Z") } = {},
 ) {
-  return conclude({ id, symptom: findSymptom(symptomId), inputText, answered: pathFor(symptomId, wanted), now });
+  return conclude({
+    id,
+    symptom: findSymptom(symptomId),
+    inputText,
+    answered: pathFor(symptomId, wanted),
+    now,
+    appVersion: "1.0.0",
+  });
 }

@@ -56,6 +56,24 @@ describe("a request", () => {
     expect(freshnessOf([feed(ERS)], [])).toEqual({ kind: "unavailable", retrying: false });
   });
 
+  test("made after the clock was set back replaces the older list", async () => {
+    const { load, found } = launch();
+    await load(ERS, [er(5)]);
+    jest.setSystemTime(korea("2027-01-08 10:00"));
+    await load(ERS, [er(0)]);
+    expect(found(ERS)).toEqual([er(0)]);
+  });
+
+  test("leaves storage at the first launch after 24 hours", async () => {
+    const { load, storage } = launch();
+    await load(ERS, [er(5)]);
+    expect(storage.disk.size).toBe(1);
+    jest.setSystemTime(korea("2027-01-09 12:01"));
+    launch(storage);
+    await wait(100);
+    expect(storage.disk.size).toBe(0);
+  });
+
   test("that is slow holds up no other, and is named when it fails", async () => {
     const { ask, load, feed } = launch();
     ask(PHARMACIES);

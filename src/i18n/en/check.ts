@@ -50,8 +50,6 @@ export const check = {
     },
   },
   result: {
-    label: "Result",
-    checkedAt: "Checked %{time}",
     reopened: "This is a saved result. If anything has changed, check again.",
     why: "Why",
     department: "Ask for",

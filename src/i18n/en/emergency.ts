@@ -59,7 +59,7 @@ export const emergency = {
     afterBirth: "gave birth in the last 6 weeks",
   },
   noDialer: {
-    title: "This device may not make calls",
+    title: "If the call did not start",
     advice: "Call from another phone",
   },
   text119: {
@@ -83,7 +83,6 @@ export const emergency = {
     noMatch: "No guide matches",
     noMatchDetail: "Try another word, or browse the topics.",
     browse: "Browse topics",
-    count: "%{total} guides",
     doNot: "Do not",
     steps: "What to do",
     callWhen: "Call 119 if",
@@ -106,7 +105,8 @@ export const emergency = {
   },
   cpr: {
     title: "CPR coach",
-    onlyIf: "Only if they do not respond and are not breathing normally. Call 119 first.",
+    onlyIf:
+      "Only if they do not respond and are not breathing normally. Call 119 on speaker, then come back for the beat.",
     mode: "Method",
     modes: {
       compressionsOnly: "Push only",

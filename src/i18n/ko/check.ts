@@ -51,8 +51,6 @@ export const check: typeof english = {
     },
   },
   result: {
-    label: "결과",
-    checkedAt: "%{time} 확인",
     reopened: "저장된 결과예요. 상태가 달라졌다면 다시 확인하세요.",
     why: "이렇게 안내하는 이유",
     department: "찾아갈 진료과",

@@ -60,7 +60,7 @@ export const emergency: typeof english = {
     afterBirth: "출산 후 6주 이내",
   },
   noDialer: {
-    title: "이 기기로는 통화가 어려워요",
+    title: "전화가 걸리지 않았다면",
     advice: "다른 전화로 걸어 주세요",
   },
   text119: {
@@ -84,7 +84,6 @@ export const emergency: typeof english = {
     noMatch: "맞는 안내가 없어요",
     noMatchDetail: "다른 말로 찾거나 주제에서 골라 보세요.",
     browse: "주제 보기",
-    count: "안내 %{total}개",
     doNot: "하지 마세요",
     steps: "이렇게 하세요",
     callWhen: "이럴 땐 119",
@@ -107,7 +106,7 @@ export const emergency: typeof english = {
   },
   cpr: {
     title: "심폐소생술",
-    onlyIf: "반응이 없고 숨을 정상적으로 쉬지 않을 때만 하세요. 먼저 119에 전화하세요.",
+    onlyIf: "반응이 없고 숨을 정상적으로 쉬지 않을 때만 하세요. 스피커폰으로 119에 건 뒤 이 화면으로 돌아오세요.",
     mode: "방법",
     modes: {
       compressionsOnly: "가슴압박만",

@@ -1,7 +1,8 @@
 import { isAnyOf, type Middleware } from "@reduxjs/toolkit";
 import pTimeout from "p-timeout";
-import type { Storage } from "../../services/services";
+import type { Services } from "../../services/services";
 import { historyCleared } from "../checks";
+import { expiredListsDropped } from "../facilityLists";
 import type { RootState } from "../reducer";
 import { readEnded, saveEnded } from "../storageStatus";
 import { CACHE, CHECKS, USER_COLLECTIONS } from "./collections";
@@ -16,7 +17,7 @@ const forcesSave = isAnyOf(everythingErased, historyCleared, saveRetried);
 /** Clearing History also removes its unreadable records, which changes what there is to report. */
 const forcesRead = isAnyOf(readRequested, historyCleared);
 
-export function persistTo(storage: Storage): Middleware<object, RootState> {
+export function persistTo({ storage, clock }: Services): Middleware<object, RootState> {
   return (store) => {
     const mirror = createMirror(storage, store);
     let queue: Promise<unknown> = Promise.resolve();
@@ -29,7 +30,10 @@ export function persistTo(storage: Storage): Middleware<object, RootState> {
 
     const read = () =>
       inTurn(
-        async () => store.dispatch(readEnded(await mirror.read())),
+        async () => {
+          store.dispatch(readEnded(await mirror.read()));
+          store.dispatch(expiredListsDropped(clock.now().toISOString()));
+        },
         () => store.dispatch(readEnded("failed")),
       );
 

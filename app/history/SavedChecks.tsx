@@ -1,17 +1,15 @@
 import { memo, useDeferredValue } from "react";
 import { CheckList } from "../../components/history/CheckList";
-import { Banner } from "../../components/ui/Banner";
 import { ConfirmButton } from "../../components/ui/ConfirmButton";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Stack } from "../../components/ui/layout";
-import { Skeleton } from "../../components/ui/Skeleton";
 import { useAppDispatch, useAppSelector } from "../../src/hooks/useStore";
 import { useT } from "../../src/i18n/useT";
 import { checkDeleted, historyCleared, selectChecks } from "../../src/store/checks";
-import { readRequested } from "../../src/store/persistence/requests";
 import type { ReadOutcome } from "../../src/store/storageStatus";
 import type { Check } from "../../src/triage/check";
 import { useAppNavigation } from "../navigation/routes";
+import { ReadStatus } from "./ReadStatus";
 
 /** Deferred, since the list stays mounted behind a new check, whose Result must not wait for it. */
 export function SavedChecks() {
@@ -26,17 +24,13 @@ const Checks = memo(function Checks({ checks, read }: { checks: Check[]; read: R
   const dispatch = useAppDispatch();
 
   const start = { label: t("history.start"), onPress: () => navigation.navigate("StepPicker") };
-  const readAgain = { label: t("common.retry"), onPress: () => dispatch(readRequested()) };
   const header = (
     <Stack>
-      {read === "reading" && <Skeleton label={t("history.loading")} />}
-      {read === "newer" && <Banner title={t("storage.newer")} detail={t("storage.untouched")} />}
-      {(read === "partial" || read === "failed") && (
-        <Banner title={t(`storage.${read}`)} detail={t("storage.untouched")} action={readAgain} />
-      )}
-      {read === "complete" && checks.length === 0 && (
-        <EmptyState icon="time" title={t("history.empty")} detail={t("history.emptyDetail")} action={start} />
-      )}
+      <ReadStatus loadingLabel={t("history.loading")}>
+        {checks.length === 0 && (
+          <EmptyState icon="time" title={t("history.empty")} detail={t("history.emptyDetail")} action={start} />
+        )}
+      </ReadStatus>
       {(checks.length > 0 || read === "partial") && (
         <ConfirmButton
           label={t("history.clearAll")}

@@ -1,9 +1,7 @@
 import { useEffect, useState } from "react";
 
-const DOUBLE_TAP_MS = 350;
-
 /** False at first and whenever `since` changes, and true once that much time has passed. */
-export function useElapsed(milliseconds: number, since: string | number = 0): boolean {
+export function useElapsed(milliseconds: number, since: string | number | boolean = 0): boolean {
   const [elapsedSince, setElapsedSince] = useState<typeof since | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setElapsedSince(since), milliseconds);
@@ -13,9 +11,4 @@ export function useElapsed(milliseconds: number, since: string | number = 0): bo
     };
   }, [milliseconds, since]);
   return elapsedSince === since;
-}
-
-/** True while a tap could still be the second half of the double tap that brought `page` up. */
-export function useJustArrived(page?: string | number): boolean {
-  return !useElapsed(DOUBLE_TAP_MS, page);
 }

@@ -3,7 +3,6 @@ import { PlaceList } from "../../components/facility/PlaceList";
 import { PlaceRow } from "../../components/facility/PlaceRow";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Margins } from "../../components/ui/layout";
-import { Skeleton } from "../../components/ui/Skeleton";
 import type { Facility } from "../../src/facilities/facility";
 import { useFacility } from "../../src/hooks/useFacility";
 import { useNow } from "../../src/hooks/useNow";
@@ -14,7 +13,8 @@ import { distanceFromText } from "../../src/i18n/facilityText";
 import { useT } from "../../src/i18n/useT";
 import { selectFavourites } from "../../src/store/favourites";
 import { useAppNavigation } from "../navigation/routes";
-import { FavouriteStar } from "./FavouriteStar";
+import { FavouriteStar } from "../facility/FavouriteStar";
+import { ReadStatus } from "./ReadStatus";
 
 export function FavouritesList() {
   const t = useT();
@@ -22,16 +22,13 @@ export function FavouritesList() {
   const navigation = useAppNavigation();
   const [{ unit }] = useSettings();
   const favourites = useAppSelector(selectFavourites);
-  const isReading = useAppSelector((state) => state.storageStatus.read === "reading");
   const origin = useOrigin(useIsFocused() && favourites.length > 0, { mayPrompt: false });
 
-  if (favourites.length === 0) {
-    const openMap = { label: t("facility.findOnMap"), onPress: () => navigation.navigate("Tabs", { screen: "Map" }) };
-    return (
-      <Margins>
-        {isReading ? (
-          <Skeleton label={t("favourites.loading")} />
-        ) : (
+  const openMap = { label: t("facility.findOnMap"), onPress: () => navigation.navigate("Tabs", { screen: "Map" }) };
+  const header = (
+    <Margins>
+      <ReadStatus loadingLabel={t("favourites.loading")}>
+        {favourites.length === 0 && (
           <EmptyState
             icon="star-outline"
             title={t("favourites.empty")}
@@ -39,12 +36,14 @@ export function FavouritesList() {
             action={openMap}
           />
         )}
-      </Margins>
-    );
-  }
+      </ReadStatus>
+    </Margins>
+  );
+
   return (
     <PlaceList
       items={favourites}
+      header={header}
       renderRow={({ facility }) => (
         <FavouriteRow kept={facility} distance={distanceFromText(t, origin, facility, unit)} now={now} />
       )}
