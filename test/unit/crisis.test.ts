@@ -53,6 +53,9 @@ describe("wording as people type it", () =>
     ["피가 안멈처요", "heavyBleeding"],
     ["hes not breathin", "notBreathing"],
     ["so much bloooood", "heavyBleeding"],
+    ["arm gushingblood", "heavyBleeding"],
+    ["오른손이 안움직ㅇ", "stroke"],
+    ["someone's fallen through the ice", "drowning"],
   ]));
 
 describe("other words for the same thing", () =>
@@ -81,6 +84,9 @@ describe("what a witness sees without naming it", () =>
 describe("someone awake and gasping is not sent to CPR", () =>
   itDetects([
     ["dad is gasping but talking", "strugglingToBreathe"],
+    ["Grandpa's awake but every breath is a gasp", "strugglingToBreathe"],
+    ["she just lies there gasping but she's awake", "strugglingToBreathe"],
+    ["his breathing's gone all rattly", "strugglingToBreathe"],
     ["he was gasping and now nothing helps", "strugglingToBreathe"],
     ["가만히 있어도 숨을 헐떡여요 도와줘", "strugglingToBreathe"],
     ["아빠가 깨어있는데 숨을 헐떡여요", "strugglingToBreathe"],
@@ -122,6 +128,30 @@ describe("denials", () =>
     "no heavy bleeding",
     "no fever or seizures",
     "I'm not suicidal",
+  ]));
+
+describe("a denied list", () =>
+  itPasses([
+    "발열, 경련, 구토 없음",
+    "경련과 구토는 없어요",
+    "식은땀이나 방사통은 없고 가슴만 콕콕 아파요",
+    "no fever, seizure or vomiting",
+    "denies chest pain, trouble breathing, or fainting",
+    "baby is not blue or floppy",
+  ]));
+
+describe("a list that may state a crisis", () =>
+  itDetects([
+    ["no pulse, not breathing", "notBreathing"],
+    ["의식, 호흡, 맥박 없음", "notBreathing"],
+    ["no injuries, unconscious, breathing", "unresponsive"],
+    ["no fever, seizure, vomiting", "seizure"],
+    ["no fever or rash, seizure", "seizure"],
+    ["no fever, having a seizure or something", "seizure"],
+    ["경련, 열 없음", "seizure"],
+    ["발열, 경련, 구토 이후 열이 더 올라요", "seizure"],
+    ["경련 중, 발열, 구토 없음", "seizure"],
+    ["발열, 경련, 의식 없음", "seizure"],
   ]));
 
 describe("figures of speech", () =>

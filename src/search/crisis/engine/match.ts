@@ -1,5 +1,6 @@
-import { memoize } from "es-toolkit/function";
+import { memoize, once } from "es-toolkit/function";
 import { DENIAL } from "../vocabulary/denial";
+import { listsOf, throughLastOr } from "./lists";
 import type { Pattern } from "./patterns";
 import type { Message } from "./reader";
 import { gapBetween, unitsBetween, type Span } from "./units";
@@ -28,8 +29,19 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
   const comesBefore = (cue: Pattern, span: Span) =>
     mentioned(cue).some((it) => leadsInto(span, it) && sharesClause(span, it));
 
+  /** "No fever, seizure or vomiting", "발열, 경련, 구토 없음". */
+  const deniedLists = once((): Span[] => {
+    const members = [...mentioned(DENIAL.listable), ...mentioned(DENIAL.or)];
+    return listsOf(units, members).flatMap((list) => {
+      const whole = list.reduce(join);
+      if (comesBefore(DENIAL.closesList, whole)) return whole;
+      const reached = comesAfter(DENIAL.opensList, whole) ? throughLastOr(list, mentioned(DENIAL.or)) : [];
+      return reached.length > 0 ? reached.reduce(join) : [];
+    });
+  });
+
   /** "No fever or seizures", "경련이나 구토는 없어요". */
-  const inDeniedList = (span: Span) =>
+  const inDeniedPair = (span: Span) =>
     (comesAfter(DENIAL.or, span) &&
       mentioned(DENIAL.opensList).some((no) => no.end <= span.start && gapBetween(no, span) <= CLAUSE_REACH)) ||
     (comesBefore(DENIAL.or, span) &&
@@ -39,7 +51,8 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
     mentioned(DENIAL.prefix).some((no) => no.end === span.start) ||
     comesAfter(DENIAL.before, span) ||
     comesBefore(DENIAL.after, span) ||
-    inDeniedList(span);
+    inDeniedPair(span) ||
+    deniedLists().some((list) => list.start <= span.start && span.end <= list.end);
 
   const explainedBy: Link = (span, reason) =>
     gapBetween(span, reason) <= SENTENCE_REACH &&

@@ -1,5 +1,5 @@
 import { POSSESSIVES } from "../vocabulary/grammar";
-import { ENGLISH_SPELLINGS, KOREAN_INITIALS, KOREAN_SPELLINGS } from "../vocabulary/spellings";
+import { ENGLISH_SPELLINGS, KOREAN_INITIALS, KOREAN_SPELLINGS, RUN_TOGETHER } from "../vocabulary/spellings";
 import { entriesOf } from "./patterns";
 
 /** Turns a table of "standard: variant, variant" round, to look up a variant. */
@@ -19,6 +19,10 @@ const CONTRACTED_ENDING = /'(?:m|re|ve|ll|d)\b|'/g;
 const KIND_OF = /\b(?:kind|sort) of\b/g;
 
 const NO_LONGER = /\bno longer\b/g;
+const ANY_MORE = /\bany more\b/g;
+
+const hurriedWord = entriesOf(RUN_TOGETHER).join("|");
+const MISSING_SPACE = new RegExp(`\\b(${hurriedWord})(${hurriedWord})\\b`, "g");
 
 const CANNOT = /\b(?:(?:can|could) (?:not|t|no longer)|no can|(?:unable|not able|not being able|inability) to)\b/g;
 
@@ -30,8 +34,10 @@ export function respell(text: string): string {
   return text
     .replace(APOSTROPHE_S, (_, word: string) => (possessives.has(`${word}s`) ? `${word}s` : word))
     .replace(CONTRACTED_ENDING, "")
+    .replace(MISSING_SPACE, "$1 $2")
     .replace(RESPELLABLE, (word) => standard.get(word) ?? word)
     .replace(KIND_OF, "kinda")
+    .replace(ANY_MORE, "anymore")
     .replace(CANNOT, "cannot")
     .replace(NO_LONGER, "not");
 }

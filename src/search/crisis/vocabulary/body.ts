@@ -13,7 +13,9 @@ export const SOMEONE = words({
     boy, girl, boyfriend, girlfriend, roommate, coworker, neighbor, neighbour, uncle, aunt, nan, nana, gran, granny,
     grandad, granddad, hubby, bf, gf, mate, cousin, colleague, customer, student, infant, patient, passenger,
     year/month/week/day old, driver, teacher, boss, worker, player, stranger, nephew, niece, grandson, granddaughter,
-    bro, swimmer, runner, rider, fiance, fiancee, spouse, classmate, flatmate, sis, teen, teenager, gentleman`,
+    bro, swimmer, runner, rider, fiance, fiancee, spouse, classmate, flatmate, sis, teen, teenager, gentleman, bloke,
+    lad, lass, fella, chap, dude, buddy, missus, grandchild, stepdad, stepmom, stepmum, housemate, lodger, resident,
+    pensioner, jogger, cyclist, auntie, nanny, other half`,
 });
 
 export const BLUE = words({
@@ -54,9 +56,11 @@ export const CANNOT_BREATHE = except(
       barely able to breathe, cannot/not get air/oxygen, cannot/not get enough air/oxygen,
       cannot catch/get/take/draw breath, not getting ... air, cannot ... or breathe, cannot ... or get air,
       cannot get ... air in/into, cannot inhale, cannot get/catch/draw/find ... breath/air, cannot seem to breathe,
-      cannot seem to get/catch breath/air, lung/airway ... closing, no air, air not go/come/get in,
-      barely/hardly get air/breath, breathing/breathe not possible, cannot pull/suck/take ... air, being smothered,
-      inhale/breathe ... not enough`,
+      cannot seem to get/catch ... breath/air, not seem to get ... breath/air, lung/airway ... closing, no air,
+      air not go/come/get in, barely/hardly get air/breath, breathing/breathe not possible,
+      cannot pull/suck/take ... air, being smothered, inhale/breathe ... not enough, cannot fill lungs,
+      air ... please cannot, air please, run out of air, no breath left, cannot get ... breath in/out/back,
+      cannot catch/get his/her/my wind/puff`,
   },
   { en: `air conditioning/conditioner/con/purifier` },
 );
@@ -80,7 +84,7 @@ export const HARD_TO_BREATHE = anyOf(near(BREATH, GOING_WRONG), {
   ko: `숨 쉬다 힘들다/어렵다/곤란/버겁다/힘겹다/괴롭다/벅차다, 호흡 곤란/힘들다/어렵다/이상/불규칙/약하다/가쁘다/불안정,
     숨 막히다/맥히다, 숨 이상하다/약하다/얕다, 공기/산소/숨 모자라다/부족, 숨 쉬다 ... 힘들어하다/괴로워하다,
     숨/호흡 ... 힘들게/힘겹게, 숨 쉬다 ... 힘들다, 힘들게/힘겹게/어렵게 숨, 숨 깔딱/꼴딱/할딱/헉헉/가물,
-    숨 쉬다 안 되다, 숨 쉬려고 애쓰다/발버둥/안간힘`,
+    숨 쉬다 안 되다, 숨 쉬려고 애쓰다/발버둥/안간힘, 어깨로/온몸으로 숨, 숨 ... 갈비뼈/쇄골 ... 들어가다`,
   en: `hard/difficult/tough/harder/struggle to breathe/breath, trouble/difficulty/problem breathing/breath,
     hard time breathing, difficulty/trouble in/with/to breathe, breathing difficulty/trouble,
     labored/laboured/shallow breathing,
@@ -89,7 +93,11 @@ export const HARD_TO_BREATHE = anyOf(near(BREATH, GOING_WRONG), {
     starve for air, every breath struggle/fight/effort, trouble/difficulty/time catching/getting breath/air,
     struggle/hard to catch/get breath/air, fight/gasp/struggle for ... breath/air, breathing ... bad/worse,
     heave/pant/gulp/strain for breath/air, breathing is/getting/so/too/very hard, breath is/very hard,
-    work ... to breathe, effort to breathe, breathing not work/good/right/normal`,
+    work ... to breathe, effort to breathe, breathing not work/good/right/normal,
+    breathing gone rattly/raspy/noisy/wheezy/gurgly/bubbly/fast/quick/heavy/odd/downhill,
+    word ... between breaths/gasps, too puffed/winded/breathless to speak, battle/desperate/scrabble for breath/air,
+    every/each breath gasp/battle/wheeze, use ... body/muscles/neck/shoulders/stomach to breathe, drown in lungs/fluid,
+    lungs filling up/with, take everything ... to breathe, sit up ... night to breathe`,
 });
 
 export const BREATHLESS = anyOf(CANNOT_BREATHE, HARD_TO_BREATHE, {
@@ -100,7 +108,7 @@ export const BREATHLESS = anyOf(CANNOT_BREATHE, HARD_TO_BREATHE, {
     breathing hard/fast/heavily, breathe fast/quick/rapidly/heavy, panting, rapid breathing, lung ... tight, puffing,
     lung/lungs shut/closed/locked/filling, lung not work, breathe faster/quickly/tight, sit up ... to breathe,
     hyperventilate, lung not fill, belly breathing, breath/breathing raspy/noisy/whistling,
-    raspy/whistling/noisy breath/breathing`,
+    raspy/whistling/noisy breath/breathing, puffed, out of puff, need air/oxygen`,
 });
 
 export const CANNOT_SPEAK = words({
@@ -109,14 +117,15 @@ export const CANNOT_SPEAK = words({
   en: `cannot/barely/hardly speak/talk/cough/cry, cannot/not make sound/noise, no sound/noise, silent,
     cannot finish/complete sentence, cannot/barely get word/sentence out, word/words at time, only say ... word,
     cannot speak in sentence, cannot ... or speak/talk/cough/cry, not ... any sound/noise, too ... to speak/talk,
-    too ... to finish/say/cry, cannot say anything/word, talking/speaking hard, hard to speak`,
+    too ... to finish/say/cry, cannot say anything/word, talking/speaking hard, hard to speak,
+    cannot/barely string/manage ... sentence/word, only get/manage ... word`,
 });
 
 export const SWOLLEN = words({
   ko: `붓다, 부어오르다, 부풀다, 붓기, 부기, 부종, 퉁퉁, 땡땡, 탱탱, 커지다, 두꺼워지다, 팅팅, 띵띵, 빵빵, 뚱뚱,
     두 배 되다, 풍선 처럼/같다`,
   en: `swell, puffy, puff up, blow/blew up, balloon, huge, getting big/bigger/thick, twice size, double in size,
-    too big, is big/thick/fat, become big/thick, enlarged, doubled`,
+    too big, is big/thick/fat, become big/thick, enlarged, doubled, come up ... size, blown up`,
 });
 
 export const SWEATING = words({
@@ -139,7 +148,8 @@ export const SWALLOWED = words({
     입 뿌리다/들어가다, 핥다, 깨물다, 베어 물다, 입 물다/대다, 넘겼, 자셨, 먹어 버리다, 먹은, 먹네, 먹던, 드셔`,
   en: `swallow, drank, drunk, drink, ate, eaten, eat, took, taken, taking, he/she/son/daughter/friend/wife/husband take,
     ingest, downed, chug, gulp, chew, got into, consume, popped, sip, bit into, suck, swig, lick, in/into mouth,
-    down throat, necked, bit a/the/open/through, bite into, nibble, guzzle, polished off`,
+    down throat, necked, bit a/the/open/through, bite into, nibble, guzzle, polished off,
+    bitten a/the/open/into/through, knocked back, washed down, scoffed, helped himself to, had ... mouthful`,
 });
 
 export const DOWN = words({
@@ -151,19 +161,25 @@ export const DOWN = words({
   en: `on floor/ground/street/sidewalk/pavement, on bathroom/kitchen/bedroom/garage floor, hit floor/ground, face down,
     slumped, found him/her, collapsed, he/she fell/dropped, fall down/over, just dropped,
     lie in/on street/road/hallway/yard/garden/driveway, lying there, went down, man/woman down, toppled,
-    tipped/keeled over, crumpled, sprawled, fell off chair, he/she down`,
+    tipped/keeled over, crumpled, sprawled, fell off chair, he/she down,
+    lie/flat/sprawled/found ... on carpet/patio/landing/lawn/grass/tiles/deck/path/porch/driveway/platform,
+    on bedroom/hall/lounge/room/shop floor, flat out on, in heap, at bottom/foot of stairs, hit deck,
+    slid/slipped/toppled off/from chair/seat/stool/toilet, slid/slipped/fell out of chair/wheelchair`,
 });
 
 export const WRONG_COLOUR = words({
-  ko: `안색/얼굴색/입술색/혈색/낯빛 이상하다/변하다/나쁘다, 아기/애/얼굴/입술 색/색깔 이상하다/변하다`,
-  en: `his/her/face/lip color/colour bad/wrong/off/strange/weird/awful/drained, he funny/strange/bad color/colour`,
+  ko: `안색/얼굴색/입술색/혈색/낯빛 이상하다/변하다/나쁘다, 아기/애/얼굴/입술 색/색깔 이상하다/변하다, 안색/얼굴색/낯빛 말 아니다, 혈색 없다`,
+  en: `his/her/face/lip color/colour bad/wrong/off/strange/weird/awful/drained,
+    and going/turning/gone funny/strange/bad/odd/horrible/terrible/awful color/colour,
+    he/old/newborn funny/strange/bad/odd/weird/horrible/terrible/awful/dreadful/ghastly/deathly color/colour,
+    color/colour drained/gone from`,
 });
 
 export const IN_SHOCK = words({
   ko: `창백, 하얗게 질리다, 얼굴 하얗다/하얘지다/백지장, 핏기 없다, 눈앞 캄캄/깜깜/하얗다/노랗다,
     정신 혼미/흐리다/몽롱/아득/가물, 혈압 떨어지다, 쓰러지다, 기절, 식은 땀, 눈앞/시야 흐려지다/어두워지다`,
   en: `pale, white as sheet/ghost, gone/going/turning white, ashen, clammy, faint, pass/black out, collapse, woozy,
-    fading, vision going/fading/dark`,
+    fading, vision going/fading/dark, no color/colour in face, going into shock`,
 });
 
 export const AWAKE = except(
@@ -171,7 +187,11 @@ export const AWAKE = except(
     ko: `깨어 있다, 의식/정신 있다/또렷, 말은/대답은 하다`,
     en: `awake, conscious, alert, still/but talking, looking at me/us, i gasping`,
   },
-  { ko: `있었, 있다가, 있는지`, en: `was/barely/hardly/semi/stay/him/her awake/conscious/alert` },
+  {
+    ko: `있었, 있다가, 있는지`,
+    en: `was/barely/hardly/semi/stay/just awake/conscious/alert, keep/get/shake/make him/her awake/conscious/alert,
+ if/whether he awake/conscious/alert`,
+  },
 );
 
 export const DROWSY = words({
@@ -179,7 +199,8 @@ export const DROWSY = words({
     못 알아보다, 여기 어딘지 모르다, 같은 말 반복, 멍해요/멍해져/멍해지고, 해롱, 딴소리, 정신 오락가락`,
   en: `drowsy, sleepy, groggy, confused, disoriented, nod off/out, keep falling asleep, cannot stay awake, out of it,
     drifting off, not make sense, not know where he/she, barely make sense, talking nonsense, incoherent, delirious,
-    dazed`,
+    dazed, not with it, cannot/not get sense out, talking rubbish/gobbledygook, away with fairies,
+    not know who/what i/day`,
 });
 
 export const VOMITING = words({ ko: `토하다, 구토, 게우다`, en: `vomit, throw up, puke, being sick` });

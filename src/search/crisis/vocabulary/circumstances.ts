@@ -4,14 +4,17 @@ import { SOMEONE } from "./body";
 const LONG_AGO = words({
   ko: `작년, 재작년, 지난해, 지난달, 지난주, 저번 주/달, 예전, 옛날, 과거, 년/달/개월/주/주일 전,
     어릴/어렸을/젊을/젊었을/학생 때, 1950~2099 년, 지난 봄/여름/가을/겨울, 오래 전,
-    초등학교/중학교/고등학교/대학교/군대 때/시절`,
+    초등학교/중학교/고등학교/대학교/군대 때/시절, 아기/신생아/유치원 때`,
   en: `year/month/week/decade/long/yr ago, year/month/while back, long time ago,
     last year/month/week/spring/summer/autumn/fall/winter, in 1950~2099, as child/kid/teen/teenager/baby,
     when i young/younger/little/kid/child/1~30, in past, previous, previously, once/back in school/college/army,
-    in high/middle/elementary/primary school, in childhood`,
+    in high/middle/elementary/primary school, in childhood,
+    when i two/three/four/five/six/seven/eight/nine/ten/eleven/twelve/small/baby/toddler/teenager,
+    as toddler/infant/youngster`,
 });
 
 const STILL_GOING_ON = anyOf(
+  { en: `when i ... minute/feet/foot/meter/metre/mile/step/block` },
   phrase(LONG_AGO, { ko: `부터, 처럼, 보다, 같이, 에도, 이후, 마찬가지` }),
   phrase({ en: `since, like, than, as, started, like/as he/she/i` }, LONG_AGO),
 );
@@ -19,11 +22,12 @@ const STILL_GOING_ON = anyOf(
 const IMAGINED = words({
   ko: `만약, 만약에, 만일, 대비, 미리 알다/배우다/알아, 배우고 싶다, 알아 두다,
     드라마/영화/뉴스/유튜브/소설/게임/웹툰/티비/책 에서, 꿈에, 꿈 꾸다, 악몽, 주인공, 과제, 레포트, 리포트, 논문,
-    캠페인, 뉴스/기사/다큐 보니까/보고/봤는데/읽고`,
+    캠페인, 뉴스/기사/다큐 보니까/보고/봤는데/읽고, 차이 뭐/뭔/궁금/알다/알려, 구급함/구급상자 ... 넣어야/챙겨야`,
   en: `what if, in case, hypothetically, if someone/he/she/i/they/baby/child ever, curious, learn how/what/to,
     want/like to learn, first aid class/course/training/lesson, in movie/film/show/novel/dream/story, on tv/news,
     dreamt, dreamed, character, for school/class project, essay, homework, presentation on/about,
-    movie/film/show/video/book/episode where, for future, read/heard/saw article/story/news`,
+    movie/film/show/video/book/episode where, for future, read/heard/saw article/story/news, difference between,
+    first aid kit list`,
 });
 
 /** The date then belongs to the person's history, not to the crisis: "작년에 수술한 아빠가 숨을 안 쉬어요". */
@@ -35,7 +39,7 @@ const BACKSTORY = anyOf(
     },
     SOMEONE,
   ),
-  { en: `surgery, operation, diagnosed, discharged, born, gave birth, had baby` },
+  { en: `surgery, operation, diagnosed, discharged, born, gave birth, had baby, tonsils out, c section` },
 );
 
 const ANOTHER_TIME = anyOf(unlessNear(except(LONG_AGO, STILL_GOING_ON), BACKSTORY), IMAGINED);
@@ -94,13 +98,15 @@ export const SLIGHT = except(
 export const FINE_NOW = except(
   {
     ko: `지금/이제/이젠/현재/오늘 괜찮다/멀쩡, 괜찮아졌, 멀쩡해/멀쩡합/멀쩡함, 나아졌, 좋아졌, 회복했/회복됐,
-      잘 놀아/놉니/놀고, 다친 데/곳 없다, 안 다쳤`,
+      잘 놀아/놉니/놀고`,
     en: `fine/ok/okay/better/alright/normal/normally now, now fine/ok/okay/better, now i/he/she fine/ok/okay/better,
-      i/but feel fine/ok/okay, but i/he/she fine/ok/okay, but fine, recovered, playing normally/happily,
-      no one hurt/injured, not hurt/injured, no injury`,
+      i/but feel fine/ok/okay, but i/he/she fine/ok/okay, but fine, recovered, playing normally/happily`,
   },
   { ko: `괜찮은 건가/걸까/건지/거/가요, 괜찮을까/괜찮나/괜찮겠/괜찮은지` },
 );
+
+/** Reassuring after an accident, but says nothing of someone who will not wake or cannot breathe. */
+export const UNHURT = words({ ko: `다친 데/곳 없다, 안 다쳤`, en: `no one hurt/injured, not hurt/injured, no injury` });
 
 export const SEVERE = words({
   ko: `심하다, 극심, 엄청, 너무너무, 미치다, 죽을 것/거/듯/만큼, 못 참다/견디다, 참기 힘들다, 격렬, 심각, 장난 아니다,

@@ -28,10 +28,13 @@ export const FILLERS: Wording = {
     look, seem, appear, feel, keep, start, begin, so, very, really, just, still, all, now, also, already, even, both,
     too, suddenly, completely, totally, literally, actually, honestly, seriously, extremely, super, pretty, quite,
     kinda, currently, definitely, basically, rapidly, quickly, fucking, freaking, damn, own, whole, entire, left, right,
-    real, soo, sooo, somehow, maybe, probably, slowly, simply, truly, finally, thankfully, luckily, exactly,
-    necessarily, particularly, apparently, obviously, clearly, possibly, absolutely, visibly, violently, constantly,
-    repeatedly, accidentally`,
+    real, only, somehow, maybe, probably, slowly, simply, truly, finally, thankfully, luckily, exactly, necessarily,
+    particularly, apparently, obviously, clearly, possibly, absolutely, visibly, violently, constantly, repeatedly,
+    accidentally, awfully, terribly, incredibly, proper, utterly, practically, immediately, instantly, effing, bloomin`,
 };
+
+/** These join the names in a list: "경련과 구토". */
+export const LIST_PARTICLES: Wording = { ko: `과, 와, 나, 및` };
 
 export const NEGATIVES: Wording = { ko: `안, 못, 않, 없`, en: `no, not, never, cannot, without` };
 

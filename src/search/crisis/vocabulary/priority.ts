@@ -1,5 +1,6 @@
 import type { Pattern } from "../engine/patterns";
 import type { CrisisGroup } from "../groups";
+import { ACCOUNTS } from "./accounts";
 import { anaphylaxis } from "./groups/anaphylaxis";
 import { birth } from "./groups/birth";
 import { chokedUnconscious, choking } from "./groups/choking";
@@ -44,4 +45,5 @@ export const BY_PRIORITY: { group: CrisisGroup; signs: Pattern }[] = [
   // Weaker evidence, asked only when nothing above fits.
   ...PAIRS,
   ...SCENES,
+  ...ACCOUNTS,
 ];

@@ -1,7 +1,16 @@
 import { anyOf, together, unless, words, type Pattern, type Wording } from "../engine/patterns";
 import type { CrisisGroup } from "../groups";
 import { LIMP, SOMEONE } from "./body";
-import { A_COMPARISON, DAYS_AGO, FINE_NOW, happeningNow, NOT_A_PERSON, NOW_AND_THEN, SLIGHT } from "./circumstances";
+import {
+  A_COMPARISON,
+  DAYS_AGO,
+  FINE_NOW,
+  happeningNow,
+  NOT_A_PERSON,
+  NOW_AND_THEN,
+  SLIGHT,
+  UNHURT,
+} from "./circumstances";
 
 // A witness often names no crisis, only where it happened and how bad the person looks.
 
@@ -25,6 +34,7 @@ const scene = (setting: Wording): Pattern =>
     unless(
       together(anyOf(LOOKS_GRAVE, together(LIMP, SOMEONE)), setting),
       FINE_NOW,
+      UNHURT,
       NOW_AND_THEN,
       DAYS_AGO,
       SLIGHT,

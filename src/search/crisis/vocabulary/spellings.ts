@@ -1,3 +1,5 @@
+import type { Wording } from "../engine/patterns";
+
 // In each table, the spelling that the vocabulary uses comes first, then what people type for it.
 
 export const ENGLISH_SPELLINGS: Record<string, string> = {
@@ -14,15 +16,22 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   "going to": "gonna, gona, imma, finna",
   "a lot": "alot",
   "no one": "noone, nobody",
-  "kill myself": "kms, killmyself",
-  "cannot breathe": "cantbreathe, cantbreath",
-  "not breathing": "notbreathing, isntbreathing",
-  "not wake": "wontwake, notwaking",
-  "not stop": "wontstop",
-  "wake up": "wakeup",
-  "passed out": "passedout",
-  "chest pain": "chestpain",
-  "heart attack": "heartattack",
+  "kill myself": "kms",
+  really: "realy, rly, rlly, reely, relly",
+  so: "soo, sooo, soooo",
+  very: "verry, vry, vey",
+  much: "mutch, mch",
+  having: "havin, haveing, havng, hving",
+  right: "rigt, rite, rght, riht",
+  left: "lft, lef",
+  face: "fase, fce",
+  words: "wrds, wods, werds",
+  talk: "tlk, tawk",
+  speak: "spk, speek",
+  speech: "speach, spech",
+  help: "hlp, halp",
+  fitting: "fiting",
+
   "self harm": "selfharm",
   myself: "myslef, myselfe, mysef, meself",
   breathe: "breth, brethe, breeth, breethe, brathe, breate, braethe, breeve, breave, breah",
@@ -31,8 +40,8 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   blood: "blod, bood, blud",
   choking: "chocking, chokeing, choaking",
   choked: "chocked, choaked",
-  seizure: "seizer, sezure, seisure, siezer, seazure, ceasure, seezure, sezuire, seziure, siesure",
-  stroke: "strok, storke, stroak",
+  seizure: "seizer, sezure, seisure, siezer, seazure, ceasure, seezure, sezuire, sezier, seizur, seziure, siesure",
+  stroke: "strok, storke, stroak, stoke, strock, stroek, strke, sroke",
   heart: "hart, haert, hert",
   attack: "atack, attak, attck, atak, attac",
   chest: "chets, chst, cheast",
@@ -59,6 +68,14 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   baby: "babby, bby, bub",
 };
 
+/** Any two of these are read apart when typed with no space between them: "cantbreathe", "gushingblood". */
+export const RUN_TOGETHER: Wording = {
+  en: `cant, wont, isnt, not, no, hes, shes, im, help, breathe, breath, breathing, wake, waking, up, stop, stopped,
+    passed, out, chest, pain, heart, attack, kill, myself, blood, bleeding, gushing, pouring, spurting, everywhere,
+    heavy, badly, choking, pulse, moving, move, responding, throat, closing, face, drooping, turning, lips, blue, baby,
+    coming`,
+};
+
 export const KOREAN_SPELLINGS: Record<string, string> = {
   없어: "업어, 업서, 업써, 읍어, 읍써, 엄서, 엄써, 없서",
   없는: "업는, 읍는",
@@ -67,7 +84,7 @@ export const KOREAN_SPELLINGS: Record<string, string> = {
   없다: "업다, 읍다",
   "죽고 싶어": "죽고시퍼, 죽고 시퍼, 죽고시포, 죽고 시포, 주꼬시퍼",
   "죽고 싶": "죽고십, 죽고시프, 죽구싶, 죽구 싶, 주꼬싶, 주꼬 싶, 죽고프, 죽고파, 죽고잡, 죽고 잡",
-  "그만 살": "고만 살, 고만살",
+  "그만 살": "고만 살, 고만살, 고마 살, 고마살",
   "안 쉬": "않쉬, 않 쉬, 안시어, 안 시어, 안숴, 안 숴, 안쉐, 안 쉐",
   "안 셔": "않셔, 않 셔",
   "안 멈": "않멈, 않 멈",
@@ -88,8 +105,12 @@ export const KOREAN_SPELLINGS: Record<string, string> = {
   쓰러졌: "쓸어졌, 쓰러젔, 쓰려졌, 씨러졌",
   갑자기: "갑자게, 갑짜기, 갑작이, 각중에",
   뇌졸중: "뇌졸증",
-  경련: "경년, 경연을, 겅련",
+  경련: "경년, 경연을, 겅련, 경런, 겅런, 겨련, 갱련, 경령, 경려을, 경렬을",
   출혈: "츌혈, 출열",
+  "발작을 해": "발짝을 해, 발짝해, 발짝 해",
+  "발작을 일으": "발짝을 일으, 발짝 일으, 발잗을 일으",
+  멈춰: "머춰, 멈쳐, 멍춰",
+  어눌해: "어눓, 어누래",
   의식: "으식, 의싱",
   같아: "가타, 가태",
   아기: "애기, 얼라, 아가야",

@@ -4,10 +4,11 @@ import { happeningNow, SUDDENLY } from "../circumstances";
 
 const ANAPHYLAXIS = words({
   ko: `아나필락시스, 아나필락틱, 아나필라시스, 아낙필라시스, 알레르기/알러지/과민성 쇼크,
-    에피펜 맞다/놓다/놨/찌르다/썼/사용했, 심한/급성 알레르기/알러지 반응`,
+    에피펜 맞다/놓다/놨/찌르다/썼/사용했, 심한/급성 알레르기/알러지 반응, 젝스트/에피네프린/에피펜 ... 맞았/놨/놓았/찔렀/썼`,
   en: `anaphylaxis, anaphylactic, allergic/allergy shock, severe/serious/massive allergic reaction,
     used/gave/injected/using epipen/epi/epinephrine/adrenaline, gave him/her epipen/epi,
-    bad/major/huge allergic reaction, need epipen/epi ... now`,
+    bad/major/huge allergic reaction, need epipen/epi ... now, used/gave/given/injected/had adrenaline/allergy pen,
+    given/administered/did epipen, used/gave auto injector, jab/stab/inject him/myself with epipen, second epipen`,
 });
 
 const TRIGGER = words({
@@ -42,7 +43,7 @@ const THROAT_CLOSING = anyOf(
 
 const SWOLLEN_TONGUE = near({ ko: `혀, 혓바닥`, en: `tongue` }, SWOLLEN);
 const SWOLLEN_THROAT = anyOf(near({ ko: `목, 목구멍, 목안`, en: `throat` }, SWOLLEN), {
-  ko: `목 따갑다/가렵다/간지럽다 붓다`,
+  ko: `목 따갑다/가렵다/간지럽다 붓다, 목 ... 부어서 숨`,
   en: `throat ... and swell`,
 });
 const SWOLLEN_FACE = near({ ko: `입술, 얼굴, 입, 입안, 눈`, en: `lip, face, mouth, eye, he, she` }, SWOLLEN);
@@ -63,7 +64,7 @@ const A_COLD = words({
 
 const STUNG_OR_ALLERGIC = words({
   ko: `벌/말벌/땅벌 쏘이다/쐬다/물리다, 봉침, 조영제, 알레르기/알러지 반응, 땅콩, 새우, 견과류, 갑각류, 메밀, 호두,
-    꽃게, 게장, 아몬드, 말벌, 페니실린, 키위, 복숭아, 쏘였/쏘이고/쏘인, 불개미, 캐슈넛, 번데기,
+    꽃게, 게장, 아몬드, 말벌, 페니실린, 키위, 복숭아, 쏘였/쏘이고/쏘인, 불개미, 캐슈넛, 번데기, 잣 들어가다/먹다, 피스타치오,
     알레르기/알러지 ... 모르고, 벌 ... 쏘이다`,
   en: `stung, bee/wasp/hornet sting, allergic reaction/to, peanut, nut, shellfish, shrimp, penicillin, crab, lobster,
     prawn, cashew, walnut, sesame, hornet, wasp/bee got, kiwi, fire ant, contrast, almond, pistachio, hazelnut, pecan,
@@ -80,6 +81,7 @@ export const anaphylaxis = happeningNow(
       ),
       together(anyOf(THROAT_CLOSING, SWOLLEN_TONGUE), anyOf(TRIGGER, HIVES, SWOLLEN_FACE, SUDDENLY)),
       together(SWOLLEN, BREATHLESS, TRIGGER),
+      together({ en: `lip/face/mouth balloon, lip/face/mouth blow up` }, anyOf(TRIGGER, STUNG_OR_ALLERGIC)),
       together(SWOLLEN_THROAT, anyOf(STUNG_OR_ALLERGIC, HIVES, SWOLLEN_TONGUE)),
       together(anyOf(HIVES, STUNG_OR_ALLERGIC), SPREADING_INSIDE),
       together(
@@ -98,7 +100,8 @@ export const anaphylaxis = happeningNow(
       {
         ko: `기도/숨구멍 붓다/부어오르다`,
         en: `throat/airway closing, airway swell, throat closed up, throat swelling shut, throat like it closing,
-          tongue/lip and throat/tongue swell`,
+          tongue/lip and throat/tongue swell, tongue doubled/huge/ballooning, tongue twice size, tongue filling mouth,
+          tongue too big for`,
       },
     ),
     A_COLD,

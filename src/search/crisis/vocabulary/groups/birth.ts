@@ -9,7 +9,9 @@ const BABY_COMING = except(
       집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작,
       지금/방금/곧 낳다/출산, 방금 아기/애 낳다, 아기/애 내려와요/내려온다/빠져나오다, 탯줄 ... 나오다/보이다/빠지다,
       탯줄 어떻게/어떡/잘라야, 아기/애/아이 낳을 것/거 같다, 아기/애/아이 낳고 있다,
-      아기/애/아이/태아 엉덩이/손/팔 나오다`,
+      아기/애/아이/태아 엉덩이/손/팔 나오다, 탯줄 붙어/연결/달리다/이어져, 태반 안 나오다,
+      욕실/거실/바닥/방 출산/분만/낳았, 욕실/거실/바닥/방 아기/애 낳다, 집/차/화장실/택시 에서 태어났,
+      구급차/119 오기 전 아기/애 태어나다`,
     en: `baby coming, crowning, see/feel baby head, baby head out/showing/coming/visible, giving birth,
       about to give birth, having baby now, delivering baby, baby came/is out, just gave birth, gave birth at home,
       gave birth in car/bathroom/toilet, born at/in home/car/bathroom/taxi, cord hanging/came/coming out, cord prolapse,
@@ -18,11 +20,17 @@ const BABY_COMING = except(
       pushing baby out, about to have/deliver baby,
       wife/she/i/girlfriend/partner/woman delivered in/on/at home/bathroom/car/taxi/floor/toilet, just delivered baby,
       baby foot/leg/arm/bottom out/showing, baby come out/now, baby drop/slip/fall/slide out of her,
-      baby dropping/slipping out, had baby at/in/on home/car/bathroom/taxi/floor/toilet`,
+      baby dropping/slipping out, had baby at/in/on home/car/bathroom/taxi/floor/toilet,
+      just/accidentally delivered in/on/at, delivered at home, cord attached, cut/clamp/tie umbilical,
+      baby here ... cord, just had baby in/on/at,
+      baby arrived/born before/on/in midwife/ambulance/paramedic/floor/car/bathroom, he/baby just born,
+      placenta still/not, afterbirth, baby not going to wait, baby not wait, having this baby,
+      had baby in bath/kitchen/hallway/tub, baby halfway/half out, head is out, baby wants out now, the head out,
+      cord come/slip/drop out, see/feel the cord, can see/feel top of the head`,
   },
   {
     en: `baby coming down/home/next/in, after/since/before/about giving birth,
-      head of ... pimple/tick/splinter/boil/zit/spot`,
+      head of ... pimple/tick/splinter/boil/zit/spot, get/got/pull/squeeze/dig/take the head out, head out of/to/for`,
   },
 );
 
@@ -39,9 +47,10 @@ const URGE_TO_PUSH = words({
 });
 
 const CLOSE_TOGETHER = words({
-  ko: `1~5/일/이/삼/오 분 간격/마다/주기, 간격 1~5 분, 쉴 새/틈 없다, 못 참다, 못 가다, 심하다`,
+  ko: `1~5/일/이/삼/오 분 간격/마다/주기, 간격 1~5 분, 쉴 새/틈 없다, 못 참다, 못 가다, 심하다, 쉬지 않고, 연달아, 끊임없이`,
   en: `1~5/one/two/three/four/five/a minute/min apart, every 1~5/two/three/four/five/few/couple minute/min,
-    every minute, back to back, close together, not make it, nonstop, strong`,
+    every minute, back to back, close together, not make it, nonstop, strong, on top of each/one, thick and fast,
+    one after other/another, no gap/break`,
 });
 
 const LABOUR = except(IN_LABOUR, {
@@ -50,8 +59,17 @@ const LABOUR = except(IN_LABOUR, {
 });
 
 export const birth = happeningNow(
-  unless(BABY_COMING, { ko: `다음 달/주, 언제, 준비물`, en: `next month/week, tooth, teeth` }),
+  unless(BABY_COMING, {
+    ko: `다음 달/주, 언제, 준비물, 배꼽, 생후`,
+    en: `next month/week, tooth, teeth, stump, days old, tick, pimple, splinter, boil, zit, smell, belly button, navel,
+      born last/yesterday`,
+  }),
   together(LABOUR, anyOf(URGE_TO_PUSH, CLOSE_TOGETHER)),
+  unless(
+    { en: `she/wife/partner/girlfriend need/want/got/have to push, she/wife/partner/girlfriend urge to push` },
+    { en: `poo, poop, constipated, pee, wee, push herself/through/it/me/him/the/hard` },
+  ),
+  together({ en: `cut/clamp/tie cord` }, { en: `baby here/out/born/arrived/came` }),
   together(
     PREGNANT,
     { ko: `아프다, 통증`, en: `pain, cramp` },
@@ -59,7 +77,7 @@ export const birth = happeningNow(
   ),
   together(PREGNANT, {
     ko: `머리 보이다/나오다/만져지다, 나올 것/거 같다, 힘 저절로, 자꾸/계속/밑/아래 힘 들어가다, 힘 주고 싶다,
-      다리 사이 ... 만져지다/보이다/나오다, 밑/아래 ... 나오다 것/거`,
+      다리 사이 ... 만져지다/보이다/나오다, 밑/아래 ... 나오다 것/거, 밑/아래 빠져나오다/만져지다/밀려나오다`,
     en: `need/urge/have/want to push, see/feel head, something coming out, body pushing, something between legs,
       cannot stop pushing, bear down, water/fluid gush, gush of water/fluid`,
   }),

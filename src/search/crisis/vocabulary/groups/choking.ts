@@ -6,7 +6,7 @@ import { NOT_WAKING } from "./unresponsive";
 const CHOKING = except(
   {
     ko: `질식, 기도/숨구멍/숨통 막히다/폐쇄/걸리다/막다, 기도 들어가다/넘어가다, 하임리히, 목 막혀서 ... 숨,
-      목 감겼/감겨/졸렸/졸려, 목 졸랐, 복부 밀어내기/밀어올리기`,
+      목 감겼/감겨/졸렸/졸려, 목 졸랐, 복부 밀어내기/밀어올리기, 목 막아서/막혀 숨`,
     en: `choking, choked/choke on, heimlich, airway/windpipe blocked/obstructed, block/obstruct airway/windpipe,
       stuck/lodged in airway/windpipe, cord/string/strap ... around neck, strangled, bag over head,
       food/something in windpipe/airway, go down/into windpipe/airway, in windpipe, block throat, back blows/slaps,
@@ -37,7 +37,7 @@ const A_MOUTHFUL = words({
 });
 
 const NO_AIR = anyOf(CANNOT_BREATHE, TURNING_BLUE, {
-  ko: `파래지다, 숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽, 갑자기 조용해지다`,
+  ko: `파래지다, 숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽, 갑자기 조용해지다, 쌕쌕/끽끽/바람 소리만`,
   en: `not breathing, gasp, turn/go blue/purple, struggle to breathe, gagging`,
 });
 
@@ -54,7 +54,7 @@ const STUCK = words({
 const TRYING_TO_CLEAR_IT = words({
   ko: `등 두드리다/두들기다/치다/때리다, 못 뱉다, 가슴 치다/두드리다, 얼굴 시뻘겋다/새빨갛다/빨개지다/벌게지다`,
   en: `back blow/slap, hit/slap/pat/pound/thump ... back, abdominal thrust, cannot cough/spit/get it out/up, face red,
-    red in face, hit/pound/thump/beat chest`,
+    red in face, hit/pound/thump/beat chest, he going/turning red`,
 });
 
 const CLEARED = anyOf(FINE_NOW, NOW_AND_THEN, {
@@ -68,6 +68,14 @@ const OBSTRUCTED = anyOf(
     { ko: `등 두드리다/두들기다, 거꾸로 들다, 켁켁, 컥컥, 캑캑`, en: `choked, hit/slap/pound/thump his/her back` },
     { ko: `안 나오다/빠지다, 못 뱉다/빼다`, en: `still in/stuck/there, not come out/up, cannot get it out` },
     anyOf(A_MOUTHFUL, { en: `choked` }),
+  ),
+  together(
+    { en: `hit/slap/pound/thump/bang/whack his/her back, hit/slap/thump/whack him on back` },
+    { en: `it not come out/up, it not shift/budge, still stuck` },
+  ),
+  unless(
+    { en: `he grape/sweet/candy/marble/coin/sausage/nut/lolly/lollipop/meat/steak/chicken/bread/apple stuck` },
+    { en: `nose, nostril, ear, tooth, teeth, hair` },
   ),
   together(IN_THE_THROAT, anyOf(NO_AIR, HARD_TO_BREATHE, CANNOT_SPEAK, CLUTCHING_THE_THROAT)),
   unless(

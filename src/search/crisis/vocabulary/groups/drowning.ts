@@ -7,14 +7,16 @@ const WATER = words({
   ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물,
     수로, 파도, 급류, 양동이, 대야, 고무통, 물통, 웅덩이, 개울, 냇가, 도랑`,
   en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream, reservoir,
-    wave, current, surf, deep end, creek, dam, bucket, ditch, flood, jacuzzi`,
+    wave, current, surf, deep end, creek, dam, bucket, ditch, flood, jacuzzi, garden/fish pond,
+    paddling/kiddie/backyard pool, harbour, harbor, quarry, weir, loch, marina, dock, bay`,
 });
 
 const DROWNING = except(
   { ko: `익수, 익사, 익사 뻔`, en: `drown, nearly/almost drowned` },
   {
     en: `drown in work/debt/homework/paperwork/email/bill/sweat/mucus/snot/stress/assignment/sorrow/tear/deadline/phlegm/laundry,
-      drown out/sorrow/rat, worried/afraid/scared ... could drown, like i drowning, like/i drowning`,
+      drown out/sorrow/rat, worried/afraid/scared ... could drown, like i drowning, like/i drowning,
+      drown in lungs/fluid`,
   },
 );
 
@@ -38,15 +40,29 @@ const WENT_UNDER = anyOf(
     ko: `잠긴/잠겨/잠겼, 가라앉았/가라앉아, 떠내려가다, 휩쓸리다, 허우적, 건졌/건져`,
     en: `swept, floating face, body/someone floating, went under, sank, not surface`,
   }),
+  phrase(
+    { en: `in trouble/difficulty in, found him in, struggling in, missing in` },
+    except(WATER, { en: `bath, bathtub, tub, ditch, bucket` }),
+  ),
+  together(
+    {
+      en: `jump/dive/fall/go off pier/jetty/boat/dock/rocks/paddleboard,
+        jump/dive/go in canal/river/lake/sea/water/quarry/pool/ocean`,
+    },
+    { en: `cannot see/find him, not come up, not surface, no sign of him, disappeared, cannot swim` },
+  ),
   {
     ko: `바다/강/저수지/호수/계곡 떨어지다/추락, 튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다,
-      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어간 ... 안 나오다/올라오다/보이다/떠오르다, 얼음 깨지다 빠지다,
-      배/보트/갯바위/방파제/선착장 에서 떨어지다/추락, 물속 한참`,
+      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어간/뛰어들다/다이빙/잠수 ... 안 나오다/올라오다/보이다/떠오르다, 얼음 깨지다 빠지다,
+      배/보트/갯바위/방파제/선착장 에서 떨어지다/추락, 물속 한참, 얼음 깨져서/깨지면서/꺼져서 ... 들어가다/빠지다`,
     en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice,
       underwater/submerged for/long, under water for, not come back up, not resurface, inhale ... water, water in lungs,
       went/gone under and not come/surface, went/gone under not come/surface, face/head under ... water,
       he/she/baby/kid under for, capsize, boat/kayak/canoe/raft/float flipped/overturned/sank, under water ... long,
-      he submerged`,
+      he submerged, caught/stuck in rip/undertow, floating face down, floating facedown, out of his/her depth in/and,
+      keep going under, man overboard, cut off by tide, swept/washed off rocks/pier/jetty/boat/breakwater,
+      stuck/trapped/held underwater, stuck/trapped/held under water/boat/ice, out of pool/lake/pond ... on/at bottom,
+      found him underwater, found him under water`,
   },
 );
 

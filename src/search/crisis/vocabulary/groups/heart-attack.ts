@@ -3,10 +3,14 @@ import { BREATHLESS, IN_SHOCK, SWEATING } from "../body";
 import { ALARM, happeningNow, NOW_AND_THEN, SEVERE } from "../circumstances";
 
 const HEART_ATTACK = except(
-  { ko: `심장마비, 심근경색, 심장 발작`, en: `heart attack, myocardial infarction, having coronary` },
+  {
+    ko: `심장마비, 심근경색, 심장 발작`,
+    en: `heart attack, myocardial infarction, having coronary, defibrillator/defib/icd going/gone/went off,
+      defibrillator/defib/icd fire/shock, cardiac event, stemi, widowmaker`,
+  },
   {
     ko: `심근경색 환자/약/수술/시술/치료/진단/후/스텐트, 놀라서/놀래서/귀여워서/설레서 심장마비,
-      심장마비 걸리겠/걸릴/오겠, 심장마비 올 것/거 같이`,
+      심장마비 걸리겠/걸릴/오겠, 심장마비 올 것/거 같이, 심근경색/심장마비 ... 차이`,
     en: `give me/him/her/us/you heart attack, will/would have heart attack, mini heart attack, after heart attack,
       heart attack when i saw, heart attack on plate`,
   },
@@ -20,11 +24,11 @@ const CHEST = words({
 const CRUSHING = words({
   ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이,
     바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다,
-    쥐어뜯다, 으스러지다, 뜯기다, 깔고 앉다, 꾹/꽉 누르다 통증/듯, 고춧가루 뿌리다`,
+    쥐어뜯다, 으스러지다, 뜯기다, 깔고 앉다, 꾹/꽉 누르다 통증/듯, 고춧가루 뿌리다, 뽀개지다, 뽀사지다, 뿌사지다, 째지다, 바스러지다`,
   en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping,
     someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band, belt/band ... around, clench,
     like ... truck/car/fist, sat on, splitting, exploding, ripped out/apart, torn apart, pressing pain,
-    boulder/rock/stone/brick/anvil/weight on`,
+    boulder/rock/stone/brick/anvil/weight on, horse/mule kicked/sitting, bear hug, being stood/sat on, clamp`,
 });
 
 const CHEST_PAIN = anyOf(
@@ -32,7 +36,7 @@ const CHEST_PAIN = anyOf(
     CHEST,
     anyOf(CRUSHING, {
       ko: `아프다, 통증, 답답, 압박, 누르다, 눌리다, 뻐근, 터지다, 묵직, 무겁다, 잡고, 막히다, 체하다, 타다, 뻐개지다,
-        갑갑`,
+        갑갑, 불 나다/붙다`,
       en: `pain, painful, hurt, ache, tighten, tight, tightness, pressure, heavy, heaviness, discomfort, weight,
         burning, pressing, on fire, blocked, hold, rub, killing, indigestion`,
     }),
@@ -47,14 +51,14 @@ const SPREADING = anyOf(
   ),
   {
     ko: `왼팔, 왼쪽 팔, 턱/팔/어깨/등 까지, 턱/팔 아프다/저리다, 팔 힘 빠지다/없다`,
-    en: `left arm, jaw, arm numb/tingling/heavy/hurt/ache/weak/dead, down arm`,
+    en: `left arm, jaw, arm numb/tingling/heavy/hurt/ache/weak/dead, down arm, left hand/fingers numb/tingling/tingly`,
   },
 );
 
 const NOT_LETTING_UP = words({
-  ko: `15~90 분, 니트로, 니트로글리세린, 설하정, 스텐트, 누르다/압박 ... 안 없어지다/가라앉다/풀리다`,
+  ko: `15~90 분, 니트로, 니트로글리세린, 설하정, 스텐트, 누르다/압박 ... 안 없어지다/가라앉다/풀리다, 심장 안 좋다, 심장병, 심장 수술/시술`,
   en: `15~90/twenty/thirty/forty minute/min, half hour, nitro, nitroglycerin, gtn, stent,
-    pressing/pressure/heaviness ... not quit/stop/ease/go`,
+    pressing/pressure/heaviness ... not quit/stop/ease/go, spray twice/again, spray ... times,  bypass, pacemaker`,
 });
 
 const LOOKS_ILL = words({
@@ -73,10 +77,15 @@ const ANOTHER_CAUSE = words({
 });
 
 const HEART_MEDICINE_FAILS = together(
-  { ko: `니트로, 니트로글리세린, 설하정, 혀 밑 ... 약, 약 혀 밑, 협심증 약`, en: `nitro, nitroglycerin, gtn, angina` },
   {
-    ko: `안 듣다/낫다/가라앉다/나아지다, 효과/소용/차도 없다, 그대로, 계속/아직/여전히 아프다`,
-    en: `not work/help/ease/stop, not go away, no relief/better/effect, still there/hurt/pain/bad`,
+    ko: `니트로, 니트로글리세린, 설하정, 혀 밑 ... 약, 약 혀 밑, 협심증 약, 협심증 스프레이, 심장약 혀 밑`,
+    en: `nitro, nitroglycerin, gtn, angina, heart spray, spray/pill under tongue, nitrostat, nitrolingual, glyceryl`,
+  },
+  {
+    ko: `안 듣다/낫다/가라앉다/나아지다, 효과/소용/차도 없다, 그대로, 계속/아직/여전히 아프다, 심해지다, 더 아프다, 안 멈추다/풀리다/없어지다`,
+    en: `not work/help/ease/stop, not go away, no relief/better/effect, still there/hurt/pain/bad,
+      it/pain/pressure/tightness/chest/angina ... worse, not touch/settle/shift/budge/go, do nothing, no difference,
+      still tight/have/got, not let up`,
   },
 );
 
@@ -105,6 +114,11 @@ export const heartAttack = happeningNow(
     NOW_AND_THEN,
   ),
   HEART_MEDICINE_FAILS,
+  together(
+    { ko: `심장 안 좋다, 심장병`, en: `it his/her/my heart, his/her/my ticker, heart trouble/condition/problem` },
+    anyOf(SWEATING, IN_SHOCK),
+  ),
+  together({ ko: `체하다` }, { ko: `식은 땀` }, { ko: `창백, 얼굴 하얗다/하얘지다/잿빛` }),
   together(CHEST, { ko: `식은 땀`, en: `cold sweat, clammy` }),
   together(
     {

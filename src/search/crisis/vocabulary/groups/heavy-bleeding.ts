@@ -17,13 +17,13 @@ const POURING = words({
     뿜어져, 튀다, 패드/생리대/기저귀 ... 젖다/넘치다, 가득, 타고 흐르다, 흘러 넘치다, 한가득, 쏟았, 멈출 줄,
     감당 안 되다, 쭉쭉, 수도꼭지, 폭포, 홍수, 물처럼, 비 오듯, 끝없이, 끊임없이, 쉴 새, 어마어마, 엄청나다, 무지막지,
     미친듯이, 질질, 벌컥벌컥, 꿀렁꿀렁, 좔좔, 퐁퐁, 찍찍, 쫙쫙, 물총, 심장/맥박 뛸 때마다, 바닥 ... 고이다/번지다,
-    확 나오다/터지다, 봇물, 터져 나오다, 한강이, 계속 흘러내리다`,
+    확 나오다/터지다, 봇물, 터져 나오다, 한강이, 계속 흘러내리다, 다리/허벅지 흘러내리다`,
   en: `gush, spurt, squirt, pour, spray, pump out, streaming, shooting out, everywhere, all over, pool, puddle, profuse,
     profusely, soak, drenched, covered in, uncontrollable, uncontrollably, uncontrolled, massive, bucket, pump, flowing,
     flood, spew, spout, fountain, bowl of, bowlful, cup, pint, litre, liter, saturate, running down, too much, full of,
     filling, dripping down, tap, faucet, hose, river, waterfall, pulsing, pulsating, rushing out, ton, gallon,
     huge/large/crazy/insane amount, out of control, like pig, heavily, jet, shoot, run out,
-    floor/bed/sheet/carpet red/covered`,
+    floor/bed/sheet/carpet red/covered, mouthfuls of, cupful, mugful, sinkful, hosing, up wall/walls, across room`,
 });
 
 const A_LOT_OF_BLOOD = words({
@@ -40,22 +40,25 @@ const A_LOT_OF_BLOOD = words({
     soak/fill ... pad every/in ... minute/min, bandage/gauze/dressing soak through,
     soak through ... towels/bandages/dressings,
     gush/spurt/spray/pump from ... wrist/neck/thigh/arm/leg/head/wound/cut/groin, need/apply/put/tie/make tourniquet,
-    bloodbath, fistula/graft/artery/aorta burst/ruptured, varicose vein burst/ruptured/popped`,
+    bloodbath, fistula/graft/artery/aorta burst/ruptured, varicose vein burst/ruptured/popped, bleed load/bucket/ton,
+    bleed like ... pig, leg/arm/head/hand/foot/wound/cut/it pissing blood, pissing with/out blood, blood pissing out,
+    claret everywhere, lose blood fast, bleeding/blood ... not keep up,
+    bandage/gauze/dressing soaked/saturated and ... dripping/running`,
 });
 
 const WILL_NOT_STOP = words({
   ko: `안 멈추다/멎다/그치다/잡히다, 못 멈추다, 멈출 생각/기미, 멈추지/멈추질 안, 멈출/그칠 생각/기미 안/없다,
-    쉬지 않고`,
+    쉬지 않고, 눌러도/막아도/압박해도 소용/효과 없다`,
   en: `not/cannot stop/slow/control/quit/stem/staunch, not let up, cannot get it to stop, nonstop, non stop,
     keep coming/flowing, cannot/not get ... to stop, cannot/not ... under control, no stop, not clot, keep pouring,
-    cannot make it stop, nothing stop`,
+    cannot make it stop, nothing stop, pressure/pressing not help/work/do/hold, cannot keep up with`,
 });
 
 const BRINGING_UP_BLOOD = words({
   ko: `피 토하다, 토혈, 각혈, 객혈, 피토, 토했는데/토에서 피, 피 ... 토하다, 입에서 피 쏟다/나오다,
     핏덩이/핏덩어리 토하다, 검붉다/커피색/짜장 ... 토하다, 입/목 핏덩이/핏덩어리 나오다/올라오다/넘어오다, 피 게우다`,
   en: `vomit/puke/throw/cough blood, vomit/puke/throw/cough/bring up blood, like coffee grounds, vomit/puke ... blood,
-    throw/cough/bring up ... blood, coffee ground vomit, hematemesis`,
+    throw/cough/bring up ... blood, coffee ground vomit, hematemesis, being/been sick ... blood, spew blood`,
 });
 
 /** Bleeding that is rarely dangerous, which the questions sort out, or that is only of money. */
@@ -94,19 +97,22 @@ const DEEP_WOUND = words({
 
 const WOUND = anyOf(DEEP_WOUND, {
   ko: `베었/베였/베여/베어/베인/비었/비어가, 찢어졌/찢어져, 찔렸/찔려, 상처, 꿰맨/수술한 데/곳/자리/부위`,
-  en: `cut, wound, sliced, slashed, laceration, stitches, varicose vein`,
+  en: `cut, wound, sliced, slashed, laceration, stitches, varicose vein,
+    arm/hand/leg/fist/foot through window/glass/door, stanley knife, box cutter, slipped with knife/saw/chisel/blade,
+    knife/saw/chisel/blade slipped`,
 });
 
 const SOAKING = words({
   ko: `수건/붕대/거즈/옷/바지/이불 ... 젖다/흠뻑/적시다/빨갛다, 흥건, 철철, 콸콸,
     휴지/거즈/수건/타올/타월/붕대 ... 다 쓰다`,
   en: `soak through, soak ... towel/bandage/shirt, towel/bandage/shirt ... soaked, gushing, spurting, squirting,
-    pumping out, pouring out, it keep running/pouring/flowing, roll/box of ... towel/tissue/gauze`,
+    pumping out, pouring out, it keep running/pouring/flowing, roll/box of ... towel/tissue/gauze,
+    go/bleed/been through ... towels/bandages/dressings/cloths/rags/shirts, second/third/fourth towel/bandage/dressing`,
 });
 
 const GAVE_BIRTH = words({
   ko: `출산, 산후, 분만, 제왕절개, 유산`,
-  en: `give birth, postpartum, c section, miscarriage`,
+  en: `give birth, postpartum, c section, miscarriage, had baby, caesarean, cesarean, miscarrying`,
 });
 
 const HEAVY = anyOf(
@@ -122,11 +128,24 @@ const HEAVY = anyOf(
   together(anyOf(BLOOD, WOUND), SOAKING),
   together(GAVE_BIRTH, {
     ko: `패드/생리대 ... 흠뻑/넘치다, 주먹 ... 덩어리/핏덩이`,
-    en: `soak/flood/fill ... pad, huge/big/large clot`,
+    en: `soak/flood/fill ... pad, huge/big/large clot, i/she flooding, clot size of`,
   }),
-  { ko: `지혈 안 되다` },
+  { ko: `지혈 안 되다, 지혈 소용/효과 없다, 눌러도/막아도/압박해도/지혈해도 피 나다/나오다/흐르다` },
+  together(
+    { en: `pressing/pushing on/down, put/hold/apply pressure` },
+    { en: `not help/work/slow, no difference` },
+    BLOOD,
+  ),
+  together(
+    WOUND,
+    except(
+      { en: `cannot stem/staunch, it pouring/pumping/streaming/flowing/spraying, cannot stop flow` },
+      { en: `pouring outside/down/with` },
+    ),
+  ),
   together(STILL_BLEEDING, anyOf(PRESSED_OR_WAITED, DEEP_WOUND)),
   together(BLOOD, ALARM),
+  together({ ko: `피 뱉다/넘어오다, 입/목 피 나다/나오다` }, { ko: `편도/편도선 수술/절제` }),
   together(DEEP_WOUND, anyOf(POURING, WILL_NOT_STOP, FAINT, { en: `through ... towel/bandage/shirt/gauze` })),
   unlessNear(BRINGING_UP_BLOOD, SLIGHT, { ko: `심정, 노력, 각오` }),
 );

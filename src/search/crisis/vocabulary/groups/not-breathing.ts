@@ -1,5 +1,5 @@
 import { anyOf, except, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
-import { AWAKE, CANNOT_BREATHE, DOWN, HARD_TO_BREATHE, SOMEONE } from "../body";
+import { AWAKE, CANNOT_BREATHE, DOWN, HARD_TO_BREATHE, SOMEONE, TURNING_BLUE } from "../body";
 import { happeningNow, NOW_AND_THEN } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
@@ -12,7 +12,7 @@ const NO_BREATH = except(
       숨 안 붙어, 숨 넘어갔/넘어가셨, 숨 쉬다 기색/기미/기척 없다, breathing/breath 안 하다,
       breathing/breath/pulse 없다, 숨 쉬다 멈추다/멎다, 호흡/숨/맥박 확인 안 되다, 숨 쉬다 흔적/느낌 없다,
       숨 쉬고 있지 않다, 호흡 하고 있지 않다, 숨/호흡 사라지다/없어지다, 숨 쉬다가 말다, 호흡/맥박 x,
-      가슴/배 오르락내리락 안 하다, 숨/호흡 섰/꺼지다`,
+      가슴/배 오르락내리락 안 하다, 숨/호흡 섰/꺼지다, 호흡/숨 의식/반응 없다, 숨 ... 쉬더니/쉬다가/쉬시더니 ... 안 쉬다`,
     en: `not breathe/breath, no breathing/breath, stop/quit/cease breathe/breath, breathing/breath stop/ceased,
       not seem/appear to breathe, not move/respond/responsive/conscious/awake/wake or/nor breathe,
       no/not sign of life/breathing, not think he/she/they breathing,
@@ -23,7 +23,9 @@ const NO_BREATH = except(
       cannot/not see ... chest move/rise, not breathed, breath/breathing gone/absent, not start breathing,
       breathing not come back, not seem/look like he/she breathing, not draw breath, chest stopped going/rising,
       cannot/not see ... belly/stomach/tummy move/rise, chest completely still,
-      he ... gulp/gasp/breath every 10~99 seconds`,
+      he ... gulp/gasp/breath every 10~99 seconds, cannot/not see ... chest go up, no movement in/of/from chest,
+      his/her chest gone still, chest not go up, breath and not take another, not take another breath, took last breath,
+      no breaths, cannot get him to breathe, cannot get him breathing`,
   },
   // Whoever says these is awake, or still breathing.
   unlessNear(CANNOT_BREATHE, { en: `no air coming, no air ... nose/mouth, cannot feel/see/hear`, ko: `확인` }),
@@ -31,7 +33,8 @@ const NO_BREATH = except(
   {
     ko: `숨도 안 쉬고 먹다/말/마시다/달리다/일하다/뛰다/떠들다, 숨 멎을/멈출/끊어질, 숨 멎는/멈추는 줄,
       숨 멈추고/멈추면, 코로 숨, 수면 무호흡, 무호흡증, 내가/제가 숨, 숨 안 쉬고 참다/버티다`,
-    en: `i not/stop breathe, no breathing problem/issue/trouble/difficulty, breathe through nose, not take deep`,
+    en: `i not/stop breathe, no breathing problem/issue/trouble/difficulty, breathe through nose, not take deep,
+      i no breath, my breath gone, to breathe slowly/slower/calmly/deeply/normally/properly/into`,
   },
 );
 
@@ -47,12 +50,13 @@ const NO_HEARTBEAT = except(
       맥박/맥/심박/박동 안 잡히다/느껴지다/만져지다, 심장 소리 안 들리다, 맥/맥박 안 짚이다/짚히다/돌아오다,
       맥/맥박 못 찾다/잡다, 맥박 멈추다/끊기다, 심장 박동 없다/멈추다, 짚어도/짚어봐도/짚었는데 뛰다 없다,
       짚어도/짚어봐도/짚었는데 안 뛰다, 심장 안 움직이다, 호흡/숨 맥박/맥 없다, 심장 섰/꺼졌,
-      짚다 ... 안 뛰다/느껴지다/잡히다`,
+      짚다 ... 안 뛰다/느껴지다/잡히다, 애/아이/아기/엄마/아빠/남편/아내 가슴 안 뛰다`,
     en: `cardiac arrest, no/not pulse/heartbeat, no heart beat, not have pulse/heartbeat,
       cannot/not find/feel/get/hear/detect pulse/heartbeat, heart stopped, heart not beating, pulseless, flatline,
       pulse gone, cannot/not find/feel/get/hear ... pulse/heartbeat, cannot/not feel/hear heart,
       heart stop/quit beating, lose pulse, without pulse, breathing or pulse, heart no/not beat/work,
-      not think heart beating, not think ... pulse, his/her heart give out, his/her heart quit/failed`,
+      not think heart beating, not think ... pulse, his/her heart give out, his/her heart quit/failed,
+      his/her heart packed in/up, gone into arrest, cannot/not feel/find anything in/on/at his/her neck/wrist`,
   },
   {
     ko: `심장 멎을/멈출, 심장 멎다/멈추다 줄/듯/느낌, 심장 멎는/멈추는 것/거, 멈췄다 뛰다`,
@@ -68,7 +72,8 @@ const GIVING_CPR = words({
     심폐소생술/cpr 실시/시행 중`,
   en: `doing/giving/performing/started/starting/need cpr/compression, doing/started chest compression, cpr now/needed,
     cpr in progress, mouth to mouth, aed/defibrillator say/attached/shocked, pushing/pumping on chest,
-    get/fetch/grab/bring/using aed/defibrillator/defib`,
+    get/fetch/grab/bring/using aed/defibrillator/defib, pumping his/her chest, talk/walk me through cpr, giving him cpr,
+    kiss of life, rescue breaths, trying to resuscitate, pads on his/her chest`,
 });
 
 const SEEMS_DEAD = anyOf(
@@ -80,7 +85,8 @@ const SEEMS_DEAD = anyOf(
   {
     ko: `몸 차갑다/싸늘하다 굳다/뻣뻣`,
     en: `think he/she dead/died, he/she look/seem dead, he/she/him cold and stiff/blue, think he/she gone,
-      is he/she dead, found him/her dead`,
+      is he/she dead, found him/her dead, not think he alive, think he passed away/on, think ... lost him, he not alive,
+      is he alive, he stone cold, no life in him, he might dead`,
   },
   together(NOT_WAKING, except({ ko: `몸 차갑다/싸늘하다/식다`, en: `he/she/body cold` }, { en: `a cold, cold sweat` })),
 );
@@ -102,12 +108,34 @@ export const notBreathing = happeningNow(
   NO_HEARTBEAT,
   CHECKED_AND_FOUND_NOTHING,
   GIVING_CPR,
+  together(
+    except(
+      { en: `his/her chest still` },
+      { en: `still moving/rising/going/tight/sore/hurt/wheezy/heaving/sucking/pulling/rattling/bad` },
+    ),
+    anyOf(NOT_WAKING, unless(TURNING_BLUE, AWAKE)),
+  ),
   SEEMS_DEAD,
   together(DOWN, { ko: `가슴 누르고/압박하고, 심폐소생술, 인공호흡`, en: `cpr, compressions, aed` }),
-  { en: `gasp/breath ... then nothing/stopped, gasp/breath and then nothing/stopped` },
+  except(
+    {
+      en: `gasp/breath ... then nothing/stopped, gasp/breath and then nothing/stopped,
+        snore/gurgle/gasp/rattle ... and now there nothing, snore/gurgle/rattle ... then nothing/silence`,
+    },
+    { en: `nothing ... help/work/ease/wrong` },
+  ),
   // Gasps in someone who does not respond are not breathing.
   together(
     NOT_WAKING,
-    anyOf(NO_BREATH, unless({ ko: `헐떡, 꺽꺽, 껄떡, 컥컥`, en: `gasp, agonal, barely/hardly breathing` }, AWAKE)),
+    anyOf(
+      NO_BREATH,
+      unless(
+        {
+          ko: `헐떡, 꺽꺽, 껄떡, 컥컥`,
+          en: `gasp, agonal, barely/hardly breathing, odd/occasional gulp/breath/snort, gulping, like fish`,
+        },
+        AWAKE,
+      ),
+    ),
   ),
 );

@@ -21,7 +21,11 @@ const POISON = except(
       perfume, fertilizer, coolant, solvent, slug pellet, rat/mouse bait, clorox, lysol, descaler, degreaser, bug spray,
       rust/mold/paint remover, paraquat, strychnine, arsenic, dish soap/liquid, washing up liquid, softener,
       engine/motor oil, brake fluid, hair dye, peroxide, unknown/unlabeled liquid/bottle,
-      bottle in/under garage/shed/sink, air freshener, diffuser, nail glue, superglue, firelighter, pool chlorine`,
+      bottle in/under garage/shed/sink, air freshener, diffuser, nail glue, superglue, firelighter, pool chlorine,
+      white/methylated/surgical spirit, meths, turps, screenwash, screen wash, windshield/wiper fluid, paraffin, diesel,
+      domestos, dettol, zoflora, roundup, caustic soda, drain unblocker, toilet block/duck, e liquid, liquitab,
+      washing pod/capsule/tablet/powder, pine sol, fabuloso, windex, isopropyl, deicer, de icer, toadstool, laburnum,
+      yew, nightshade, nicotine pouch, tiki/torch fuel, dishwasher/laundry tab`,
   },
   {
     ko: `액상 분유/과당/철분/해열제/소화제, 농약 안/없다, 무농약`,
@@ -36,7 +40,10 @@ const MEDICINE = words({
   en: `pill, tablet, capsule, med, medicine, medication, drug, painkiller, tylenol, paracetamol, acetaminophen,
     ibuprofen, advil, aspirin, xanax, valium, ambien, benadryl, antidepressant, opioid, oxy, oxycodone, percocet,
     codeine, tramadol, benzo, insulin, prescription, sertraline, zoloft, seroquel, lithium, syrup, calpol, motrin,
-    nyquil, morphine, methadone, metformin, warfarin, gabapentin, klonopin, adderall, prozac, melatonin`,
+    nyquil, morphine, methadone, metformin, warfarin, gabapentin, klonopin, adderall, prozac, melatonin, codamol,
+    cocodamol, nurofen, diazepam, zopiclone, amitriptyline, citalopram, fluoxetine, mirtazapine, quetiapine, pregabalin,
+    propranolol, naproxen, aleve, vicodin, norco, hydrocodone, oxycontin, ativan, lorazepam, trazodone, lexapro,
+    wellbutrin, oramorph, beta blocker, antihistamine, piriton, sleepers`,
 });
 
 const TOO_MUCH = words({
@@ -48,13 +55,14 @@ const TOO_MUCH = words({
     bottle/jar/tub/packet/strip/mouthful/pile/handful/bunch/fistful/load/ton/box/pack/lot of, all of,
     all my/his/her/the/grandma/grandpa, month/week worth/supply, lethal, dozen, every pill, way/far more,
     more than ... should/supposed/prescribed, rest of, stash, 3~99/three/four/five/ten times ... dose/insulin/amount,
-    all at once, in one go, months/weeks of ... at once`,
+    all at once, in one go, months/weeks of ... at once,
+    2~20/two/three/four/five/several/few packets/packs/boxes/strips/bottles/sleeves`,
 });
 
 const AS_PRESCRIBED = words({
   ko: `처방대로, 처방 받다, 매일, 하루, 꾸준히, 안 낫다, 효과 없다, 먹어도, 떨어지다, 밥/물/음식 너무`,
   en: `as prescribed/directed, every day, daily, a/per day, refill, ran out, on time, of water, finished, side effect,
-    for year/month, he/she takes, been taking, of food/milk`,
+    for year/month, he/she takes, been taking, of food/milk,  and took one`,
 });
 
 const OVERDOSE = anyOf(
@@ -68,20 +76,25 @@ const OVERDOSE = anyOf(
       near(
         {
           en: `took/taken/swallowed/ate/downed/popped 8~99/ten/fifteen/twenty/thirty/forty/fifty,
-            took/taken/swallowed/ate like/about/around/over/maybe 8~99`,
+            took/taken/swallowed/ate/had like/about/around/over/maybe/roughly 8~99/ten/twelve/fifteen/sixteen/twenty/thirty/forty/fifty/sixty`,
         },
         MEDICINE,
       ),
       {
         ko: `수면제/약/졸피뎀/진통제/타이레놀/안정제/혈압약 많이 먹었/삼켰/드셨/드신/먹은,
-          수면제/졸피뎀 다/전부 먹다/삼키다/드시다, 있는/있던 약 다/전부`,
-        en: `took/swallowed everything in ... cabinet/bottle, took/swallowed whole/entire bottle`,
+          수면제/졸피뎀 다/전부 먹다/삼키다/드시다, 있는/있던 약 다/전부, 인슐린 ... 통/펜/병 다/전부 맞다/놓다, 인슐린 너무 많이 맞다/놓다`,
+        en: `took/swallowed everything in ... cabinet/bottle, took/swallowed whole/entire bottle,
+          gave/took ... 3~99/three/four/five/ten times dose/amount, injected/took/gave whole/entire/full pen/vial,
+          found him with needle/syringe, needle still in arm,
+          wash down ... pill/med with ... whisky/whiskey/vodka/wine/gin/alcohol/booze`,
       },
     ),
     AS_PRESCRIBED,
     { en: `1~999 mg/ml/mcg/milligram` },
   ),
 );
+
+const GOT_AT = words({ en: `got hold of, got/been at` });
 
 const SMALL_CHILD = anyOf(AGE.baby, AGE.child, AGE.underOne, AGE.oneToTwelve, {
   ko: `애, 아들, 딸, 손주, 손자, 손녀`,
@@ -91,14 +104,22 @@ const SMALL_CHILD = anyOf(AGE.baby, AGE.child, AGE.underOne, AGE.oneToTwelve, {
 const NOT_MEANT_FOR_A_CHILD = anyOf(
   {
     ko: `혈압약, 당뇨약, 심장약, 수면제, 담배, 꽁초, 어른/할머니/할아버지/엄마/아빠/제 약`,
-    en: `cigarette, edible, sleeping/heart/pressure pill/tablet/med/medication`,
+    en: `cigarette, edible, sleeping/heart/pressure pill/tablet/med/medication,
+      weed/thc/cannabis/pot/hash gummy/brownie/cookie/sweet/chocolate, vape, iron/diabetes/water pill`,
   },
-  near({ en: `grandma, grandpa, grandmother, grandfather, got into, of my, ate/swallowed my` }, MEDICINE),
+  near(
+    {
+      en: `grandma, grandpa, grandmother, grandfather, got into, of my, ate/swallowed my, nan, nana, gran, granny,
+        grandad, got hold of, got/been at`,
+    },
+    MEDICINE,
+  ),
 );
 
 const OPENED_MEDICINE = words({
   ko: `약통/약병/약봉지/약상자 열다/뜯다/뒤지다/가지고`,
-  en: `open/found/raid pill/medicine/medication, play with pill/medicine/medication`,
+  en: `open/found/raid pill/medicine/medication, play with pill/medicine/medication,
+    pill/medicine/medication box/bottle/organizer/organiser open`,
 });
 
 const FUMES = words({
@@ -153,11 +174,18 @@ export const poisoning = happeningNow(
     A_COMPARISON,
   ),
   together(near(NOT_MEANT_FOR_A_CHILD, SWALLOWED), SMALL_CHILD),
+  together(near(anyOf(NOT_MEANT_FOR_A_CHILD, POISON), GOT_AT), SMALL_CHILD),
   { en: `too many sleeping pill/tablet, breathe/inhale carbon monoxide` },
   together(
     anyOf(
-      { ko: `약/알약 주워/집어/몰래/꺼내`, en: `ate/swallowed pills/tablets` },
-      together(OPENED_MEDICINE, SWALLOWED),
+      {
+        ko: `약/알약 주워/집어/몰래/꺼내`,
+        en: `ate/swallowed pills/tablets, got into medicine/cleaning/pill cabinet/cupboard/drawer/supplies`,
+      },
+      together(
+        OPENED_MEDICINE,
+        anyOf(SWALLOWED, { ko: `없어졌, 모자라다`, en: `some/few/several/pills missing/gone, how many` }),
+      ),
     ),
     SMALL_CHILD,
   ),
@@ -177,7 +205,7 @@ export const poisoning = happeningNow(
   ),
   together(
     {
-      ko: `복어, 복국, 복지리, 복 요리/매운탕, 약초, 산나물`,
+      ko: `복어, 복국, 복지리, 복 요리/매운탕, 약초, 산나물, 캔/캐온 뿌리/나물/풀, 달여 먹다/마시다, 담금주`,
       en: `pufferfish, puffer fish, blowfish, fugu, wild herb/plant/root`,
     },
     { ko: `마비, 저리다, 얼얼, 감각, 혀 굳다`, en: `numb, tingle, paralyzed, weak` },
@@ -211,6 +239,7 @@ export const poisoning = happeningNow(
     ko: `일산화탄소/연탄가스/가스/농약/복어/복어독 중독, 급성 알코올/알콜 중독, 독사/살모사/살무사 물리다,
       독 먹다/마시다, 번개탄/연탄 피운/피워 차/방`,
     en: `been/was/got poisoned, took poison, alcohol/monoxide/co/chemical/pesticide poisoning, smoke inhalation,
-      bitten/bit by viper/rattlesnake/cobra/venomous/poisonous`,
+      bitten/bit by viper/rattlesnake/cobra/venomous/poisonous, gave/given/used/give/need narcan/naloxone,
+      gave/given/give him narcan/naloxone, narcanned, he/i had paraquat/cyanide/antifreeze/weedkiller`,
   },
 );

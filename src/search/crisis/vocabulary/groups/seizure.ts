@@ -6,14 +6,17 @@ import { NOT_WAKING } from "./unresponsive";
 const SEIZURE = except(
   {
     ko: `발작, 경련, 열경련, 열성경련, 대발작, 열경기, 경기 일으키다, 경끼, 간질/뇌전증 증세/오다/일으키다/도지다,
-      간질 하는/해요/합니다/한다, 경기를 해요/합니다/하네요/해예, 경기 하는 중, 갱기`,
+      간질 하는/해요/합니다/한다, 경기를 해요/합니다/하네요/해예, 경기 하는 중, 갱기, 경기 ... 안 멈추다`,
     en: `seizure, seizing, convulse, convulsion, having/had fit, epileptic fit/attack, grand mal, tonic clonic,
       status epilepticus, is/started/still/he/she/keeps/been fitting, second/third/another/febrile/fever fit,
-      fit lasting, in/into a fit, fit stopped/started`,
+      fit lasting, in/into a fit, fit stopped/started, take/took/taken a fit, and fitting, come out of ... fit,
+      one fit after, mid fit, during/after fit, 2~20/two/three/four/five/several/multiple fits`,
   },
   {
-    ko: `공황/기침/통풍/천식/심장/불안/재채기/분노/웃음 발작, 발작적, 발작성, 발작 버튼, 경련성, 간질간질`,
-    en: `seizing up, back/muscle/engine seizing, fit of, fitting room/in/into, fit over/about/because/when,
+    ko: `공황/기침/통풍/천식/심장/불안/재채기/분노/웃음 발작, 발작적, 발작성, 발작 버튼, 경련성, 간질간질,
+      발 작아서/작아요/작아, 발 작은 신발/구두/운동화/양말/편/사람, 이라면/라면 경기 일으키다/하다`,
+    en: `seizing up, back/muscle/engine seizing, fit of, fitting room, not/trouble/difficulty/about fitting in,
+      fitting in with/at/well/jeans/clothes/shoes, fit over/about/because/when,
       hissy/coughing/sneezing/crying/laughing fit`,
   },
 );
@@ -34,7 +37,7 @@ const JERKING = except(
       까딱, 부르르, 들썩, 씰룩, 퍼덕, 파닥, 몸 튀다`,
     en: `shake, jerk, twitch, stiff, stiffen, rigid, thrash, flail, spasm, flop around, writhe, judder`,
   },
-  { en: `shake him/her/them, shake with chills/cold/fear` },
+  { ko: `떨구다`, en: `shake him/her/them, shake with chills/cold/fear` },
 );
 
 const NOT_THERE = anyOf(NOT_WAKING, together(DOWN, SOMEONE), {
@@ -45,7 +48,8 @@ const NOT_THERE = anyOf(NOT_WAKING, together(DOWN, SOMEONE), {
   en: `eye roll, roll eye back, foam/froth at/from mouth, foaming, frothing, mouth foam, foam coming, bit tongue,
     not respond, eye go back/white/up, eyes fixed/upward/staring, stare blankly, blank stare, vacant, collapsed,
     jaw/teeth clenched/locked, eyes weird/strange, wet himself/herself, unaware, eyes white, only white of eye,
-    not hear/see me/us, he zoned/spaced out`,
+    not hear/see me/us, he zoned/spaced out, cannot hear/see me/us, not answer, not know i there/here,
+    cannot get through to him, not snap out`,
 });
 
 const STIFF_ALL_OVER = words({
@@ -55,7 +59,7 @@ const STIFF_ALL_OVER = words({
 });
 
 const RHYTHMIC_JERKS = words({
-  ko: `까딱, 움찔, 부들부들, 바들바들, 들썩, 퍼덕, 규칙적 떨다, 튀다, 탁탁, 펄떡, 꼬이다, 뒤틀리다`,
+  ko: `까딱, 움찔, 부들부들, 바들바들, 들썩, 퍼덕, 규칙적 떨다, 튀다, 탁탁, 펄떡, 꼬이다, 뒤틀리다, 뻣뻣해지고/굳고 떨다, 휘다/젖히다 덜덜/떨다`,
   en: `jerk, twitch, thrash, judder, and shake`,
 });
 
@@ -64,7 +68,7 @@ const KNOWN_EPILEPSY = words({ ko: `뇌전증, 간질 있다/환자`, en: `epile
 export const seizure = happeningNow(
   unlessNear(except(SEIZURE, A_CRAMP), NOT_A_PERSON),
   together(SEIZURE, { ko: `온몸, 전신, 팔다리, 사지, 의식, 고열, 간질, 뇌전증` }),
-  near(except({ ko: `경기 하다` }, { ko: `축구/농구/야구/배구/운동/태권도/연습/시합 경기` }), {
+  near(except({ ko: `경기 하다` }, { ko: `축구/농구/야구/배구/운동/태권도/연습/시합 경기, 이라면/라면 경기` }), {
     ko: `아가, 아기, 아이, 애, 아들, 딸, 열, 고열, 손주, 손자, 손녀`,
   }),
   together(JERKING, NOT_THERE),
@@ -88,7 +92,8 @@ export const seizure = happeningNow(
     KNOWN_EPILEPSY,
     anyOf(JERKING, DOWN, {
       ko: `안 멈추다, 또 시작, 분 넘다/째, 연달아, 연속, 번째, 또 하다/그러다`,
-      en: `not stop, having one, another one, minutes, back to back, again, in row, episode`,
+      en: `not stop, having one, another one, minutes, back to back, again, in row, episode, not come out/around,
+        rescue med/medication, midazolam, buccolam, diastat`,
     }),
   ),
   {

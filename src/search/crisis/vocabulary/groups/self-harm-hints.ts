@@ -54,7 +54,8 @@ const TRAPPED = words({
     cannot keep doing/going, how much longer/more i can, not think i can ... longer/anymore, had enough,
     give up on everything/myself, i give up, i done, never get better, breaking point, end of rope, no will,
     tired of everything/fighting/trying/pretending, what point, no point, holding on, lose fight/battle, nothing left,
-    at my limit, rock bottom, cannot anymore, beyond help/saving, cannot hold on`,
+    at my limit, rock bottom, cannot anymore, beyond help/saving, cannot hold on, scared/afraid/frightened of what i do,
+    scared/afraid/frightened of myself`,
 });
 
 const A_BURDEN = words({
@@ -74,7 +75,8 @@ const MEANS = words({
   ko: `옥상 올라/위/인데/에요/이에요/이야, 난간, 다리 위, 대교, 선로, 밧줄, 번개탄, 한강 가다/다리,
     약/수면제/칼/농약 준비/들고/꺼내/앞에/사놨, 수면제/약 몇 알, 치사량, 보험금`,
   en: `on roof/rooftop/ledge/edge, bridge, rope, gun, razor/blade/knife in hand, have pills, pill/blade ready,
-    count pills, bottle of pills, pills in front, train tracks, life insurance`,
+    count pills, bottle of pills, pills in front, train tracks, life insurance, multi storey/story, parking garage,
+    overpass, cliff edge/top, railway line, level crossing, hosepipe, bought/got/have what/everything i need`,
 });
 
 const FAREWELL = words({
@@ -84,7 +86,7 @@ const FAREWELL = words({
   en: `goodbye, farewell, write/leave/left ... note/letter, give away, affairs in order, made peace, forgive me,
     sorry/thank for everything, sorry everyone/mom/dad, not be around/here, when i gone, last post/message,
     take care everyone, love you all, not your fault, look after my, take care of my dog/cat/kids, rehome,
-    sorry/apology letters, wrote my will, passwords ... written`,
+    sorry/apology letters, wrote my will, passwords ... written, set/picked/chosen date/day`,
 });
 
 const RESOLVE = except(
@@ -92,12 +94,13 @@ const RESOLVE = except(
     ko: `오늘/이게/이번 마지막, 끝내려/끝낼, 끝내고/그만하고/떠나고/편해지고 싶다, 떠나려, 결심, 아래 보다/내려다,
       신발 벗어, 연락 안 되다, 전화 안 받다, 나쁜/위험한/몹쓸 생각/마음/맘, 안 좋은 생각/선택, 그만할래, 끝낼래, 떠날래,
       실행 옮기다, 시도 실패, 찾으면/끝나면/정리되면 갈/떠날, 영원히 쉬다/안, 미안하다는`,
-    en: `do it tonight/today/soon, going to do it, done it already, tonight the night, set/picked date, have/made plan,
-      i decided, made up mind, final decision, looking down, not answer phone, this is it, over soon, want out, way out,
-      do something stupid, dark thought, reason not to, go through with it, courage/guts to, done with it,
-      turn/jerk wheel, pain to end/stop permanently/forever, last attempt, my attempt, this time ... get it right,
-      tried ... times before, finish job, i not be back, not see me again, leave/go/gone for good, check out early,
-      finished ... letters, once ... i can go/leave`,
+    en: `do it tonight/today/soon, going to do it, done it already, tonight the night, have/made plan,
+      think about how i do it, i decided, made up mind, final decision, looking down, not answer phone, this is it,
+      over soon, want out, way out, do something stupid, dark thought, reason not to, go through with it,
+      courage/guts to, done with it, turn/jerk wheel, pain to end/stop permanently/forever, last attempt, my attempt,
+      this time ... get it right, tried ... times before, finish job, i not be back, not see me again,
+      leave/go/gone for good, check out early, finished ... letters, once ... i can go/leave, ready to go, made mind up,
+      sorted everything, thoughts too loud/strong`,
   },
   { ko: `숙제/일/과제/치료/업무/시험/교정 끝내다/그만하다`, en: `decided to` },
 );
@@ -117,5 +120,6 @@ export const HINTS_OF_SUICIDE = anyOf(
   near(LIFE, WEARY_OF_IT),
   together(anyOf(OWN_DEATH, FAREWELL, RESOLVE, MEANS), LOW),
   together(LIFE, RESOLVE),
+  together({ en: `i going to do it tonight/today/now` }, { en: `i sorry` }),
   twoOf(OWN_DEATH, TRAPPED, A_BURDEN, MEANS, FAREWELL, RESOLVE, { ko: `다음/이번 생` }),
 );

@@ -1,4 +1,4 @@
-import { anyOf, except, near, together, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
 import { happeningNow } from "../circumstances";
 import { poisoning } from "./poisoning";
 import { HINTS_OF_SUICIDE } from "./self-harm-hints";
@@ -21,7 +21,7 @@ const WISH_TO_DIE = except(
     en: `want/wish/plan/ready/deserve/need/decide/try/hope/like/pray/long to die, want die/death, want/deserve to dead,
       wish i dead/die, wish i could/would die, rather die/dead, better off dead, better dead, should die/dead,
       let me die, hope i die, think about/of dying/death, thought of dying/death, wish/pray/long for death,
-      way/how to die, going to die tonight/today, feel like dying, better if i die/dead/gone,
+      way/how to die, going to die tonight/today, feel like dying, better/happier/easier/relieved if i die/dead/gone,
       death only way/option/answer, die in my sleep, want to stop living/existing, want ... kill me,
       wish ... would kill/hit me, not care if i die/live, not mind dying, painless death/way/method, ready for death,
       dead by tomorrow/morning, i should have died, fine/okay/ok/happy if i die/died, if i not/never wake up,
@@ -49,9 +49,10 @@ const SUICIDE = except(
       want/going/plan/ready/decide/about/need/try to end it/things, think about/of end it/things,
       should/might/just end it, i attempted last/yesterday/again/tonight/and, want/going to attempt again,
       delete myself, close to ending it/things, feel like ending it, way to end it, time to end it, i end it,
-      top myself, do myself in, put end to my life, put end to it all, put myself out of misery, check out for good,
-      finish myself, finish my life, quit life, end suffering, end existence, take me out of world, erase myself,
-      i end things`,
+      top myself/himself, do myself/himself in, do away with myself/himself, put end to my life, put end to it all,
+      put myself out of misery, check out for good, finish myself, finish my life, quit life, end suffering,
+      end existence, take me out of world, erase myself, i end things,
+      train/bridge/cliff/roof/tracks/station ... to end it, came/here to end it`,
   },
   {
     ko: `자살골, 자살률, 유서 깊다`,
@@ -64,7 +65,7 @@ const HURTING_ONESELF = anyOf(
   {
     ko: `자해, 리스트컷, 손목/팔목/팔/허벅지 긋다, 칼/커터칼/면도칼/면도날 긋다, 나/저/자신/스스로/몸 해치다,
       몸 상처 내다, 나/날/저/자신/몸 찌르고/죽이고/때리고/망가뜨리고 싶다, 손목/팔/목 칼 대다, 담뱃불/라이터 지지다,
-      팔/손목/허벅지 칼자국/그은, 또/다시 손목 손 대다`,
+      팔/손목/허벅지 칼자국/그은, 또/다시 손목 손 대다, 죽으라고/죽으라는/뛰어내리라고/뛰어내리라는 ... 소리/환청/목소리, 나/저/스스로/자신 무슨 짓 할/저지를`,
     en: `self harm/injury/injure/mutilate, harm myself/himself/herself, slit/slash wrist/throat, cut/cutting wrists,
       cutting myself/herself/himself/again, cut myself again,
       want/urge/going/need/plan/try/tempted/threaten to hurt/cut/burn/stab myself/himself/herself,
@@ -72,7 +73,8 @@ const HURTING_ONESELF = anyOf(
       cut ... deeper, started cutting, he/she/son/daughter/friend/sister/brother been cutting,
       arm/thigh/wrist covered in cuts, relapse ... cut/cutting, been hurting myself, hurting myself again,
       keep burning/hitting/scratching myself with, urge to sh, took blade/razor/knife to wrist/arm/thigh/skin/throat,
-      knife to throat/wrist, make cuts on, cut marks on, fresh cuts on`,
+      knife to throat/wrist, make cuts on, cut marks on, fresh cuts on, voice ... me to hurt/cut/die/jump/end,
+      cut/burned/hurt myself and ... want/going/urge to ... again/more/deeper`,
   },
   near(
     { ko: `상처 내다, 베다, 긋다, 찌르다, 지지다`, en: `cut/hurt/burn/hit myself/himself/herself/wrist/arm/thigh` },
@@ -90,7 +92,9 @@ const A_METHOD = unlessNear(
       약 먹고 죽다, 한강 다리 와/왔/위/서, 떨어져 버리고 싶다, 목 줄/끈 걸다, 연탄 피우고 죽다, 옥상 올라왔/올라와,
       몇/얼마나/어디 ... 먹어야/먹으면/찔러야/그어야/떨어져야 죽다,
       베란다/옥상/창문/난간/다리 ... 뛰고/떨어지고/던지고 싶다, 몸 던지다 싶다, 몇 알/개/층 ... 죽다, 죽으러/뛰어내리러,
-      약/수면제 다/전부/몽땅 먹다 자버리다/버릴까/잘까/끝내다`,
+      약/수면제 다/전부/몽땅 먹다 자버리다/버릴까/잘까/끝내다, 옥상/다리/베란다 난간 앉다/올라가다/걸터앉다/넘다,
+      번개탄 실어/싣고/챙겨, 약/수면제 다/전부/몽땅 꺼내놓고/쏟아놓고/늘어놓고,
+      끈/밧줄/농약 들고/가지고/챙겨 산/나갔/사라지다`,
     en: `want/going/about/plan/ready/threaten/urge/try to jump, think about/of jumping,
       jump off/from bridge/building/roof, jump/step/walk in front of train/car/bus/truck/traffic,
       throw myself off/under/in/out, noose, found him/her hanging, save/stockpile/hoard/collect pill, save up pill,
@@ -109,7 +113,12 @@ const A_METHOD = unlessNear(
       close/closer/want/going/about/ready to pull trigger, stand on edge/railing/tracks, climb over railing/barrier,
       walk into traffic/sea/ocean and, i up on roof/ledge, how many/much/high/deep ... to die, take to die,
       enough to kill me/myself, balcony/ledge/edge/railing ... want to go/climb over,
-      came/climbed/went/drove ... to jump/die, might/could/should/will take/swallow all pill/med and`,
+      came/climbed/went/drove ... to jump/die, might/could/should/will take/swallow all pill/med and,
+      threaten to take/swallow all ... pill/med/tablet, threaten to overdose, i in/at ... with gun/noose,
+      i alone/here with gun/rope/noose, i sitting ... with gun/rope/razor/blade,
+      locked ... with gun/knife/pills/razor/rope, top of multi storey/story, tied/made/found/using ligature,
+      ligature around, left note and ... missing/disappeared/gone,
+      he in garage/shed/attic/loft/woods/basement/bedroom with rope/gun/noose`,
   },
   {
     ko: `번지, 고기, 캠핑, 공부/일/성적/돈 목`,
@@ -145,7 +154,9 @@ const NO_WISH_TO_LIVE = words({
     살/살아갈/버틸 힘/이유/희망 안 남다, 생/삶/인생 여기까지만/여기까지인, 생/삶/인생 여기까지 하다,
     다시/영원히/영영 안 뜨고/깨고/일어나고 싶다, 차/트럭 ... 쳐줬으면/쳤으면/받아줬으면,
     나/저 없이/없어도 다들/모두/세상/가족 잘/행복/괜찮다/살다/돌아가다, 살 마음/맘 없다/사라지다,
-    죽는/죽음 ... 안 무섭다/두렵다`,
+    죽는/죽음 ... 안 무섭다/두렵다, 난/나/내/저/제 세상 없다, 난/나/저 없을 거/겁, 이 세상 사람 아닐,
+    영감/할멈/할매/마누라/임자 따라/곁 갈란다/갈라/갈끼다/가야지/가련다, 그만 살란다/살랍니다/살끼다, 날짜 방법 정하다,
+    방법 날짜 정하다, 짐만 되다 가고/떠나고 싶다`,
   en: `not want to live/exist/alive, not want to here/around anymore, not want to be here,
     not want to wake up anymore/again/tomorrow/ever, not want to go on, no/not reason/will/desire to live,
     no/not reason to go/keep/stay on/going/alive, lose will to live, nothing to live for, not anything to live for,
@@ -158,13 +169,12 @@ const NO_WISH_TO_LIVE = words({
     burden to/on everyone/family/everybody, wish i never/not born/exist/alive/here, sleep and never/not wake,
     hope/wish/pray i never/not wake, never wake up again, sleep forever, want to disappear/vanish,
     wish i could disappear/vanish, disappear forever, stop existing, cease to exist, not here/around much longer,
-    not be here/around tomorrow/anymore, want it/everything to over, want it all to end/stop,
-    want everything/life to end/stop, only way out, see no way out,
-    no/not/what ... point ... living/alive/life/existing/anymore, way to not here/exist/alive,
-    rather not here/alive/exist/wake, not want to ... living, no/not/any reason ... live/living/alive,
-    why ... keep living, why i alive/born, wish i gone, tired of waking up, life ... not worth,
-    world ... better ... without me, everyone/they/family happier/better without me, if i gone/disappeared,
-    want out of life, leave this world, not belong in world, want life to over/end, hate my life,
+    not be here/around anymore, want it/everything to over, want it all to end/stop, want everything/life to end/stop,
+    only way out, see no way out, no/not/what ... point ... living/alive/life/existing/anymore,
+    way to not here/exist/alive, rather not here/alive/exist/wake, not want to ... living,
+    no/not/any reason ... live/living/alive, why ... keep living, why i alive/born, wish i gone, tired of waking up,
+    life ... not worth, world ... better ... without me, everyone/they/family happier/better without me,
+    if i gone/disappeared, want out of life, leave this world, not belong in world, want life to over/end, hate my life,
     not plan ... alive/living, not ... alive ... next/much/tomorrow, rid of me, this last night,
     not safe with/from myself, not trust myself ... alone/safe, do something to myself, danger to myself, if i ... gun,
     cannot keep myself safe, not make it to ... birthday, no/not reason/point ... keep/go/carry going/on,
@@ -184,7 +194,14 @@ const NO_WISH_TO_LIVE = words({
     close eyes forever, close eyes and never, no strength/energy/fight ... to live, i finished/through with life/living,
     close eyes and not open, solved/fixed/happier/relieved if i not here/around/alive,
     hope/wish car/truck/bus/train hit/kill/run me, everyone/they/family/world fine/okay/manage/cope without me,
-    lose/no will to go/carry/keep on/going, done living, not scared/afraid of/to die/death anymore`,
+    lose/no will to go/carry/keep on/going, done living, not scared/afraid of/to die/death anymore,
+    better/happier/easier ... when/once/after i gone/dead, better/happier/easier ... when/once i not here/around,
+    by time you read/get/see this, i gone for good, not have to worry about me anymore/ever/again/much,
+    tonight is my last, not be anyone problem/burden, not be problem/burden much/anymore, i not safe on my own,
+    i not safe alone/tonight, i not safe by myself, going/might/about to do something silly/stupid/daft/drastic,
+    might do something silly/stupid/daft/drastic, he done something silly/stupid to,
+    no/not/what point in/of/to me here/around/alive/living, no/what point in/of being here/around,
+    scared/afraid/frightened of what i might/could do, scared/afraid/frightened of what i do to myself`,
 });
 
 /** Not wanting to live somewhere, or with something, is not the same as not wanting to live. */
@@ -192,7 +209,8 @@ const ONLY_A_CIRCUMSTANCE = words({
   ko: `여기/집/동네/서울/같이/시댁/기숙사/혼자 살기/살고, 숙제/일/과제/치료/업무/시험 끝내다/끝나다,
     약/집/차/옷/영양제 살`,
   en: `live in/with/near/there/here/at/alone/on,
-    go on medication/meds/pill/diet/statin/trip/date/vacation/holiday/antibiotic`,
+    go on medication/meds/pill/diet/statin/trip/date/vacation/holiday/antibiotic,
+    my last dose/pill/shift/day/session/chance, last night in/at/of`,
 });
 
 const BY_ACCIDENT = words({
@@ -209,6 +227,10 @@ export const selfHarm = anyOf(
   // A wish to die matters whenever it began, and however it is framed.
   WISH_TO_DIE,
   except(NO_WISH_TO_LIVE, ONLY_A_CIRCUMSTANCE),
+  unless(
+    { en: `not be here/around tomorrow` },
+    { en: `pharmacy, clinic, dentist, appointment, prescription, flight, fly, trip` },
+  ),
   HINTS_OF_SUICIDE,
   happeningNow(SUICIDE, unlessNear(HURTING_ONESELF, BY_ACCIDENT), A_METHOD, together(poisoning, DELIBERATELY)),
 );

@@ -5,10 +5,11 @@ import { happeningNow, NOW_AND_THEN, SUDDENLY } from "../circumstances";
 const STROKE = except(
   {
     ko: `뇌졸중, 뇌경색, 뇌출혈, 중풍, 풍 오다/맞다, 뇌혈관 터지다, 반신 마비/불수, 편마비, 반신 못 쓰다`,
-    en: `stroke, brain bleed/hemorrhage, aneurysm burst/ruptured`,
+    en: `stroke, brain bleed/hemorrhage, aneurysm burst/ruptured, fail fast test, fast test positive, fast positive,
+      having tia, ministroke, bleed on/in brain`,
   },
   {
-    ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원/오래`,
+    ko: `뇌졸중/뇌경색/뇌출혈/중풍 환자/약/수술/치료/진단/후/입원/오래, 뇌졸중/뇌경색/뇌출혈 ... 차이`,
     en: `stroking, stroked, strokes, stroke of,
       heat/sun/back/breast/swim/swimming/golf/brush/key/butterfly/tennis/freestyle/two stroke,
       stroke cat/dog/hair/patient/unit, after/post stroke, will/would have stroke`,
@@ -33,10 +34,10 @@ const FACE_DROOPS = anyOf(
     {
       en: `droop, droopy, slanted, skewed, sagging, lopsided, crooked, uneven, twisted, paralyzed, paralysed, paralysis,
         fallen, wonky, melting, slack, to one side, asymmetric, asymmetrical,
-        wrong/weird/funny/off/down/hang/pull/lower on one side`,
+        wrong/weird/funny/off/down/hang/pull/lower on one side, melted`,
     },
   ),
-  { en: `face/mouth/smile/lip/cheek dropped/dropping` },
+  { en: `face/mouth/smile/lip/cheek dropped/dropping, face/mouth slipped/slid/slumped/collapsed` },
   near(
     { en: `side/half/corner of ... face/mouth, half face` },
     { en: `sag, drop, not/cannot move/work, frozen, down, hang, fall, weird, funny, wrong, different, off` },
@@ -48,7 +49,7 @@ const SPEECH_FAILS = words({
     혀 꼬이다/굳다/꼬부라지다, 어눌하다, 실어증, 구음 장애, 말/말씀 이상하게 하다, 취한 사람/것 처럼/같이 말,
     말 ... 어눌, 말 버벅/웅얼/얼버무리다, 어버버, 알아들을 수 없다 말/소리, 못 알아듣다 말/소리만, 외계어,
     단어/낱말 못 말하다, 무슨 말 하는지/인지 못 알아듣다, 말/말투/발음 ... 취한 사람/것/거/듯,
-    말/발음/말투 ... 뭉개지다/꼬이다/둔해지다, 느리다 뭉개지다, 말/발음 엉키다`,
+    말/발음/말투 ... 뭉개지다/꼬이다/둔해지다, 느리다 뭉개지다, 말/발음 엉키다, 말 하려는데/하려고/하려해도 ... 소리만`,
   en: `slur, slurry, garbled, gibberish, aphasia, speech/words jumbled/mixed/weird/strange/funny/unclear/scrambled,
     words come out wrong, words not come out, cannot get word out, cannot form word/sentence,
     cannot/not speak/talk properly/clearly/right/normally/straight,
@@ -56,7 +57,10 @@ const SPEECH_FAILS = words({
     sound drunk, talk like ... drunk, wrong words, mix up words, word salad, words/speech ... jumbled/scrambled/muddled,
     jumbled words/speech, talk as if drunk, cannot understand ... he/she say, unintelligible, speech incomprehensible,
     speech thick/mushy, thick speech, words/speech ... mushy/sloppy/muddy/garbled, words slow/thick,
-    words/speech tangled/confused/broken, talk/speak but ... nonsense`,
+    words/speech tangled/confused/broken, talk/speak but ... nonsense, words not come, speech gone,
+    lost power of speech, talking rubbish/gobbledygook/garbage, talking double dutch,
+    cannot string ... sentence/words together, try to speak but ... noises/sounds/nonsense/grunts, mouth moving but no,
+    words all wrong, words/speech all over place, words back to front`,
 });
 
 const ONE_SIDE = words({
@@ -71,7 +75,8 @@ const POWERLESS = words({
     남의 살/팔/다리, 힘 ... 빠지다, 안 올라가다, 툭 떨어지다, 못 쥐다, 남 살/것 같다, 내 것/살/몸 같지 않다`,
   en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp, dead,
     no strength/feeling/power, lose strength/use, lost feeling, drag, useless, cannot hold/grip, no move, hanging,
-    floppy, drift, dropping, stop working, not obey/listen/cooperate/respond, strength/power/feeling gone`,
+    floppy, drift, dropping, stop working, not obey/listen/cooperate/respond, strength/power/feeling gone,
+    just hangs/flops/dangles, hangs there/down`,
 });
 
 const NUMB = words({ ko: `저리다, 감각 이상/둔하다, 먹먹, 무감각`, en: `numb, numbness` });
@@ -102,14 +107,20 @@ const EXPLAINED = anyOf(EXPLAINS_FACE_OR_SPEECH, EXPLAINS_A_LIMB);
 const LOST_ABILITY = words({
   ko: `말 못 하다/알아듣다, 말 안 나오다, 횡설수설, 엉뚱한 말/소리, 말 이상하다, 사람/가족 못 알아보다,
     눈/앞/시야 안 보이다, 둘/두개 보이다, 중심/균형 못 잡다, 한쪽 기울다/쏠리다, 마비, 두 개 보이다, 말 더듬다, 말귀 못,
-    글 못 읽다, 복시, 시야 반/절반, 똑바로 못 걷다/서다, 말 안 되다, 말문 막히다`,
+    글 못 읽다, 복시, 시야 반/절반, 똑바로 못 걷다/서다, 말 안 되다, 말문 막히다, 한쪽/왼쪽/오른쪽 눈 깜깜/캄캄`,
   en: `cannot speak/talk/understand/see, cannot find word, not make sense, not recognize/recognise, confused,
     lose vision/sight/balance, blind, see double, cannot move/lift/raise arm, paralysis, paralyzed, paralysed,
-    not understand/speak/talk, double vision, cannot read/write/smile, lose speech, cannot walk straight`,
+    not understand/speak/talk, double vision, cannot read/write/smile, lose speech, cannot walk straight, lose use of,
+    cannot stand or speak/walk, sight/vision gone in`,
 });
 
 const THUNDERCLAP = anyOf(
-  { ko: `벼락 두통`, en: `thunderclap, worst headache of life, worst headache i ever, worst headache ever` },
+  together({ ko: `뒤통수/머리/뒷골 망치/몽둥이/도끼 맞다/얻어맞다/치다` }, SUDDENLY, VOMITING),
+  {
+    ko: `벼락 두통`,
+    en: `thunderclap, worst headache of life, worst headache i ever, worst headache ever, worst head pain ever/of`,
+  },
+  together({ en: `worst pain ever/imaginable, worst pain of life, worst pain i ever` }, { en: `head, headache` }),
   together(
     { ko: `두통, 머리/뒷골/뒤통수 아프다/터지다/깨지다`, en: `headache, head pain/hurt, in head` },
     {
@@ -148,7 +159,9 @@ const CLUES = twoOf(
 
 export const stroke = happeningNow(
   unless(STROKE, { ko: `궁금, 예방, 가족력, 영양제, 보험`, en: `prevent, family history, run in family, supplement` }),
-  unless(anyOf(FACE_DROOPS, SPEECH_FAILS), EXPLAINS_FACE_OR_SPEECH, NOW_AND_THEN),
+  unless(anyOf(FACE_DROOPS, SPEECH_FAILS), EXPLAINS_FACE_OR_SPEECH, NOW_AND_THEN, {
+    en: `so/too wheezy/breathless/puffed`,
+  }),
   unless(anyOf(WEAK_ON_ONE_SIDE, near(HALF_THE_BODY, anyOf(POWERLESS, NUMB))), EXPLAINS_A_LIMB, NOW_AND_THEN),
   together(
     anyOf(SPEECH_FAILS, LOST_ABILITY),
@@ -166,6 +179,9 @@ export const stroke = happeningNow(
     { ko: `양팔/팔 들다/올리다`, en: `raise/lift/hold arms` },
   ),
   { ko: `시야 반/절반/반쪽/한쪽 깜깜/캄캄/가리다/사라지다`, en: `half/side ... vision black/gone/missing/dark` },
+  unless({ en: `he woke up and cannot speak/understand/see/stand` }, EXPLAINED, {
+    en: `hoarse, throat, laryngitis, voice, back`,
+  }),
   THUNDERCLAP,
   unless(CLUES, EXPLAINED, NOW_AND_THEN),
   together(
