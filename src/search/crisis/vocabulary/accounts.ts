@@ -179,11 +179,11 @@ const SIGNS: [CrisisGroup, Pattern][] = [
       {
         en: `mumble, babble, muddled, jumbled, cannot/barely speak, try/struggle to speak, only noises/sounds/grunts,
           not make sense, speech/voice odd/off/slow/wrong/different, sounds odd/weird/strange/funny,
-          cannot understand him, cannot say`,
+          cannot understand him, cannot say, cannot tell me/us name`,
       },
       {
         en: `arm/leg/hand/side gone, arm/leg/hand not work/move/lift, cannot lift/raise/use/move ... arm/hand/leg,
-          arm hanging/flopping, keep dropping, no grip, dragging ... leg/foot`,
+          arm hanging/flopping, keep dropping, no grip, dragging ... leg/foot, arm hangs/flops/dangles`,
       },
       {
         en: `side/half/corner of mouth/face, face/mouth/smile not right,

@@ -8,7 +8,7 @@ const ANY_PERSON = entriesOf({ en: SOMEONE.en })
 /** Wherever the vocabulary has the first word, each of the others counts too, in all its forms. */
 export const SYNONYMS: Record<string, string> = {
   he: ANY_PERSON,
-  him: `${ANY_PERSON}, them`,
+  him: `${ANY_PERSON}, her, them`,
   in: "into, inside",
   on: "onto",
   around: "round",

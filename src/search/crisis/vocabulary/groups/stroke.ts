@@ -75,8 +75,7 @@ const POWERLESS = words({
     남의 살/팔/다리, 힘 ... 빠지다, 안 올라가다, 툭 떨어지다, 못 쥐다, 남 살/것 같다, 내 것/살/몸 같지 않다`,
   en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp, dead,
     no strength/feeling/power, lose strength/use, lost feeling, drag, useless, cannot hold/grip, no move, hanging,
-    floppy, drift, dropping, stop working, not obey/listen/cooperate/respond, strength/power/feeling gone,
-    just hangs/flops/dangles, hangs there/down`,
+    floppy, drift, dropping, stop working, not obey/listen/cooperate/respond, strength/power/feeling gone`,
 });
 
 const NUMB = words({ ko: `저리다, 감각 이상/둔하다, 먹먹, 무감각`, en: `numb, numbness` });
