@@ -6,11 +6,16 @@ import * as sign from "./signs";
 const youngBabySigns = anyOf("young-baby", "아기에게 이런 모습이 있나요?", "Does the baby have any of these?", [
   redFlag(
     "fever",
-    "체온이 38 °C 이상이거나, 재 보진 못했지만 몸이 뜨거워요",
-    "38 °C (100.4 °F) or more, or feels hot with no thermometer",
+    "생후 3개월 미만인데 38 °C 이상이거나, 재 보진 못했지만 몸이 뜨거워요",
+    "Under 3 months old with 38 °C (100.4 °F) or more, or feeling hot with no thermometer",
     "very-ill-baby",
   ),
-  redFlag("cold", "체온이 36 °C보다 낮아요", "Under 36 °C (96.8 °F)", "very-ill-baby"),
+  redFlag(
+    "cold",
+    "생후 3개월 미만인데 체온이 36 °C보다 낮아요",
+    "Under 3 months old and below 36 °C (96.8 °F)",
+    "very-ill-baby",
+  ),
   sign.floppyChild,
   sign.childWorkingToBreathe,
   sign.paleOrBlueChild,

@@ -64,7 +64,7 @@ export const armPain: SymptomEntry = {
   questionSet: {
     id: "arm-pain",
     questions: [
-      anyOf("danger", "팔 통증과 함께 이런 증상이 있나요?", "With the arm pain, is there any of these?", [
+      anyOf("danger", "팔 통증과 함께 이런 증상이 있나요?", "With the arm pain, are there any of these?", [
         sign.heartAttackSigns,
         heartPainElsewhere,
         suddenHeavyAche,
@@ -74,7 +74,7 @@ export const armPain: SymptomEntry = {
         deepInfection,
       ]),
       who,
-      anyOf("urgent", "팔이 이런 상태인가요?", "Is any of these true of the arm?", [
+      anyOf("urgent", "팔이 이런 상태인가요?", "Are any of these true of the arm?", [
         outOfShape,
         hotJointWithFever,
         racingRedness,

@@ -23,7 +23,7 @@ const feverOrUrine = needsDoctor(
   "before-your-visit",
 );
 
-const infectionSigns = anyOf("infection-signs", "이런 증상도 있나요?", "Is there any of these as well?", [
+const infectionSigns = anyOf("infection-signs", "이런 증상도 있나요?", "Are there any of these as well?", [
   sign.sepsisSigns,
   sign.feverWithStiffNeck,
   feverOnChemotherapy,
@@ -88,7 +88,7 @@ export const backPain: SymptomEntry = {
   questionSet: {
     id: "back-pain",
     questions: [
-      anyOf("danger", "허리나 등 통증과 함께 이런 증상이 있나요?", "With the back pain, is there any of these?", [
+      anyOf("danger", "허리나 등 통증과 함께 이런 증상이 있나요?", "With the back pain, are there any of these?", [
         sign.shockSigns,
         tearingPain,
         redFlag(
@@ -132,7 +132,7 @@ export const backPain: SymptomEntry = {
           ],
         ),
       ),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "aneurysm",
           "50세 이상이고, 까닭 없이 갑자기 극심하게 아프거나 배에 뛰는 덩어리가 있어요",

@@ -64,7 +64,7 @@ export const footPain: SymptomEntry = {
   questionSet: {
     id: "foot-pain",
     questions: [
-      anyOf("danger", "발 통증과 함께 이런 증상이 있나요?", "With the foot pain, is there any of these?", [
+      anyOf("danger", "발 통증과 함께 이런 증상이 있나요?", "With the foot pain, are there any of these?", [
         coldLimb,
         sign.sepsisSigns,
         deepInfection,
@@ -72,7 +72,7 @@ export const footPain: SymptomEntry = {
         lungClotSigns,
       ]),
       who,
-      anyOf("urgent", "발이 이런 상태인가요?", "Is any of these true of the foot?", [
+      anyOf("urgent", "발이 이런 상태인가요?", "Are any of these true of the foot?", [
         needsEr(
           "black-toe",
           "다치지 않았는데 발가락 살이 검게 변해요",
@@ -97,7 +97,7 @@ export const footPain: SymptomEntry = {
         legClotSigns,
       ]),
       limpingChild,
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "diabetes",
           "당뇨나 혈액순환 장애가 있는데 발이 아파요",

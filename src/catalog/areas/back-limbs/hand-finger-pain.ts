@@ -56,7 +56,7 @@ export const handFingerPain: SymptomEntry = {
   questionSet: {
     id: "hand-finger-pain",
     questions: [
-      anyOf("danger", "손 통증과 함께 이런 증상이 있나요?", "With the hand pain, is there any of these?", [
+      anyOf("danger", "손 통증과 함께 이런 증상이 있나요?", "With the hand pain, are there any of these?", [
         sign.strokeSigns,
         coldLimb,
         deepInfection,
@@ -69,7 +69,7 @@ export const handFingerPain: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "손가락이 이런 상태인가요?", "Is any of these true of a finger?", [
+      anyOf("urgent", "손가락이 이런 상태인가요?", "Are any of these true of a finger?", [
         needsEr(
           "tendon-infection",
           "손가락 전체가 붉게 붓고, 펴려고 하면 몹시 아파요",
@@ -92,7 +92,7 @@ export const handFingerPain: SymptomEntry = {
         hotJointWithFever,
         racingRedness,
       ]),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "limited",
           "손가락이 끝까지 펴지거나 굽혀지지 않아요",

@@ -54,7 +54,7 @@ export const hipPain: SymptomEntry = {
   questionSet: {
     id: "hip-pain",
     questions: [
-      anyOf("danger", "엉덩이 통증과 함께 이런 증상이 있나요?", "With the hip pain, is there any of these?", [
+      anyOf("danger", "엉덩이 통증과 함께 이런 증상이 있나요?", "With the hip pain, are there any of these?", [
         redFlag(
           "cannot-stand",
           "넘어지거나 부딪친 뒤 일어설 수 없어요",
@@ -74,7 +74,7 @@ export const hipPain: SymptomEntry = {
         sign.sepsisSigns,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "fever",
           "열이 나고 고관절을 조금만 움직여도 아파요",

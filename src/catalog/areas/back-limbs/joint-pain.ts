@@ -63,7 +63,7 @@ export const jointPain: SymptomEntry = {
   questionSet: {
     id: "joint-pain",
     questions: [
-      anyOf("danger", "관절 통증과 함께 이런 증상이 있나요?", "With the joint pain, is there any of these?", [
+      anyOf("danger", "관절 통증과 함께 이런 증상이 있나요?", "With the joint pain, are there any of these?", [
         sign.sepsisSigns,
         sign.nonFadingRash,
         lungClotSigns,
@@ -72,7 +72,7 @@ export const jointPain: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         hotJointWithFever,
         needsEr(
           "hot-at-risk",
@@ -95,7 +95,7 @@ export const jointPain: SymptomEntry = {
         outOfShape,
       ]),
       limpingChild,
-      anyOf("pattern", "관절이 이런 상태인가요?", "Is any of these true of the joints?", [
+      anyOf("pattern", "관절이 이런 상태인가요?", "Are any of these true of the joints?", [
         hotJoint,
         needsDoctor(
           "morning-stiffness",

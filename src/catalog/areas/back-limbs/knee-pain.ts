@@ -61,7 +61,7 @@ export const kneePain: SymptomEntry = {
   questionSet: {
     id: "knee-pain",
     questions: [
-      anyOf("danger", "무릎 통증과 함께 이런 증상이 있나요?", "With the knee pain, is there any of these?", [
+      anyOf("danger", "무릎 통증과 함께 이런 증상이 있나요?", "With the knee pain, are there any of these?", [
         redFlag(
           "dislocated",
           "다친 뒤 무릎이 어긋나 있거나 뼈가 보여요",
@@ -73,7 +73,7 @@ export const kneePain: SymptomEntry = {
         sign.sepsisSigns,
       ]),
       who,
-      anyOf("urgent", "무릎이 이런 상태인가요?", "Is any of these true of the knee?", [
+      anyOf("urgent", "무릎이 이런 상태인가요?", "Are any of these true of the knee?", [
         hotJointWithFever,
         needsEr(
           "after-procedure",
@@ -90,7 +90,7 @@ export const kneePain: SymptomEntry = {
         legClotSigns,
       ]),
       limpingChild,
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "pop",
           "다칠 때 뚝 소리가 났거나 몇 시간 안에 크게 부었어요",

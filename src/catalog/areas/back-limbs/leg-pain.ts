@@ -70,7 +70,7 @@ export const legPain: SymptomEntry = {
   questionSet: {
     id: "leg-pain",
     questions: [
-      anyOf("danger", "다리 통증과 함께 이런 증상이 있나요?", "With the leg pain, is there any of these?", [
+      anyOf("danger", "다리 통증과 함께 이런 증상이 있나요?", "With the leg pain, are there any of these?", [
         lungClotSigns,
         coldLimb,
         sign.sepsisSigns,
@@ -80,7 +80,7 @@ export const legPain: SymptomEntry = {
         lostBladderControl,
       ]),
       who,
-      anyOf("urgent", "다리가 이런 상태인가요?", "Is any of these true of the leg?", [
+      anyOf("urgent", "다리가 이런 상태인가요?", "Are any of these true of the leg?", [
         sign.nonFadingRash,
         legClotSigns,
         needsEr(

@@ -55,7 +55,7 @@ export const legSwelling: SymptomEntry = {
   questionSet: {
     id: "leg-swelling",
     questions: [
-      anyOf("danger", "다리가 부으면서 이런 증상이 있나요?", "With the swelling, is there any of these?", [
+      anyOf("danger", "다리가 부으면서 이런 증상이 있나요?", "With the swelling, are there any of these?", [
         sign.fightingForBreath,
         lungClotSigns,
         sign.shockSigns,
@@ -67,7 +67,7 @@ export const legSwelling: SymptomEntry = {
       who,
       pregnancy,
       preEclampsiaSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         legClotSigns,
         needsEr(
           "one-leg-at-risk",

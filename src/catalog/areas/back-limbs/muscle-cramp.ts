@@ -52,7 +52,7 @@ export const muscleCramp: SymptomEntry = {
   questionSet: {
     id: "muscle-cramp",
     questions: [
-      anyOf("danger", "근육 경련과 함께 이런 증상이 있나요?", "With the cramps, is there any of these?", [
+      anyOf("danger", "근육 경련과 함께 이런 증상이 있나요?", "With the cramps, are there any of these?", [
         lockjaw,
         redFlag(
           "rigid-body",
@@ -72,7 +72,7 @@ export const muscleCramp: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         colaUrine,
         legClotSigns,
         needsEr(

@@ -49,7 +49,7 @@ export const neckPain: SymptomEntry = {
   questionSet: {
     id: "neck-pain",
     questions: [
-      anyOf("danger", "목 통증과 함께 이런 증상이 있나요?", "With the neck pain, is there any of these?", [
+      anyOf("danger", "목 통증과 함께 이런 증상이 있나요?", "With the neck pain, are there any of these?", [
         sign.strokeSigns,
         sign.heartAttackSigns,
         sign.thunderclapHeadache,
@@ -64,7 +64,7 @@ export const neckPain: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         heartPainElsewhere,
         redFlag(
           "cord-signs",

@@ -61,7 +61,7 @@ export const shoulderPain: SymptomEntry = {
   questionSet: {
     id: "shoulder-pain",
     questions: [
-      anyOf("danger", "어깨 통증과 함께 이런 증상이 있나요?", "With the shoulder pain, is there any of these?", [
+      anyOf("danger", "어깨 통증과 함께 이런 증상이 있나요?", "With the shoulder pain, are there any of these?", [
         sign.heartAttackSigns,
         heartPainElsewhere,
         suddenHeavyAche,
@@ -71,7 +71,7 @@ export const shoulderPain: SymptomEntry = {
         coldLimb,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "pre-eclampsia",
           "임신 20주 이후이거나 출산 직후인데, 갈비뼈 아래도 아프거나 두통이 심해요",
@@ -99,7 +99,7 @@ export const shoulderPain: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
-      anyOf("pattern", "어깨가 이런 상태인가요?", "Is any of these true of the shoulder?", [
+      anyOf("pattern", "어깨가 이런 상태인가요?", "Are any of these true of the shoulder?", [
         acheOnExertion,
         needsDoctor("cannot-lift", "팔을 어깨 높이까지 들 수 없어요", "The arm cannot be raised to shoulder height"),
         needsDoctor("nerve", "팔이나 손이 계속 저리거나 힘이 약해요", "The arm or hand stays numb or weak"),

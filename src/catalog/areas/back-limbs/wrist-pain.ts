@@ -57,7 +57,7 @@ export const wristPain: SymptomEntry = {
   questionSet: {
     id: "wrist-pain",
     questions: [
-      anyOf("danger", "손목 통증과 함께 이런 증상이 있나요?", "With the wrist pain, is there any of these?", [
+      anyOf("danger", "손목 통증과 함께 이런 증상이 있나요?", "With the wrist pain, are there any of these?", [
         sign.strokeSigns,
         coldLimb,
         tightMuscle,
@@ -66,7 +66,7 @@ export const wristPain: SymptomEntry = {
         sign.sepsisSigns,
       ]),
       who,
-      anyOf("urgent", "손목이 이런 상태인가요?", "Is any of these true of the wrist?", [
+      anyOf("urgent", "손목이 이런 상태인가요?", "Are any of these true of the wrist?", [
         outOfShape,
         needsEr(
           "numb-after-injury",
@@ -77,7 +77,7 @@ export const wristPain: SymptomEntry = {
         hotJointWithFever,
         racingRedness,
       ]),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "thumb-side",
           "손을 짚고 넘어진 뒤 엄지 쪽 손목을 누르면 아파요",

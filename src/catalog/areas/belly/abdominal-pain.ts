@@ -71,7 +71,7 @@ export const abdominalPain: SymptomEntry = {
   questionSet: {
     id: "abdominal-pain",
     questions: [
-      anyOf("danger", "복통과 함께 이런 증상이 있나요?", "With the belly pain, is there any of these?", [
+      anyOf("danger", "복통과 함께 이런 증상이 있나요?", "With the belly pain, are there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         tearingPain,
@@ -85,7 +85,7 @@ export const abdominalPain: SymptomEntry = {
       pregnancyFromTeens,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("setting", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("setting", "이런 경우에 해당하나요?", "Do any of these apply?", [
         sign.sepsisSigns,
         feverOnChemotherapy,
         redFlag(

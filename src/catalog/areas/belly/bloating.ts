@@ -58,7 +58,7 @@ export const bloating: SymptomEntry = {
   questionSet: {
     id: "bloating",
     questions: [
-      anyOf("danger", "배가 빵빵하면서 이런 증상이 있나요?", "With the bloating, is there any of these?", [
+      anyOf("danger", "배가 빵빵하면서 이런 증상이 있나요?", "With the bloating, are there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         tearingPain,
@@ -71,7 +71,7 @@ export const bloating: SymptomEntry = {
       pregnancy,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         blockedBowel,
         lowerRightPain,
         steadyUpperPain,

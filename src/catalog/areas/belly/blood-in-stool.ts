@@ -55,7 +55,7 @@ export const bloodInStool: SymptomEntry = {
   questionSet: {
     id: "blood-in-stool",
     questions: [
-      anyOf("danger", "혈변과 함께 이런 증상이 있나요?", "With the blood, is there any of these?", [
+      anyOf("danger", "혈변과 함께 이런 증상이 있나요?", "With the blood, are there any of these?", [
         sign.shockSigns,
         bleedingAndFaint,
         sign.vomitedBlood,
@@ -69,7 +69,7 @@ export const bloodInStool: SymptomEntry = {
       ]),
       who,
       childBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         tarryStool,
         needsEr(
           "dark-red",

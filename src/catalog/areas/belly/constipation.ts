@@ -69,7 +69,7 @@ export const constipation: SymptomEntry = {
   questionSet: {
     id: "constipation",
     questions: [
-      anyOf("danger", "변비와 함께 이런 증상이 있나요?", "With the constipation, is there any of these?", [
+      anyOf("danger", "변비와 함께 이런 증상이 있나요?", "With the constipation, are there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         bleedingAndFaint,
@@ -88,7 +88,7 @@ export const constipation: SymptomEntry = {
       ]),
       who,
       childBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         blockedBowel,
         lowerRightPain,
         tarryStool,
@@ -102,7 +102,7 @@ export const constipation: SymptomEntry = {
       ]),
       onlyFor(
         ["under3Months", "infant"],
-        anyOf("baby", "아기의 변비가 이런가요?", "Does any of these describe the baby?", [
+        anyOf("baby", "아기의 변비가 이런가요?", "Do any of these describe the baby?", [
           needsDoctor(
             "not-growing",
             "아기 체중이 늘지 않거나 평소의 절반도 안 먹어요",

@@ -80,7 +80,7 @@ export const diarrhea: SymptomEntry = {
   questionSet: {
     id: "diarrhea",
     questions: [
-      anyOf("danger", "설사와 함께 이런 증상이 있나요?", "With the diarrhoea, is there any of these?", [
+      anyOf("danger", "설사와 함께 이런 증상이 있나요?", "With the diarrhoea, are there any of these?", [
         sign.shockSigns,
         sign.newConfusion,
         sign.sepsisSigns,
@@ -96,7 +96,7 @@ export const diarrhea: SymptomEntry = {
       ]),
       who,
       childBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         sign.vomitedBlood,
         feverOnChemotherapy,
         childBloodyDiarrhea,

@@ -40,7 +40,7 @@ export const groinLump: SymptomEntry = {
   questionSet: {
     id: "groin-lump",
     questions: [
-      anyOf("danger", "혹과 함께 이런 증상이 있나요?", "With the lump, is there any of these?", [
+      anyOf("danger", "혹과 함께 이런 증상이 있나요?", "With the lump, are there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         suddenTesticlePain,
@@ -54,7 +54,7 @@ export const groinLump: SymptomEntry = {
         redFlag("pulsing", "혹에서 맥이 뛰고 빠르게 커져요", "The lump pulses and is growing fast", "waiting-for-help"),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "stuck",
           "들어가던 혹이 누워도 들어가지 않아요",

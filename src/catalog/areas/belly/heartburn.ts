@@ -64,7 +64,7 @@ export const heartburn: SymptomEntry = {
   questionSet: {
     id: "heartburn",
     questions: [
-      anyOf("danger", "속쓰림과 함께 이런 증상이 있나요?", "With the burning, is there any of these?", [
+      anyOf("danger", "속쓰림과 함께 이런 증상이 있나요?", "With the burning, are there any of these?", [
         sign.heartAttackSigns,
         hiddenHeartAttack,
         sign.shockSigns,
@@ -76,7 +76,7 @@ export const heartburn: SymptomEntry = {
       childBellySigns,
       pregnancy,
       preEclampsiaSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         onExertion,
         needsEr(
           "heart-risk",

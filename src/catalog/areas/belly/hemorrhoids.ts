@@ -64,7 +64,7 @@ export const hemorrhoids: SymptomEntry = {
   questionSet: {
     id: "hemorrhoids",
     questions: [
-      anyOf("danger", "항문 증상과 함께 이런 증상이 있나요?", "With the anal trouble, is there any of these?", [
+      anyOf("danger", "항문 증상과 함께 이런 증상이 있나요?", "With the anal trouble, are there any of these?", [
         bleedingAndFaint,
         sign.unstoppableBleeding,
         sign.sepsisSigns,
@@ -76,7 +76,7 @@ export const hemorrhoids: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         tarryStool,
         needsEr(

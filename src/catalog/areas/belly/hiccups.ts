@@ -41,7 +41,7 @@ export const hiccups: SymptomEntry = {
   questionSet: {
     id: "hiccups",
     questions: [
-      anyOf("danger", "딸꾹질과 함께 이런 증상이 있나요?", "With the hiccups, is there any of these?", [
+      anyOf("danger", "딸꾹질과 함께 이런 증상이 있나요?", "With the hiccups, are there any of these?", [
         sign.strokeSigns,
         redFlag(
           "balance",

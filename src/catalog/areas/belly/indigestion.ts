@@ -66,7 +66,7 @@ export const indigestion: SymptomEntry = {
   questionSet: {
     id: "indigestion",
     questions: [
-      anyOf("danger", "체한 느낌과 함께 이런 증상이 있나요?", "With the indigestion, is there any of these?", [
+      anyOf("danger", "체한 느낌과 함께 이런 증상이 있나요?", "With the indigestion, are there any of these?", [
         sign.heartAttackSigns,
         hiddenHeartAttack,
         sign.shockSigns,
@@ -80,7 +80,7 @@ export const indigestion: SymptomEntry = {
       pregnancy,
       ectopicSigns,
       preEclampsiaSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         onExertion,
         needsEr(
           "heart-risk",

@@ -52,7 +52,7 @@ export const jaundice: SymptomEntry = {
   questionSet: {
     id: "jaundice",
     questions: [
-      anyOf("danger", "황달과 함께 이런 증상이 있나요?", "With the yellowing, is there any of these?", [
+      anyOf("danger", "황달과 함께 이런 증상이 있나요?", "With the yellowing, are there any of these?", [
         sign.newConfusion,
         sign.shockSigns,
         sign.vomitedBlood,
@@ -67,7 +67,7 @@ export const jaundice: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr("fever", "황달과 함께 열이나 오한이 있어요", "Yellowing with fever or chills", "waiting-for-help"),
         needsEr(
           "pain",

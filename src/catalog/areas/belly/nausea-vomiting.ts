@@ -97,7 +97,7 @@ export const nauseaVomiting: SymptomEntry = {
       anyOf(
         "danger",
         "메스꺼움이나 구토와 함께 이런 증상이 있나요?",
-        "With the nausea or vomiting, is there any of these?",
+        "With the nausea or vomiting, are there any of these?",
         [
           sign.shockSigns,
           sign.heartAttackSigns,

@@ -42,7 +42,7 @@ export const vomitingBlood: SymptomEntry = {
   questionSet: {
     id: "vomiting-blood",
     questions: [
-      anyOf("danger", "피를 토한 상황이 이런가요?", "Does any of these describe the bleeding?", [
+      anyOf("danger", "피를 토한 상황이 이런가요?", "Do any of these describe the bleeding?", [
         redFlag(
           "faint",
           "피를 토하고 어지럽거나 식은땀이 나거나 정신이 흐려요",

@@ -46,7 +46,7 @@ export const breastProblem: SymptomEntry = {
   questionSet: {
     id: "breast-problem",
     questions: [
-      anyOf("danger", "유방 증상과 함께 이런 증상이 있나요?", "With the breast problem, is there any of these?", [
+      anyOf("danger", "유방 증상과 함께 이런 증상이 있나요?", "With the breast problem, are there any of these?", [
         sign.heartAttackSigns,
         sign.fightingForBreath,
         breathlessAfterLyingUp,
@@ -55,7 +55,7 @@ export const breastProblem: SymptomEntry = {
         fastSpreadingSkin,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         feverOnChemotherapy,
         needsEr(
           "very-unwell",

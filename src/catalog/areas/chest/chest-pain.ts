@@ -88,7 +88,7 @@ export const chestPain: SymptomEntry = {
   questionSet: {
     id: "chest-pain",
     questions: [
-      anyOf("danger", "가슴 통증이 이런가요?", "Does any of these describe the chest pain?", [
+      anyOf("danger", "가슴 통증이 이런가요?", "Do any of these describe the chest pain?", [
         sign.unresponsive,
         sign.heartAttackSigns,
         redFlag(
@@ -134,7 +134,7 @@ export const chestPain: SymptomEntry = {
         ),
         chestPainAfterVomiting,
       ]),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Is any of these true?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Are any of these true?", [
         lowOxygen,
         breathlessAtRest,
         needsEr(

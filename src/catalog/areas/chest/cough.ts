@@ -82,7 +82,7 @@ export const cough: SymptomEntry = {
   questionSet: {
     id: "cough",
     questions: [
-      anyOf("danger", "기침과 함께 이런 증상이 있나요?", "With the cough, is there any of these?", [
+      anyOf("danger", "기침과 함께 이런 증상이 있나요?", "With the cough, are there any of these?", [
         sign.fightingForBreath,
         sign.swollenAirway,
         noisyBreathIn,
@@ -118,7 +118,7 @@ export const cough: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+        anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
           sign.newConfusion,
           feverOnChemotherapy,
           breathlessAtRest,
@@ -130,7 +130,7 @@ export const cough: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+        anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
           lungDiseaseFlare,
           breathlessOnWalking,
           painOnBreathing,

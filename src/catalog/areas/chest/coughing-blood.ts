@@ -42,7 +42,7 @@ export const coughingBlood: SymptomEntry = {
   questionSet: {
     id: "coughing-blood",
     questions: [
-      anyOf("danger", "피가 나오면서 이런 증상이 있나요?", "With the blood, is there any of these?", [
+      anyOf("danger", "피가 나오면서 이런 증상이 있나요?", "With the blood, are there any of these?", [
         sign.coughedUpBlood,
         sign.fightingForBreath,
         sign.shockSigns,
@@ -52,7 +52,7 @@ export const coughingBlood: SymptomEntry = {
         sign.sepsisSigns,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         sign.vomitedBlood,
         breathlessAfterLyingUp,
         redFlag(

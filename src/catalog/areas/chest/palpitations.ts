@@ -52,7 +52,7 @@ export const palpitations: SymptomEntry = {
   questionSet: {
     id: "palpitations",
     questions: [
-      anyOf("danger", "두근거림과 함께 이런 증상이 있나요?", "With the heartbeat, is there any of these?", [
+      anyOf("danger", "두근거림과 함께 이런 증상이 있나요?", "With the heartbeat, are there any of these?", [
         sign.unresponsive,
         sign.heartAttackSigns,
         sign.fightingForBreath,
@@ -131,7 +131,7 @@ export const palpitations: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
-      anyOf("risk", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("risk", "이런 경우에 해당하나요?", "Do any of these apply?", [
         needsDoctor(
           "heart-disease",
           "심장병이 있거나 65세 이상인데 두근거림이 새로 생겼어요",

@@ -70,7 +70,7 @@ export const shortnessOfBreath: SymptomEntry = {
   questionSet: {
     id: "shortness-of-breath",
     questions: [
-      anyOf("danger", "숨이 차면서 이런 증상이 있나요?", "With the breathlessness, is there any of these?", [
+      anyOf("danger", "숨이 차면서 이런 증상이 있나요?", "With the breathlessness, are there any of these?", [
         redFlag(
           "choking",
           "목에 무언가 걸려 숨을 못 쉬어요",
@@ -113,7 +113,7 @@ export const shortnessOfBreath: SymptomEntry = {
       ]),
       onlyFor(
         ["child", "adult", "older"],
-        anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+        anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
           redFlag(
             "black-stool",
             "숨이 차고, 짜장처럼 검은 변이나 피가 많이 섞인 변을 봤어요",

@@ -64,7 +64,7 @@ export const wheezing: SymptomEntry = {
   questionSet: {
     id: "wheezing",
     questions: [
-      anyOf("danger", "쌕쌕거리면서 이런 증상이 있나요?", "With the wheeze, is there any of these?", [
+      anyOf("danger", "쌕쌕거리면서 이런 증상이 있나요?", "With the wheeze, are there any of these?", [
         sign.swollenAirway,
         breathlessAfterAllergen,
         sign.fightingForBreath,
@@ -80,7 +80,7 @@ export const wheezing: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
-      anyOf("readings", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("readings", "이런 경우에 해당하나요?", "Do any of these apply?", [
         lowOxygen,
         redFlag(
           "peak-flow",

@@ -80,7 +80,7 @@ export const childAbdominalPain: SymptomEntry = {
         ],
       ),
       whichChild,
-      anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("cause", "이런 경우에 해당하나요?", "Do any of these apply?", [
         swallowedBatteryOrMagnet,
         swallowedPoison,
         redFlag(
@@ -118,7 +118,7 @@ export const childAbdominalPain: SymptomEntry = {
         driedOutChild,
         feverWithJaundice,
       ]),
-      anyOf("alongside", "복통과 함께 이런 증상이 있나요?", "With the pain, is there any of these?", [
+      anyOf("alongside", "복통과 함께 이런 증상이 있나요?", "With the pain, are there any of these?", [
         needsDoctor("urine", "소변 볼 때 아파하거나 자주 보러 가요", "Pain on passing urine, or going much more often"),
         needsDoctor(
           "fever",

@@ -20,7 +20,7 @@ import {
 
 const urgent = onlyFor(
   UNDER_18,
-  anyOf("child-urgent", "아이의 기침이 이런가요?", "Does any of these describe the child's cough?", [
+  anyOf("child-urgent", "아이의 기침이 이런가요?", "Do any of these describe the child's cough?", [
     redFlag(
       "pauses",
       "기침하다가 숨을 멈추거나 얼굴이 파래져요",
@@ -147,7 +147,7 @@ export const childCough: SymptomEntry = {
       whichChild,
       onlyFor(
         UNDER_18,
-        anyOf("other-danger", "이런 증상도 있나요?", "Is there any of these as well?", [
+        anyOf("other-danger", "이런 증상도 있나요?", "Are there any of these as well?", [
           sign.hadSeizure,
           sign.nonFadingRash,
           sign.feverWithStiffNeck,

@@ -80,7 +80,7 @@ const urgent = onlyFor(
 
 const setting = onlyFor(
   UNDER_18,
-  anyOf("child-setting", "아이의 열이 이런 경우인가요?", "Does any of these describe the child's fever?", [
+  anyOf("child-setting", "아이의 열이 이런 경우인가요?", "Do any of these describe the child's fever?", [
     heatStrokeSigns,
     needsEr("very-high", "체온이 40.5 °C 이상이에요", "A temperature of 40.5 °C (105 °F) or more", "waiting-for-help"),
     feverAfterOutdoors,

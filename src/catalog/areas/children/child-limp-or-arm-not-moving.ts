@@ -103,7 +103,7 @@ export const childLimpOrArmNotMoving: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
-      anyOf("pattern", "이런 점이 있나요?", "Is any of these true?", [
+      anyOf("pattern", "이런 점이 있나요?", "Are any of these true?", [
         needsDoctor("unwell", "창백하거나, 멍이 잘 들거나, 체중이 줄어요", "Pale, bruising easily or losing weight"),
         needsDoctor("night-pain", "늘 같은 한 곳이 아파 밤에 깨요", "Pain in the same single spot breaks sleep"),
         needsDoctor("hip", "절뚝이면서 엉덩이, 허벅지, 무릎이 아프대요", "A limp with pain in the hip, thigh or knee"),

@@ -96,7 +96,7 @@ export const childRash: SymptomEntry = {
         feverOnChemotherapy,
         sign.abnormalCryOrFontanelle,
       ]),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         feverAfterOutdoors,
         rashFromWristsAndAnkles,
         longFeverWithRedEyes,

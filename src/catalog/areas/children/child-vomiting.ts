@@ -98,7 +98,7 @@ export const childVomiting: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
-      anyOf("alongside", "구토와 함께 이런 증상이 있나요?", "With the vomiting, is there any of these?", [
+      anyOf("alongside", "구토와 함께 이런 증상이 있나요?", "With the vomiting, are there any of these?", [
         screamingSpells,
         jellyStool,
         painfulGroin,

@@ -82,10 +82,10 @@ export const cryingBaby: SymptomEntry = {
       anyOf(
         "belly",
         "옷과 기저귀를 벗기고 살펴보세요. 해당하는 것이 있나요?",
-        "Undress the baby and look all over. Does any of these apply?",
+        "Undress the baby and look all over. Do any of these apply?",
         [screamingSpells, jellyStool, greenVomit, painfulGroin, sign.feverWithStiffNeck, swallowedBatteryOrMagnet],
       ),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag(
           "carer-at-limit",
           "돌보는 사람이 아기를 해칠 것 같아 두려워요",
@@ -113,7 +113,7 @@ export const cryingBaby: SymptomEntry = {
         driedOutChild,
         forcefulVomiting,
       ]),
-      anyOf("alongside", "울음과 함께 이런 증상이 있나요?", "With the crying, is there any of these?", [
+      anyOf("alongside", "울음과 함께 이런 증상이 있나요?", "With the crying, are there any of these?", [
         needsDoctor(
           "fever",
           "생후 3개월이 지났고, 열이 나면서 계속 보채요",

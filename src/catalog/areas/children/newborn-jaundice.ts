@@ -68,7 +68,7 @@ export const newbornJaundice: SymptomEntry = {
         ],
       ),
       whoAmong(AGE.under3MonthsOftenWell, AGE.infant),
-      anyOf("urgent", "황달이 이런가요?", "Does any of these describe the yellow colour?", [
+      anyOf("urgent", "황달이 이런가요?", "Do any of these describe the yellow colour?", [
         needsEr(
           "first-day",
           "태어난 지 24시간 안에 노래졌어요",
@@ -84,7 +84,7 @@ export const newbornJaundice: SymptomEntry = {
         ),
         driedOutChild,
       ]),
-      anyOf("course", "이런 점이 있나요?", "Is any of these true?", [
+      anyOf("course", "이런 점이 있나요?", "Are any of these true?", [
         needsDoctor(
           "pale-stool",
           "변이 흰색이나 회색이거나 소변이 진한 갈색이에요",

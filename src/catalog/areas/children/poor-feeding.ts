@@ -77,7 +77,7 @@ export const poorFeeding: SymptomEntry = {
         ],
       ),
       whichChild,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         sign.droolingMuffledVoice,
         swallowedBatteryOrMagnet,
         screamingSpells,
@@ -116,7 +116,7 @@ export const poorFeeding: SymptomEntry = {
           forcefulVomiting,
         ]),
       ),
-      anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
         drinkingLess,
         needsDoctor(
           "fever",

@@ -58,7 +58,7 @@ export const earDischarge: SymptomEntry = {
       anyOf(
         "danger",
         "귀에서 무언가 나오면서 이런 증상이 있나요?",
-        "With the fluid from the ear, is there any of these?",
+        "With the fluid from the ear, are there any of these?",
         [
           fluidAfterHeadInjury,
           sign.feverWithStiffNeck,
@@ -70,7 +70,7 @@ export const earDischarge: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         swellingBehindEar,
         weakFace,

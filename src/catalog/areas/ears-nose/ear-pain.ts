@@ -59,7 +59,7 @@ export const earPain: SymptomEntry = {
   questionSet: {
     id: "ear-pain",
     questions: [
-      anyOf("danger", "귀가 아프면서 이런 증상이 있나요?", "With the earache, is there any of these?", [
+      anyOf("danger", "귀가 아프면서 이런 증상이 있나요?", "With the earache, are there any of these?", [
         sign.feverWithStiffNeck,
         sign.newConfusion,
         sign.strokeSigns,
@@ -69,7 +69,7 @@ export const earPain: SymptomEntry = {
         sign.sepsisSigns,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         batteryInEar,
         cannotStandForDizziness,

@@ -55,7 +55,7 @@ export const hearingLoss: SymptomEntry = {
   questionSet: {
     id: "hearing-loss",
     questions: [
-      anyOf("danger", "잘 안 들리면서 이런 증상이 있나요?", "With the hearing change, is there any of these?", [
+      anyOf("danger", "잘 안 들리면서 이런 증상이 있나요?", "With the hearing change, are there any of these?", [
         sign.strokeSigns,
         cannotStandForDizziness,
         sign.thunderclapHeadache,
@@ -63,7 +63,7 @@ export const hearingLoss: SymptomEntry = {
         sign.feverWithStiffNeck,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "sudden-deafness",
           "3일 안에 까닭 없이 한쪽이나 양쪽 귀가 거의 안 들리게 됐어요",

@@ -52,7 +52,7 @@ export const nosebleed: SymptomEntry = {
   questionSet: {
     id: "nosebleed",
     questions: [
-      anyOf("danger", "코피와 함께 이런 증상이 있나요?", "With the nosebleed, is there any of these?", [
+      anyOf("danger", "코피와 함께 이런 증상이 있나요?", "With the nosebleed, are there any of these?", [
         sign.shockSigns,
         redFlag(
           "pouring",
@@ -70,7 +70,7 @@ export const nosebleed: SymptomEntry = {
         sign.nonFadingRash,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "twenty-minutes",
           "코를 20분 동안 눌러도 피가 멈추지 않아요",

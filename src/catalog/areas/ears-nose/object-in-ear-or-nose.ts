@@ -50,7 +50,7 @@ export const objectInEarOrNose: SymptomEntry = {
   questionSet: {
     id: "object-in-ear-or-nose",
     questions: [
-      anyOf("danger", "이런 경우에 해당하나요?", "Does any of these describe what happened?", [
+      anyOf("danger", "이런 경우에 해당하나요?", "Do any of these describe what happened?", [
         redFlag(
           "inhaled",
           "코에 넣은 뒤 갑자기 기침하거나 쌕쌕거리거나 숨쉬기 힘들어해요",

@@ -47,7 +47,7 @@ export const runnyStuffyNose: SymptomEntry = {
   questionSet: {
     id: "runny-stuffy-nose",
     questions: [
-      anyOf("danger", "코 증상과 함께 이런 증상이 있나요?", "With the nose symptoms, is there any of these?", [
+      anyOf("danger", "코 증상과 함께 이런 증상이 있나요?", "With the nose symptoms, are there any of these?", [
         sign.fightingForBreath,
         sign.swollenAirway,
         sign.feverWithStiffNeck,
@@ -70,7 +70,7 @@ export const runnyStuffyNose: SymptomEntry = {
           ),
         ]),
       ),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [sinusSpreadToEye, driedOut]),
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [sinusSpreadToEye, driedOut]),
       anyOf("also", "이런 증상도 함께 있나요?", "Does it come with any of these?", [
         lastingFever,
         worseAfterBetter,

@@ -49,7 +49,7 @@ export const sinusPain: SymptomEntry = {
   questionSet: {
     id: "sinus-pain",
     questions: [
-      anyOf("danger", "얼굴 통증과 함께 이런 증상이 있나요?", "With the face pain, is there any of these?", [
+      anyOf("danger", "얼굴 통증과 함께 이런 증상이 있나요?", "With the face pain, are there any of these?", [
         sign.feverWithStiffNeck,
         sign.newConfusion,
         sign.suddenSightLoss,
@@ -59,7 +59,7 @@ export const sinusPain: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         sinusSpreadToEye,
         needsEr(
           "forehead",

@@ -48,7 +48,7 @@ export const tinnitus: SymptomEntry = {
   questionSet: {
     id: "tinnitus",
     questions: [
-      anyOf("danger", "귀울림과 함께 이런 증상이 있나요?", "With the ringing, is there any of these?", [
+      anyOf("danger", "귀울림과 함께 이런 증상이 있나요?", "With the ringing, are there any of these?", [
         sign.strokeSigns,
         cannotStandForDizziness,
         sign.thunderclapHeadache,
@@ -61,7 +61,7 @@ export const tinnitus: SymptomEntry = {
         ),
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "pulsing-with-pain",
           "맥박 같은 소리가 갑자기 생기고 목이나 머리가 아파요",

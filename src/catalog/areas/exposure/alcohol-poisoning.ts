@@ -91,7 +91,7 @@ export const alcoholPoisoning: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr("head-blow", "취한 채 머리를 부딪쳤어요", "The head was hit while drunk", "head-injury"),
         needsEr(
           "spiked",

@@ -68,7 +68,7 @@ export const coldInjury: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "언 곳이나 몸이 이런 상태인가요?", "Is any of these true of the skin or body?", [
+      anyOf("urgent", "언 곳이나 몸이 이런 상태인가요?", "Are any of these true of the skin or body?", [
         needsEr(
           "frozen",
           "피부가 딱딱하고 밀랍처럼 하얗거나 검푸르러요",
@@ -86,7 +86,7 @@ export const coldInjury: SymptomEntry = {
           "Hard shivering goes on after an hour of warming",
         ),
       ]),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "sore",
           "얼었던 곳이 헐거나 고름이 나요",

@@ -72,7 +72,7 @@ export const electricShock: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "self-harm",
           "스스로를 해치려고 일부러 전기에 닿았어요",

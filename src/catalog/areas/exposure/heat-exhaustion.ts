@@ -76,7 +76,7 @@ export const heatExhaustion: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "not-recovering",
           "30분 동안 식히고 물을 마셔도 나아지지 않아요",

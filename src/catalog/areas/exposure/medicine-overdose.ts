@@ -76,7 +76,7 @@ export const medicineOverdose: SymptomEntry = {
         notSure(redFlag("unknown", "약을 얼마나 먹었는지 몰라요", "The amount of medicine taken is unknown")),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "unwell",
           "약을 더 먹은 뒤 토하거나 배가 아프거나 어지럽거나 귀가 울려요",

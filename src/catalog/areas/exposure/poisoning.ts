@@ -101,7 +101,7 @@ export const poisoning: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "먹은 뒤 이런 증상이 있나요?", "Since swallowing it, is there any of these?", [
+      anyOf("urgent", "먹은 뒤 이런 증상이 있나요?", "Since swallowing it, are there any of these?", [
         needsEr("coughing", "먹은 뒤 기침이 멎지 않아요", "Coughing has not stopped since swallowing it"),
         needsEr(
           "vomiting",

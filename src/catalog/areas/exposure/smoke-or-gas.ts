@@ -77,7 +77,7 @@ export const smokeOrGas: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "enclosed",
           "닫힌 곳에서 화재 연기를 마셨거나 일산화탄소 경보가 울렸어요",

@@ -57,7 +57,7 @@ export const blurredVision: SymptomEntry = {
   questionSet: {
     id: "blurred-vision",
     questions: [
-      anyOf("danger", "흐리게 보이면서 이런 증상이 있나요?", "With the change in sight, is there any of these?", [
+      anyOf("danger", "흐리게 보이면서 이런 증상이 있나요?", "With the change in sight, are there any of these?", [
         sign.strokeSigns,
         sign.suddenSightLoss,
         curtainOverSight,
@@ -66,7 +66,7 @@ export const blurredVision: SymptomEntry = {
         sign.newConfusion,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "pregnant",
           "임신 20주 이후이거나 출산 6주 이내인데 눈앞이 흐려요",

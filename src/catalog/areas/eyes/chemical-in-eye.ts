@@ -43,7 +43,7 @@ export const chemicalInEye: SymptomEntry = {
       anyOf(
         "danger",
         "지금 바로 흐르는 물로 눈을 씻으면서 답하세요. 해당하는 것이 있나요?",
-        "Start rinsing the eye with running water now. Does any of these apply?",
+        "Start rinsing the eye with running water now. Do any of these apply?",
         [
           redFlag(
             "corrosive",

@@ -51,14 +51,14 @@ export const eyeForeignBody: SymptomEntry = {
   questionSet: {
     id: "eye-foreign-body",
     questions: [
-      anyOf("danger", "눈에 들어간 것이 이런 경우인가요?", "Does any of these describe what happened?", [
+      anyOf("danger", "눈에 들어간 것이 이런 경우인가요?", "Do any of these describe what happened?", [
         piercedEye,
         chemicalSplash,
         misshapenPupil,
         sightLostToInjury,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         fastFragment,
         needsEr(
           "sharp",

@@ -55,7 +55,7 @@ export const eyeInjury: SymptomEntry = {
   questionSet: {
     id: "eye-injury",
     questions: [
-      anyOf("danger", "눈을 다친 뒤 이런 증상이 있나요?", "Since the injury, is there any of these?", [
+      anyOf("danger", "눈을 다친 뒤 이런 증상이 있나요?", "Since the injury, are there any of these?", [
         sign.unresponsive,
         piercedEye,
         misshapenPupil,
@@ -65,7 +65,7 @@ export const eyeInjury: SymptomEntry = {
         sign.newConfusion,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "sight",
           "다친 뒤 흐리거나 둘로 보이거나 번쩍거려요",

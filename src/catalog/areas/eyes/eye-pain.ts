@@ -63,7 +63,7 @@ export const eyePain: SymptomEntry = {
   questionSet: {
     id: "eye-pain",
     questions: [
-      anyOf("danger", "눈 통증과 함께 이런 증상이 있나요?", "With the eye pain, is there any of these?", [
+      anyOf("danger", "눈 통증과 함께 이런 증상이 있나요?", "With the eye pain, are there any of these?", [
         sign.suddenSightLoss,
         eyePressureAttack,
         chemicalSplash,
@@ -78,7 +78,7 @@ export const eyePain: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         painWithWorseSight,
         infectionBehindEye,
         spotOnCornea,

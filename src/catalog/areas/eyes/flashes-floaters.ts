@@ -55,7 +55,7 @@ export const flashesFloaters: SymptomEntry = {
       anyOf(
         "danger",
         "번쩍임이나 검은 점과 함께 이런 증상이 있나요?",
-        "With the flashes or floaters, is there any of these?",
+        "With the flashes or floaters, are there any of these?",
         [
           curtainOverSight,
           sign.suddenSightLoss,
@@ -70,7 +70,7 @@ export const flashesFloaters: SymptomEntry = {
         ],
       ),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr("shower", "검은 점이 갑자기 쏟아지듯 늘었어요", "A sudden shower of new floaters"),
         needsEr(
           "with-flashes",

@@ -55,14 +55,14 @@ export const itchyDryEyes: SymptomEntry = {
   questionSet: {
     id: "itchy-dry-eyes",
     questions: [
-      anyOf("danger", "눈 증상과 함께 이런 증상이 있나요?", "With the itch or dryness, is there any of these?", [
+      anyOf("danger", "눈 증상과 함께 이런 증상이 있나요?", "With the itch or dryness, are there any of these?", [
         sign.swollenAirway,
         sign.fightingForBreath,
         sign.suddenSightLoss,
         chemicalSplash,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         painWithWorseSight,
         infectionBehindEye,
         spotOnCornea,

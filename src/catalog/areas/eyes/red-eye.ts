@@ -59,7 +59,7 @@ export const redEye: SymptomEntry = {
   questionSet: {
     id: "red-eye",
     questions: [
-      anyOf("danger", "충혈과 함께 이런 증상이 있나요?", "With the red eye, is there any of these?", [
+      anyOf("danger", "충혈과 함께 이런 증상이 있나요?", "With the red eye, are there any of these?", [
         sign.suddenSightLoss,
         eyePressureAttack,
         chemicalSplash,
@@ -67,7 +67,7 @@ export const redEye: SymptomEntry = {
         sign.feverWithStiffNeck,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         painWithWorseSight,
         infectionBehindEye,
         spotOnCornea,

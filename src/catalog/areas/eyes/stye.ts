@@ -46,18 +46,18 @@ export const stye: SymptomEntry = {
   questionSet: {
     id: "stye",
     questions: [
-      anyOf("danger", "눈꺼풀이 부으면서 이런 증상이 있나요?", "With the eyelid swelling, is there any of these?", [
+      anyOf("danger", "눈꺼풀이 부으면서 이런 증상이 있나요?", "With the eyelid swelling, are there any of these?", [
         sign.swollenAirway,
         sign.suddenSightLoss,
         sign.sepsisSigns,
         sign.feverWithStiffNeck,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         infectionBehindEye,
         painWithWorseSight,
       ]),
-      anyOf("pattern", "눈꺼풀이 이런가요?", "Does any of these describe the eyelid?", [
+      anyOf("pattern", "눈꺼풀이 이런가요?", "Do any of these describe the eyelid?", [
         blistersNearEye,
         needsDoctor(
           "spreading",

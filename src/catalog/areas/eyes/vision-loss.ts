@@ -43,7 +43,7 @@ export const visionLoss: SymptomEntry = {
   questionSet: {
     id: "vision-loss",
     questions: [
-      anyOf("danger", "어떻게 안 보이나요?", "Does any of these describe it?", [
+      anyOf("danger", "어떻게 안 보이나요?", "Do any of these describe it?", [
         sign.strokeSigns,
         redFlag(
           "sudden",

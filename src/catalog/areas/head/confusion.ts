@@ -65,7 +65,7 @@ export const confusion: SymptomEntry = {
         sign.newConfusion,
       ]),
       who,
-      anyOf("alongside", "정신이 흐리면서 이런 증상이 있나요?", "With the muddled thinking, is there any of these?", [
+      anyOf("alongside", "정신이 흐리면서 이런 증상이 있나요?", "With the muddled thinking, are there any of these?", [
         sign.sepsisSigns,
         redFlag("yellow", "정신이 흐리고 눈이나 피부가 노래요", "Muddled, with yellow eyes or skin", "confusion"),
         redFlag(

@@ -63,7 +63,7 @@ export const dizziness: SymptomEntry = {
   questionSet: {
     id: "dizziness",
     questions: [
-      anyOf("danger", "어지러우면서 이런 증상이 있나요?", "With the dizziness, is there any of these?", [
+      anyOf("danger", "어지러우면서 이런 증상이 있나요?", "With the dizziness, are there any of these?", [
         sign.strokeSigns,
         suddenLossOfBalance,
         sign.suddenSightLoss,
@@ -80,7 +80,7 @@ export const dizziness: SymptomEntry = {
       who,
       pregnancy,
       preEclampsiaSigns,
-      anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("cause", "이런 경우에 해당하나요?", "Do any of these apply?", [
         faintAfterAllergen,
         nearFumes,
         heatStrokeSigns,

@@ -69,7 +69,7 @@ export const facialDroop: SymptomEntry = {
         sign.newConfusion,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         sign.feverWithStiffNeck,
         climbingWeakness,
         redFlag(

@@ -125,7 +125,7 @@ export const fainting: SymptomEntry = {
         nearFumes,
         heatStrokeSigns,
       ]),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         needsEr(
           "injury",
           "쓰러지며 머리를 세게 부딪쳤거나 크게 다쳤어요",

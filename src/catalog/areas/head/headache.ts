@@ -54,7 +54,7 @@ export const headache: SymptomEntry = {
   questionSet: {
     id: "headache",
     questions: [
-      anyOf("danger", "두통과 함께 이런 증상이 있나요?", "With the headache, is there any of these?", [
+      anyOf("danger", "두통과 함께 이런 증상이 있나요?", "With the headache, are there any of these?", [
         sign.hadSeizure,
         sign.strokeSigns,
         sign.thunderclapHeadache,
@@ -66,7 +66,7 @@ export const headache: SymptomEntry = {
       who,
       pregnancy,
       preEclampsiaSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         sign.suddenSightLoss,
         nearFumes,
         needsEr(

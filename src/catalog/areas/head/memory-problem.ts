@@ -50,7 +50,7 @@ export const memoryProblem: SymptomEntry = {
   questionSet: {
     id: "memory-problem",
     questions: [
-      anyOf("danger", "기억 문제와 함께 이런 증상이 있나요?", "With the memory trouble, is there any of these?", [
+      anyOf("danger", "기억 문제와 함께 이런 증상이 있나요?", "With the memory trouble, are there any of these?", [
         sign.strokeSigns,
         sign.hadSeizure,
         sign.newConfusion,
@@ -70,7 +70,7 @@ export const memoryProblem: SymptomEntry = {
         nearFumes,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         needsEr(
           "after-blow",
           "최근 몇 주 안에 머리를 부딪친 뒤 기억에 문제가 생겼어요",

@@ -69,7 +69,7 @@ export const numbnessTingling: SymptomEntry = {
         coldLimb,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag(
           "toxin",
           "복어, 조개, 산나물, 버섯을 먹은 뒤 입술이나 손발이 저려요",

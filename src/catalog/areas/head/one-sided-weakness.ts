@@ -75,7 +75,7 @@ export const oneSidedWeakness: SymptomEntry = {
         nerveSignsAfterInjury,
       ]),
       who,
-      anyOf("spine", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("spine", "이런 증상도 있나요?", "Are there also any of these?", [
         saddleNumbness,
         climbingWeakness,
         suddenLossOfBalance,

@@ -72,7 +72,7 @@ export const seizure: SymptomEntry = {
   questionSet: {
     id: "seizure",
     questions: [
-      anyOf("danger", "경련이 이런가요?", "Does any of these describe the seizure?", [
+      anyOf("danger", "경련이 이런가요?", "Do any of these describe the seizure?", [
         redFlag(
           "ongoing",
           "지금 경련 중이거나 5분 넘게 했어요",
@@ -98,7 +98,7 @@ export const seizure: SymptomEntry = {
       ]),
       who,
       pregnancyAsFinding,
-      anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("cause", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag("baby", "돌 전 아기가 경련했어요", "A seizure in a baby under 1", "seizure"),
         redFlag("fever", "열이 나면서 경련했어요", "A seizure with a fever", "seizure"),
         redFlag("diabetes", "당뇨가 있는데 경련했어요", "A seizure in someone with diabetes", "seizure"),

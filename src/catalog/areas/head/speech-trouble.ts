@@ -45,7 +45,7 @@ export const speechTrouble: SymptomEntry = {
   questionSet: {
     id: "speech-trouble",
     questions: [
-      anyOf("danger", "말이 이상해지면서 이런 증상이 있나요?", "With the speech trouble, is there any of these?", [
+      anyOf("danger", "말이 이상해지면서 이런 증상이 있나요?", "With the speech trouble, are there any of these?", [
         sign.swollenAirway,
         sign.strokeSigns,
         redFlag(
@@ -60,7 +60,7 @@ export const speechTrouble: SymptomEntry = {
         sign.droolingMuffledVoice,
       ]),
       who,
-      anyOf("cause", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("cause", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag(
           "diabetes",
           "당뇨약이나 인슐린을 쓰는데 말이 어눌하고 식은땀이 나요",

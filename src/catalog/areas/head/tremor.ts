@@ -59,7 +59,7 @@ export const tremor: SymptomEntry = {
   questionSet: {
     id: "tremor",
     questions: [
-      anyOf("danger", "떨림과 함께 이런 증상이 있나요?", "With the shaking, is there any of these?", [
+      anyOf("danger", "떨림과 함께 이런 증상이 있나요?", "With the shaking, are there any of these?", [
         redFlag("fit", "의식을 잃고 온몸을 떨었어요", "Shaking all over with loss of consciousness", "seizure"),
         sign.strokeSigns,
         sign.newConfusion,
@@ -69,7 +69,7 @@ export const tremor: SymptomEntry = {
         hotAndRigid,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         lockedJawAndSpasms,
         redFlag(
           "poison",

@@ -87,7 +87,7 @@ export const animalBite: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "rabies-risk",
           "야생동물, 떠돌이 개, 해외의 동물에게 물리거나 긁혔어요",

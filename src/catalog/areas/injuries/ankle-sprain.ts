@@ -52,7 +52,7 @@ export const ankleSprain: SymptomEntry = {
         lungClotSigns,
       ]),
       who,
-      anyOf("urgent", "발목이 이런 상태인가요?", "Is any of these true of the ankle?", [
+      anyOf("urgent", "발목이 이런 상태인가요?", "Are any of these true of the ankle?", [
         needsEr(
           "no-weight",
           "절뚝이면서라도 네 걸음을 걸을 수 없어요",
@@ -69,7 +69,7 @@ export const ankleSprain: SymptomEntry = {
         ),
       ]),
       injuredBaby,
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "bone-tender",
           "복숭아뼈 뒤쪽이나 발 옆의 뼈 자체를 누르면 날카롭게 아파요",

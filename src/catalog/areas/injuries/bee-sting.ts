@@ -46,7 +46,7 @@ export const beeSting: SymptomEntry = {
   questionSet: {
     id: "bee-sting",
     questions: [
-      anyOf("danger", "쏘인 뒤 이런 증상이 있나요?", "Since the sting, is there any of these?", [
+      anyOf("danger", "쏘인 뒤 이런 증상이 있나요?", "Since the sting, are there any of these?", [
         sign.unresponsive,
         allergicBreathing,
         redFlag(
@@ -71,7 +71,7 @@ export const beeSting: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "inside-mouth",
           "혀나 목구멍 등 입 안쪽을 쏘였어요",
@@ -82,7 +82,7 @@ export const beeSting: SymptomEntry = {
         needsEr("eyeball", "눈알을 쏘였어요", "Stung on the eyeball", "eye-injury"),
         colaUrine,
       ]),
-      anyOf("pattern", "쏘인 곳이 이런 상태인가요?", "Is any of these true of the sting?", [
+      anyOf("pattern", "쏘인 곳이 이런 상태인가요?", "Are any of these true of the sting?", [
         needsDoctor(
           "large",
           "부기가 10 cm보다 넓고 계속 커져요",

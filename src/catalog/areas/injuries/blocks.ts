@@ -121,7 +121,7 @@ export const slowHealingWound = needsDoctor(
 /** A baby who cannot yet crawl is rarely hurt by accident, and shows little even when badly hurt. */
 export const injuredBaby = onlyFor(
   ["under3Months", "infant"],
-  anyOf("injured-baby", "아기가 이런 경우에 해당하나요?", "Does any of these describe the baby?", [
+  anyOf("injured-baby", "아기가 이런 경우에 해당하나요?", "Do any of these describe the baby?", [
     needsEr(
       "not-mobile",
       "아직 기지 못하는 아기가 떨어졌거나 멍, 부기가 있어요",

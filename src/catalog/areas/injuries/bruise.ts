@@ -50,7 +50,7 @@ export const bruise: SymptomEntry = {
   questionSet: {
     id: "bruise",
     questions: [
-      anyOf("danger", "멍과 함께 이런 증상이 있나요?", "With the bruise, is there any of these?", [
+      anyOf("danger", "멍과 함께 이런 증상이 있나요?", "With the bruise, are there any of these?", [
         sign.shockSigns,
         sign.fightingForBreath,
         dazedAfterInjury,
@@ -69,7 +69,7 @@ export const bruise: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "belly",
           "배나 옆구리를 세게 부딪친 뒤 속이 계속 아파요",

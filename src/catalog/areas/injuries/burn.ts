@@ -92,7 +92,7 @@ export const burn: SymptomEntry = {
       ]),
       onlyFor(
         ["infant", "child", "adult", "older"],
-        anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
           needsDoctor(
             "blistered",
             "동전보다 큰 물집이 있거나 살갗이 벗겨졌어요",

@@ -65,7 +65,7 @@ export const chestOrBellyInjury: SymptomEntry = {
         highEnergyImpact,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag("pregnant", "임신 중에 배를 부딪쳤어요", "A blow to the belly in pregnancy", "pregnancy-warning"),
         redFlag(
           "shoulder-tip",
@@ -97,7 +97,7 @@ export const chestOrBellyInjury: SymptomEntry = {
         ),
       ]),
       injuredBaby,
-      anyOf("pattern", "다친 곳이 이런 상태인가요?", "Is any of these true of the sore place?", [
+      anyOf("pattern", "다친 곳이 이런 상태인가요?", "Are any of these true of the sore place?", [
         needsDoctor("rib-spot", "갈비뼈 한 곳을 누르면 날카롭게 아파요", "One spot on a rib is sharply tender"),
         needsDoctor(
           "fever",

@@ -47,7 +47,7 @@ export const crushedOrSeveredFinger: SymptomEntry = {
   questionSet: {
     id: "crushed-or-severed-finger",
     questions: [
-      anyOf("danger", "다친 곳이 이런 상태인가요?", "Is any of these true of the injury?", [
+      anyOf("danger", "다친 곳이 이런 상태인가요?", "Are any of these true of the injury?", [
         severedPart,
         redFlag(
           "hanging",
@@ -84,7 +84,7 @@ export const crushedOrSeveredFinger: SymptomEntry = {
         needsEr("stuck-ring", "부은 손가락에서 반지가 빠지지 않아요", "A ring is stuck on the swollen finger"),
       ]),
       injuredBaby,
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "blood-under-nail",
           "손발톱 밑에 피가 절반 넘게 고였거나 욱신거려 못 견디겠어요",

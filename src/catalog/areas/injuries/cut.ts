@@ -57,7 +57,7 @@ export const cut: SymptomEntry = {
   questionSet: {
     id: "cut",
     questions: [
-      anyOf("danger", "상처가 이런 상태인가요?", "Is any of these true right now?", [
+      anyOf("danger", "상처가 이런 상태인가요?", "Are any of these true right now?", [
         sign.unstoppableBleeding,
         sign.shockSigns,
         stabWound,

@@ -99,7 +99,7 @@ export const fall: SymptomEntry = {
         bleedingInPregnancy,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         concussionSigns,
         headBlowOnThinners,
         needsEr("blackout", "정신을 잃어서 넘어졌어요", "A blackout caused the fall", "fainting"),

@@ -60,7 +60,7 @@ export const headInjury: SymptomEntry = {
   questionSet: {
     id: "head-injury",
     questions: [
-      anyOf("danger", "머리를 다친 뒤 이런 증상이 있나요?", "Since the head injury, is there any of these?", [
+      anyOf("danger", "머리를 다친 뒤 이런 증상이 있나요?", "Since the head injury, are there any of these?", [
         sign.unresponsive,
         sign.hadSeizure,
         dazedAfterInjury,
@@ -78,7 +78,7 @@ export const headInjury: SymptomEntry = {
         highEnergyImpact,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "pupils-or-bruising",
           "양쪽 동공 크기가 다르거나, 귀 뒤나 양쪽 눈 둘레에 멍이 들었어요",
@@ -100,7 +100,7 @@ export const headInjury: SymptomEntry = {
       ]),
       onlyFor(
         ["under3Months", "infant"],
-        anyOf("baby-head", "아기가 이런 경우에 해당하나요?", "Does any of these describe the baby?", [
+        anyOf("baby-head", "아기가 이런 경우에 해당하나요?", "Do any of these describe the baby?", [
           needsEr(
             "very-young",
             "생후 3개월이 안 된 아기가 머리를 부딪쳤어요",

@@ -52,7 +52,7 @@ export const insectBite: SymptomEntry = {
   questionSet: {
     id: "insect-bite",
     questions: [
-      anyOf("danger", "물린 뒤 이런 증상이 있나요?", "Since the bite, is there any of these?", [
+      anyOf("danger", "물린 뒤 이런 증상이 있나요?", "Since the bite, are there any of these?", [
         allergicBreathing,
         sign.swollenAirway,
         faintAfterSting,
@@ -62,7 +62,7 @@ export const insectBite: SymptomEntry = {
         deepInfection,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "travel-fever",
           "열대 지역이나 휴전선 근처에서 모기에 물린 뒤 고열과 오한이 나요",
@@ -78,7 +78,7 @@ export const insectBite: SymptomEntry = {
         racingRedness,
         infectionAroundEye,
       ]),
-      anyOf("pattern", "물린 곳이 이런 상태인가요?", "Is any of these true of the bite?", [
+      anyOf("pattern", "물린 곳이 이런 상태인가요?", "Are any of these true of the bite?", [
         needsDoctor(
           "infected",
           "2일이 지나도 붉은 기가 번지고, 가렵기보다 아파요",

@@ -47,7 +47,7 @@ export const jellyfishSting: SymptomEntry = {
       anyOf(
         "danger",
         "먼저 물 밖으로 나오세요. 이런 증상이 있나요?",
-        "Get out of the water first. Is there any of these?",
+        "Get out of the water first. Are there any of these?",
         [
           sign.unresponsive,
           allergicBreathing,
@@ -68,7 +68,7 @@ export const jellyfishSting: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "delicate-place",
           "눈, 입, 목, 성기를 쏘였어요",
@@ -85,7 +85,7 @@ export const jellyfishSting: SymptomEntry = {
           "Pierced by a stingray or a fish with venomous spines",
         ),
       ]),
-      anyOf("pattern", "쏘인 곳이 이런 상태인가요?", "Is any of these true of the sting?", [
+      anyOf("pattern", "쏘인 곳이 이런 상태인가요?", "Are any of these true of the sting?", [
         needsDoctor("blistered", "쏘인 곳에 물집이 잡히거나 헐었어요", "The sting has blistered or turned raw"),
         needsDoctor("spine", "가시가 박혀 빠지지 않아요", "A spine is stuck in the skin", "puncture-or-splinter"),
         needsDoctor(

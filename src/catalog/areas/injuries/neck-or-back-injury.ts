@@ -72,7 +72,7 @@ export const neckOrBackInjury: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "cannot-rise",
           "넘어지거나 부딪친 뒤 아파서 앉거나 설 수 없어요",

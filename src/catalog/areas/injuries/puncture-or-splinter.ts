@@ -67,7 +67,7 @@ export const punctureOrSplinter: SymptomEntry = {
       ]),
       who,
       selfInflicted,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr("used-needle", "다른 사람이 쓴 주삿바늘에 찔렸어요", "Pricked by a needle that someone else had used"),
         needsEr("deep", "관절이나 뼈에 닿을 만큼 깊이 찔렸어요", "It went deep enough to reach a joint or bone"),
         nerveOrTendon,

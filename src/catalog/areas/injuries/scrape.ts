@@ -49,7 +49,7 @@ export const scrape: SymptomEntry = {
   questionSet: {
     id: "scrape",
     questions: [
-      anyOf("danger", "까진 상처와 함께 이런 일이 있나요?", "Along with the scrape, is there any of these?", [
+      anyOf("danger", "까진 상처와 함께 이런 일이 있나요?", "Along with the scrape, are there any of these?", [
         sign.unstoppableBleeding,
         dazedAfterInjury,
         highEnergyImpact,

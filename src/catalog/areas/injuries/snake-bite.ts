@@ -58,7 +58,7 @@ export const snakeBite: SymptomEntry = {
         ),
         notSure(redFlag("unsure", "독사에 물렸을 수도 있어요", "It may have been a venomous snake")),
       ]),
-      anyOf("reaction", "물린 뒤 이런 증상이 있나요?", "Since the bite, is there any of these?", [
+      anyOf("reaction", "물린 뒤 이런 증상이 있나요?", "Since the bite, are there any of these?", [
         allergicBreathing,
         faintAfterSting,
         sign.unstoppableBleeding,

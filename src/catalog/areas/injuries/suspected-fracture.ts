@@ -61,7 +61,7 @@ export const suspectedFracture: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "다친 곳이 이런 상태인가요?", "Is any of these true of the injured part?", [
+      anyOf("urgent", "다친 곳이 이런 상태인가요?", "Are any of these true of the injured part?", [
         tightMuscle,
         outOfShape,
         nerveOrTendon,

@@ -54,7 +54,7 @@ export const tickBite: SymptomEntry = {
   questionSet: {
     id: "tick-bite",
     questions: [
-      anyOf("danger", "진드기에 물린 뒤 이런 증상이 있나요?", "Since the tick bite, is there any of these?", [
+      anyOf("danger", "진드기에 물린 뒤 이런 증상이 있나요?", "Since the tick bite, are there any of these?", [
         sign.hadSeizure,
         sign.newConfusion,
         allergicBreathing,
@@ -108,7 +108,7 @@ export const tickBite: SymptomEntry = {
           ),
         ],
       ),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "unwell",
           "진드기에 물린 뒤 열이나 몸살 기운이 있어요",

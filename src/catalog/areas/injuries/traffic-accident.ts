@@ -110,7 +110,7 @@ export const trafficAccident: SymptomEntry = {
         boneShowing,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         concussionSigns,
         needsEr("pregnant", "임신 중에 교통사고가 났어요", "A road accident in pregnancy", "pregnancy-warning"),
         needsEr(
@@ -130,7 +130,7 @@ export const trafficAccident: SymptomEntry = {
         bloodInUrine,
       ]),
       injuredBaby,
-      anyOf("pattern", "사고 뒤 이런 증상이 있나요?", "Since the accident, is there any of these?", [
+      anyOf("pattern", "사고 뒤 이런 증상이 있나요?", "Since the accident, are there any of these?", [
         needsDoctor(
           "stiff",
           "사고 뒤 목이나 허리가 뻣뻣하고 아파요",

@@ -70,7 +70,7 @@ export const anxiety: SymptomEntry = {
   questionSet: {
     id: "anxiety",
     questions: [
-      anyOf("danger", "불안과 함께 이런 증상이 있나요?", "With the anxiety, is there any of these?", [
+      anyOf("danger", "불안과 함께 이런 증상이 있나요?", "With the anxiety, are there any of these?", [
         sign.heartAttackSigns,
         sign.intentToSelfHarm,
         recentAttempt,
@@ -83,7 +83,7 @@ export const anxiety: SymptomEntry = {
       anyOf(
         "body",
         "몸의 병도 불안처럼 느껴질 수 있어요. 이런 경우인가요?",
-        "A physical illness can feel like anxiety. Does any of these apply?",
+        "A physical illness can feel like anxiety. Do any of these apply?",
         [
           redFlag(
             "arm-or-jaw",

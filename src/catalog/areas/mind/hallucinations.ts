@@ -79,7 +79,7 @@ export const hallucinations: SymptomEntry = {
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
       selfHarmQuestion,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         needsEr(
           "first",
           "최근 며칠 사이 깨어 있을 때 처음으로 환각이나 망상이 생겼어요",

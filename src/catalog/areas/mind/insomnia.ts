@@ -63,7 +63,7 @@ export const insomnia: SymptomEntry = {
   questionSet: {
     id: "insomnia",
     questions: [
-      anyOf("danger", "잠을 못 자면서 이런 일이 있나요?", "Along with the poor sleep, is there any of these?", [
+      anyOf("danger", "잠을 못 자면서 이런 일이 있나요?", "Along with the poor sleep, are there any of these?", [
         sign.intentToSelfHarm,
         redFlag(
           "sleeping-pills",

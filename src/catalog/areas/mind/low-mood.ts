@@ -78,7 +78,7 @@ export const lowMood: SymptomEntry = {
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
       selfHarmQuestion,
-      anyOf("urgent", "우울한 기분과 함께 이런 변화가 있나요?", "With the low mood, is there any of these?", [
+      anyOf("urgent", "우울한 기분과 함께 이런 변화가 있나요?", "With the low mood, are there any of these?", [
         losingTouch,
         notEatingOrDrinking,
         sleeplessAndReckless,

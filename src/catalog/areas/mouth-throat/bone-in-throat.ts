@@ -41,7 +41,7 @@ export const boneInThroat: SymptomEntry = {
   questionSet: {
     id: "bone-in-throat",
     questions: [
-      anyOf("danger", "가시가 걸린 뒤 이런 증상이 있나요?", "Since the bone, is there any of these?", [
+      anyOf("danger", "가시가 걸린 뒤 이런 증상이 있나요?", "Since the bone, are there any of these?", [
         chokingNow,
         sign.fightingForBreath,
         noisyBreathIn,
@@ -49,7 +49,7 @@ export const boneInThroat: SymptomEntry = {
         sign.vomitedBlood,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "chest",
           "삼킬 때 목 아래쪽, 가슴, 등이 아파요",

@@ -46,7 +46,7 @@ export const dentalInjury: SymptomEntry = {
   questionSet: {
     id: "dental-injury",
     questions: [
-      anyOf("danger", "입을 다친 뒤 이런 증상이 있나요?", "Since the injury, is there any of these?", [
+      anyOf("danger", "입을 다친 뒤 이런 증상이 있나요?", "Since the injury, are there any of these?", [
         sign.unresponsive,
         redFlag(
           "inhaled",
@@ -65,7 +65,7 @@ export const dentalInjury: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "blackout",
           "잠깐 정신을 잃었거나, 토했거나, 다친 순간이 기억나지 않아요",

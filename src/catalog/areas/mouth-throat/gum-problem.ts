@@ -48,7 +48,7 @@ export const gumProblem: SymptomEntry = {
   questionSet: {
     id: "gum-problem",
     questions: [
-      anyOf("danger", "잇몸 증상과 함께 이런 증상이 있나요?", "With the gum trouble, is there any of these?", [
+      anyOf("danger", "잇몸 증상과 함께 이런 증상이 있나요?", "With the gum trouble, are there any of these?", [
         swollenMouthFloor,
         sign.droolingMuffledVoice,
         sign.shockSigns,
@@ -57,7 +57,7 @@ export const gumProblem: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "bleeding",
           "거즈를 30분 물고 있어도 피가 계속 흘러요",
@@ -73,7 +73,7 @@ export const gumProblem: SymptomEntry = {
         spreadingFaceSwelling,
         mouthWillNotOpen,
       ]),
-      anyOf("pattern", "잇몸 상태가 이런가요?", "Does any of these describe the gums?", [
+      anyOf("pattern", "잇몸 상태가 이런가요?", "Do any of these describe the gums?", [
         needsDoctor("pus", "잇몸에 고름이 잡히거나 열이 나요", "Pus in the gum, or fever"),
         needsDoctor("loose", "영구치가 흔들려요", "An adult tooth is loose"),
         needsDoctor("ulcerated", "잇몸이 헐고 아파서 씹기 어려워요", "The gums are too raw and painful to chew"),

@@ -45,7 +45,7 @@ export const hoarseness: SymptomEntry = {
   questionSet: {
     id: "hoarseness",
     questions: [
-      anyOf("danger", "목소리가 변하면서 이런 증상이 있나요?", "With the voice change, is there any of these?", [
+      anyOf("danger", "목소리가 변하면서 이런 증상이 있나요?", "With the voice change, are there any of these?", [
         sign.fightingForBreath,
         noisyBreathIn,
         sign.swollenAirway,

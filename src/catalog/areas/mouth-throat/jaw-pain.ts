@@ -63,7 +63,7 @@ export const jawPain: SymptomEntry = {
   questionSet: {
     id: "jaw-pain",
     questions: [
-      anyOf("danger", "턱 증상과 함께 이런 증상이 있나요?", "With the jaw trouble, is there any of these?", [
+      anyOf("danger", "턱 증상과 함께 이런 증상이 있나요?", "With the jaw trouble, are there any of these?", [
         sign.heartAttackSigns,
         redFlag(
           "heart-in-jaw",
@@ -82,7 +82,7 @@ export const jawPain: SymptomEntry = {
         sign.droolingMuffledVoice,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "on-exertion",
           "걷거나 계단을 오르면 턱이 아프고 쉬면 나아져요",

@@ -65,7 +65,7 @@ export const mouthUlcer: SymptomEntry = {
   questionSet: {
     id: "mouth-ulcer",
     questions: [
-      anyOf("danger", "입병과 함께 이런 증상이 있나요?", "With the mouth sore, is there any of these?", [
+      anyOf("danger", "입병과 함께 이런 증상이 있나요?", "With the mouth sore, are there any of these?", [
         sign.swollenAirway,
         sign.droolingMuffledVoice,
         sign.sepsisSigns,
@@ -84,7 +84,7 @@ export const mouthUlcer: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "medicine",
           "새 약을 먹은 뒤 입이 헐고 발진이나 눈 충혈이 생겼어요",
@@ -93,7 +93,7 @@ export const mouthUlcer: SymptomEntry = {
         ),
         cannotDrink,
       ]),
-      anyOf("pattern", "헌 곳이 이런가요?", "Does any of these describe the sores?", [
+      anyOf("pattern", "헌 곳이 이런가요?", "Do any of these describe the sores?", [
         needsDoctor("lasting", "같은 자리가 3주 넘게 낫지 않아요", "One and the same sore has not healed in 3 weeks"),
         needsDoctor(
           "large",

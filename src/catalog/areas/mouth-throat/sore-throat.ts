@@ -71,7 +71,7 @@ export const soreThroat: SymptomEntry = {
   questionSet: {
     id: "sore-throat",
     questions: [
-      anyOf("danger", "목이 아프면서 이런 증상이 있나요?", "With the sore throat, is there any of these?", [
+      anyOf("danger", "목이 아프면서 이런 증상이 있나요?", "With the sore throat, are there any of these?", [
         sign.fightingForBreath,
         noisyBreathIn,
         sign.droolingMuffledVoice,
@@ -81,7 +81,7 @@ export const soreThroat: SymptomEntry = {
         sign.nonFadingRash,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         redFlag(
           "caustic",
@@ -104,7 +104,7 @@ export const soreThroat: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
-      anyOf("pattern", "목 상태가 이런가요?", "Does any of these describe the throat?", [
+      anyOf("pattern", "목 상태가 이런가요?", "Do any of these describe the throat?", [
         needsDoctor(
           "fever-no-cough",
           "기침이나 콧물 없이 38 °C 이상 열이 나요",

@@ -60,7 +60,7 @@ export const toothache: SymptomEntry = {
   questionSet: {
     id: "toothache",
     questions: [
-      anyOf("danger", "치통과 함께 이런 증상이 있나요?", "With the toothache, is there any of these?", [
+      anyOf("danger", "치통과 함께 이런 증상이 있나요?", "With the toothache, are there any of these?", [
         swollenMouthFloor,
         sign.droolingMuffledVoice,
         sign.heartAttackSigns,
@@ -68,7 +68,7 @@ export const toothache: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       whoAmong(AGE.infant, AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         spreadingFaceSwelling,
         mouthWillNotOpen,
         cannotDrink,

@@ -51,7 +51,7 @@ export const troubleSwallowing: SymptomEntry = {
   questionSet: {
     id: "trouble-swallowing",
     questions: [
-      anyOf("danger", "삼키기 어려우면서 이런 증상이 있나요?", "With the trouble swallowing, is there any of these?", [
+      anyOf("danger", "삼키기 어려우면서 이런 증상이 있나요?", "With the trouble swallowing, are there any of these?", [
         chokingNow,
         sign.fightingForBreath,
         noisyBreathIn,
@@ -66,7 +66,7 @@ export const troubleSwallowing: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "weakness",
           "눈꺼풀이 처지거나 둘로 보이거나 팔다리 힘이 빠져요",

@@ -73,7 +73,7 @@ export const afterBirthProblem: SymptomEntry = {
         sign.strokeSigns,
         sign.sepsisSigns,
       ]),
-      anyOf("mind", "산모의 마음 상태가 이런가요?", "Does any of these describe the mother's state of mind?", [
+      anyOf("mind", "산모의 마음 상태가 이런가요?", "Do any of these describe the mother's state of mind?", [
         redFlag(
           "harm",
           "자신이나 아기를 해칠 생각이 들어요",
@@ -88,7 +88,7 @@ export const afterBirthProblem: SymptomEntry = {
         ),
       ]),
       whoCanBePregnant,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "womb-infection",
           "38 °C 이상 열이 나면서 배가 아프거나 분비물에서 악취가 나요",

@@ -42,7 +42,7 @@ export const emergencyContraception: SymptomEntry = {
   questionSet: {
     id: "emergency-contraception",
     questions: [
-      anyOf("danger", "먼저 안전을 확인할게요. 해당하는 것이 있나요?", "Safety first. Does any of these apply?", [
+      anyOf("danger", "먼저 안전을 확인할게요. 해당하는 것이 있나요?", "Safety first. Do any of these apply?", [
         redFlag(
           "in-danger",
           "지금 누군가에게 위협받고 있거나 크게 다쳤어요",
@@ -54,7 +54,7 @@ export const emergencyContraception: SymptomEntry = {
         floodingBleed,
       ]),
       whoCanBePregnant,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "assault",
           "원치 않은 성관계였거나 기억이 나지 않아요",

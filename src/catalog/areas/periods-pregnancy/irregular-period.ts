@@ -45,12 +45,12 @@ export const irregularPeriod: SymptomEntry = {
   questionSet: {
     id: "irregular-period",
     questions: [
-      anyOf("danger", "생리가 불규칙하면서 이런 증상이 있나요?", "With the change in periods, is there any of these?", [
-        sign.shockSigns,
-        sign.suddenSevereBellyPain,
-        floodingBleed,
-        latePeriodWithSharpPain,
-      ]),
+      anyOf(
+        "danger",
+        "생리가 불규칙하면서 이런 증상이 있나요?",
+        "With the change in periods, are there any of these?",
+        [sign.shockSigns, sign.suddenSevereBellyPain, floodingBleed, latePeriodWithSharpPain],
+      ),
       whoCanBePregnant,
       ask("test", "임신 검사를 해 봤나요?", "Has a pregnancy test been done?", [
         redFlag(

@@ -77,7 +77,7 @@ export const laborSigns: SymptomEntry = {
         ),
       ]),
       whoCanBePregnant,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         fewerMovements,
         redFlag(
           "preterm",

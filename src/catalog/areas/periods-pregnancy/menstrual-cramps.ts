@@ -53,7 +53,7 @@ export const menstrualCramps: SymptomEntry = {
   questionSet: {
     id: "menstrual-cramps",
     questions: [
-      anyOf("danger", "생리통과 함께 이런 증상이 있나요?", "With the period pain, is there any of these?", [
+      anyOf("danger", "생리통과 함께 이런 증상이 있나요?", "With the period pain, are there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         floodingBleed,
@@ -84,7 +84,7 @@ export const menstrualCramps: SymptomEntry = {
           ),
         ],
       ),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         latePeriodWithSharpPain,
         suddenOneSidedPain,
         lowerRightPain,

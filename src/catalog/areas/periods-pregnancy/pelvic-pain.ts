@@ -57,7 +57,7 @@ export const pelvicPain: SymptomEntry = {
   questionSet: {
     id: "pelvic-pain",
     questions: [
-      anyOf("danger", "골반 통증과 함께 이런 증상이 있나요?", "With the pelvic pain, is there any of these?", [
+      anyOf("danger", "골반 통증과 함께 이런 증상이 있나요?", "With the pelvic pain, are there any of these?", [
         sign.shockSigns,
         sign.suddenSevereBellyPain,
         floodingBleed,
@@ -68,7 +68,7 @@ export const pelvicPain: SymptomEntry = {
       pregnancyFromTeens,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         suddenOneSidedPain,
         lowerRightPain,
         pelvicPainWithFever,

@@ -49,7 +49,7 @@ export const pregnancyBleedingOrPain: SymptomEntry = {
   questionSet: {
     id: "pregnancy-bleeding-or-pain",
     questions: [
-      anyOf("danger", "지금 이런 증상이 있나요?", "Is there any of these now?", [
+      anyOf("danger", "지금 이런 증상이 있나요?", "Are there any of these now?", [
         sign.shockSigns,
         sign.hadSeizure,
         sign.suddenSevereBellyPain,
@@ -61,7 +61,7 @@ export const pregnancyBleedingOrPain: SymptomEntry = {
       weeksPregnant,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "blow",
           "임신 중에 넘어지거나 배를 부딪치거나 교통사고가 났어요",

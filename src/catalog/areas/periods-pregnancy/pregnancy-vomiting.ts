@@ -46,7 +46,7 @@ export const pregnancyVomiting: SymptomEntry = {
   questionSet: {
     id: "pregnancy-vomiting",
     questions: [
-      anyOf("danger", "입덧과 함께 이런 증상이 있나요?", "With the sickness, is there any of these?", [
+      anyOf("danger", "입덧과 함께 이런 증상이 있나요?", "With the sickness, are there any of these?", [
         sign.shockSigns,
         sign.newConfusion,
         sign.vomitedBlood,
@@ -66,7 +66,7 @@ export const pregnancyVomiting: SymptomEntry = {
         fewerMovements,
       ]),
       whoCanBePregnant,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "no-fluids",
           "24시간 동안 물 한 모금도 못 넘겼어요",

@@ -42,7 +42,7 @@ export const reducedFetalMovement: SymptomEntry = {
   questionSet: {
     id: "reduced-fetal-movement",
     questions: [
-      anyOf("danger", "지금 이런 상황인가요?", "Does any of these describe it now?", [
+      anyOf("danger", "지금 이런 상황인가요?", "Do any of these describe it now?", [
         redFlag(
           "fewer",
           "임신 24주가 넘었고 태동이 평소보다 줄거나 약하거나 없어요",

@@ -54,7 +54,7 @@ export const vaginalBleeding: SymptomEntry = {
   questionSet: {
     id: "vaginal-bleeding",
     questions: [
-      anyOf("danger", "출혈과 함께 이런 증상이 있나요?", "With the bleeding, is there any of these?", [
+      anyOf("danger", "출혈과 함께 이런 증상이 있나요?", "With the bleeding, are there any of these?", [
         sign.shockSigns,
         floodingBleed,
         sign.suddenSevereBellyPain,
@@ -98,7 +98,7 @@ export const vaginalBleeding: SymptomEntry = {
           ),
         ]),
       ),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "hourly",
           "생리대가 한 시간마다 흠뻑 젖거나 달걀만 한 핏덩이가 나와요",

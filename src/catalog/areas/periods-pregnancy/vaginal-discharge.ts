@@ -59,7 +59,7 @@ export const vaginalDischarge: SymptomEntry = {
   questionSet: {
     id: "vaginal-discharge",
     questions: [
-      anyOf("danger", "분비물과 함께 이런 증상이 있나요?", "With the discharge or itch, is there any of these?", [
+      anyOf("danger", "분비물과 함께 이런 증상이 있나요?", "With the discharge or itch, are there any of these?", [
         sign.sepsisSigns,
         toxicShockSigns,
         sign.suddenSevereBellyPain,
@@ -79,7 +79,7 @@ export const vaginalDischarge: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         pelvicPainWithFever,
         suddenOneSidedPain,
         needsEr(

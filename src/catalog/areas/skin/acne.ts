@@ -49,7 +49,7 @@ export const acne: SymptomEntry = {
   questionSet: {
     id: "acne",
     questions: [
-      anyOf("danger", "여드름 말고 이런 증상도 있나요?", "Besides the spots, is there any of these?", [
+      anyOf("danger", "여드름 말고 이런 증상도 있나요?", "Besides the spots, are there any of these?", [
         sign.swollenAirway,
         peelingSkin,
         redFlag(
@@ -79,7 +79,7 @@ export const acne: SymptomEntry = {
           yellowCrusts,
         ]),
       ),
-      anyOf("pattern", "여드름이 이런 상태인가요?", "Is any of these true of the acne?", [
+      anyOf("pattern", "여드름이 이런 상태인가요?", "Are any of these true of the acne?", [
         needsDoctor(
           "deep",
           "깊고 아픈 멍울이 여러 개 있거나 흉터가 남아요",

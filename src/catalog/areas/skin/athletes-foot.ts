@@ -44,7 +44,7 @@ export const athletesFoot: SymptomEntry = {
   questionSet: {
     id: "athletes-foot",
     questions: [
-      anyOf("danger", "무좀과 함께 이런 증상이 있나요?", "With the athlete's foot, is there any of these?", [
+      anyOf("danger", "무좀과 함께 이런 증상이 있나요?", "With the athlete's foot, are there any of these?", [
         sign.sepsisSigns,
         deepInfection,
         coldLimb,
@@ -55,7 +55,7 @@ export const athletesFoot: SymptomEntry = {
         racingRedness,
         infectionAtRisk,
       ]),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         warmRedPatch,
         redStreak,
         yellowCrusts,

@@ -60,7 +60,7 @@ export const blisters: SymptomEntry = {
   questionSet: {
     id: "blisters",
     questions: [
-      anyOf("danger", "물집과 함께 이런 증상이 있나요?", "With the blisters, is there any of these?", [
+      anyOf("danger", "물집과 함께 이런 증상이 있나요?", "With the blisters, are there any of these?", [
         sign.fightingForBreath,
         sign.newConfusion,
         sign.sepsisSigns,
@@ -89,7 +89,7 @@ export const blisters: SymptomEntry = {
         racingRedness,
       ]),
       newbornSkin,
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         bandOfBlisters,
         needsDoctor(
           "widespread",

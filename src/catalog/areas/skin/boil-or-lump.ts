@@ -71,7 +71,7 @@ export const boilOrLump: SymptomEntry = {
   questionSet: {
     id: "boil-or-lump",
     questions: [
-      anyOf("danger", "종기나 혹과 함께 이런 증상이 있나요?", "With the lump, is there any of these?", [
+      anyOf("danger", "종기나 혹과 함께 이런 증상이 있나요?", "With the lump, are there any of these?", [
         sign.sepsisSigns,
         deepInfection,
         sign.droolingMuffledVoice,
@@ -84,7 +84,7 @@ export const boilOrLump: SymptomEntry = {
         feverOnChemotherapy,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         racingRedness,
         infectionAroundEye,
         infectionAtRisk,
@@ -96,7 +96,7 @@ export const boilOrLump: SymptomEntry = {
         ),
       ]),
       newbornSkin,
-      anyOf("pattern", "종기나 혹이 이런 상태인가요?", "Is any of these true of the lump?", [
+      anyOf("pattern", "종기나 혹이 이런 상태인가요?", "Are any of these true of the lump?", [
         needsDoctor(
           "large",
           "아프고, 2 cm보다 크거나 고름이 차서 물렁해요",

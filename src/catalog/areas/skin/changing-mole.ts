@@ -43,7 +43,7 @@ export const changingMole: SymptomEntry = {
   questionSet: {
     id: "changing-mole",
     questions: [
-      anyOf("danger", "지금 이런 증상이 있나요?", "Is there any of these right now?", [
+      anyOf("danger", "지금 이런 증상이 있나요?", "Are there any of these right now?", [
         sign.unstoppableBleeding,
         deepInfection,
         redFlag(
@@ -73,7 +73,7 @@ export const changingMole: SymptomEntry = {
           "A new dark spot or line on a palm, sole or nail",
         ),
       ]),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "bleeds",
           "건드리지 않아도 피가 나거나 계속 가렵고 아파요",

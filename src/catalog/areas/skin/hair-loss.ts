@@ -53,7 +53,7 @@ export const hairLoss: SymptomEntry = {
   questionSet: {
     id: "hair-loss",
     questions: [
-      anyOf("danger", "머리카락이 빠지면서 이런 증상이 있나요?", "With the hair loss, is there any of these?", [
+      anyOf("danger", "머리카락이 빠지면서 이런 증상이 있나요?", "With the hair loss, are there any of these?", [
         sign.sepsisSigns,
         sign.swollenAirway,
         feverOnChemotherapy,

@@ -54,7 +54,7 @@ export const hives: SymptomEntry = {
   questionSet: {
     id: "hives",
     questions: [
-      anyOf("danger", "두드러기와 함께 이런 증상이 있나요?", "With the hives, is there any of these?", [
+      anyOf("danger", "두드러기와 함께 이런 증상이 있나요?", "With the hives, are there any of these?", [
         sign.swollenAirway,
         allergicBreathing,
         allergicCollapse,
@@ -74,7 +74,7 @@ export const hives: SymptomEntry = {
         peelingSkin,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         redFlag(
           "gut-signs",
           "음식, 약, 벌 쏘임 직후에 생겼고 배가 뒤틀리듯 아파요",

@@ -42,7 +42,7 @@ export const ingrownNail: SymptomEntry = {
   questionSet: {
     id: "ingrown-nail",
     questions: [
-      anyOf("danger", "손발톱 염증과 함께 이런 증상이 있나요?", "With the sore nail, is there any of these?", [
+      anyOf("danger", "손발톱 염증과 함께 이런 증상이 있나요?", "With the sore nail, are there any of these?", [
         sign.sepsisSigns,
         deepInfection,
         coldLimb,
@@ -59,7 +59,7 @@ export const ingrownNail: SymptomEntry = {
         racingRedness,
         infectionAtRisk,
       ]),
-      anyOf("pattern", "손발톱 주변이 이런 상태인가요?", "Is any of these true around the nail?", [
+      anyOf("pattern", "손발톱 주변이 이런 상태인가요?", "Are any of these true around the nail?", [
         needsDoctor(
           "pus",
           "손발톱 옆이나 밑에 고름이 찼어요",

@@ -51,7 +51,7 @@ export const itching: SymptomEntry = {
   questionSet: {
     id: "itching",
     questions: [
-      anyOf("danger", "가려움과 함께 이런 증상이 있나요?", "With the itching, is there any of these?", [
+      anyOf("danger", "가려움과 함께 이런 증상이 있나요?", "With the itching, are there any of these?", [
         sign.swollenAirway,
         allergicBreathing,
         allergicCollapse,
@@ -87,7 +87,7 @@ export const itching: SymptomEntry = {
           ],
         ),
       ),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsDoctor(
           "yellow",
           "눈이나 피부가 노랗거나 소변이 진한 갈색이에요",

@@ -117,7 +117,7 @@ export const rash: SymptomEntry = {
   questionSet: {
     id: "rash",
     questions: [
-      anyOf("danger", "발진과 함께 이런 증상이 있나요?", "With the rash, is there any of these?", [
+      anyOf("danger", "발진과 함께 이런 증상이 있나요?", "With the rash, are there any of these?", [
         sign.swollenAirway,
         allergicBreathing,
         allergicCollapse,
@@ -162,7 +162,7 @@ export const rash: SymptomEntry = {
       newbornSkin,
       onlyFor(
         ["infant", "child", "adult", "older"],
-        anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+        anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these describe it?", [
           needsDoctor(
             "ring",
             "붉은 자국이나 과녁 모양 테두리가 날마다 커져요",

@@ -58,7 +58,7 @@ export const redSwollenSkin: SymptomEntry = {
   questionSet: {
     id: "red-swollen-skin",
     questions: [
-      anyOf("danger", "붉게 부은 곳과 함께 이런 증상이 있나요?", "With the red skin, is there any of these?", [
+      anyOf("danger", "붉게 부은 곳과 함께 이런 증상이 있나요?", "With the red skin, are there any of these?", [
         sign.sepsisSigns,
         sign.shockSigns,
         deepInfection,
@@ -73,7 +73,7 @@ export const redSwollenSkin: SymptomEntry = {
         lungClotSigns,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         racingRedness,
         infectionAroundEye,
@@ -93,7 +93,7 @@ export const redSwollenSkin: SymptomEntry = {
         ),
       ]),
       newbornSkin,
-      anyOf("pattern", "피부가 이런 상태인가요?", "Is any of these true of the skin?", [
+      anyOf("pattern", "피부가 이런 상태인가요?", "Are any of these true of the skin?", [
         warmRedPatch,
         feverishInfection,
         redStreak,

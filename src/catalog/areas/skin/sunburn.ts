@@ -42,7 +42,7 @@ export const sunburn: SymptomEntry = {
   questionSet: {
     id: "sunburn",
     questions: [
-      anyOf("danger", "햇볕을 쬔 뒤 이런 증상이 있나요?", "After the sun, is there any of these?", [
+      anyOf("danger", "햇볕을 쬔 뒤 이런 증상이 있나요?", "After the sun, are there any of these?", [
         redFlag(
           "heat-confusion",
           "더위에 있다가 정신이 흐려지거나 쓰러졌어요",
@@ -54,7 +54,7 @@ export const sunburn: SymptomEntry = {
         allergicBreathing,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "wide-blisters",
           "등 전체나 팔 하나만큼 넓게 물집이 잡혔어요",
@@ -75,7 +75,7 @@ export const sunburn: SymptomEntry = {
         ),
       ]),
       newbornSkin,
-      anyOf("pattern", "탄 피부가 이런 상태인가요?", "Is any of these true of the sunburn?", [
+      anyOf("pattern", "탄 피부가 이런 상태인가요?", "Are any of these true of the sunburn?", [
         needsDoctor(
           "blisters",
           "물집이 동전보다 크거나 여러 개이거나 얼굴에 있어요",

@@ -58,7 +58,7 @@ export const woundInfection: SymptomEntry = {
   questionSet: {
     id: "wound-infection",
     questions: [
-      anyOf("danger", "상처와 함께 이런 증상이 있나요?", "With the wound, is there any of these?", [
+      anyOf("danger", "상처와 함께 이런 증상이 있나요?", "With the wound, are there any of these?", [
         sign.sepsisSigns,
         sign.shockSigns,
         lockjaw,
@@ -67,7 +67,7 @@ export const woundInfection: SymptomEntry = {
         sign.unstoppableBleeding,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         racingRedness,
         infectionAtRisk,
@@ -86,7 +86,7 @@ export const woundInfection: SymptomEntry = {
         ),
       ]),
       newbornSkin,
-      anyOf("pattern", "상처가 이런 상태인가요?", "Is any of these true of the wound?", [
+      anyOf("pattern", "상처가 이런 상태인가요?", "Are any of these true of the wound?", [
         needsDoctor(
           "pus",
           "상처에서 고름이 나오거나 나쁜 냄새가 나요",

@@ -43,7 +43,7 @@ export const bloodInUrine: SymptomEntry = {
   questionSet: {
     id: "blood-in-urine",
     questions: [
-      anyOf("danger", "혈뇨와 함께 이런 증상이 있나요?", "With the blood in the urine, is there any of these?", [
+      anyOf("danger", "혈뇨와 함께 이런 증상이 있나요?", "With the blood in the urine, are there any of these?", [
         sign.shockSigns,
         tearingPain,
         sign.sepsisSigns,
@@ -57,7 +57,7 @@ export const bloodInUrine: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "clots",
           "소변에 핏덩이가 나오거나 소변이 막혔어요",

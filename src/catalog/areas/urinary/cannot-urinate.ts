@@ -61,7 +61,7 @@ export const cannotUrinate: SymptomEntry = {
       anyOf(
         "danger",
         "소변이 잘 안 나오면서 이런 증상이 있나요?",
-        "With the trouble passing urine, is there any of these?",
+        "With the trouble passing urine, are there any of these?",
         [
           spinalNerveSigns,
           redFlag(
@@ -78,7 +78,7 @@ export const cannotUrinate: SymptomEntry = {
         ],
       ),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         bladderBlocked,
         needsEr("catheter", "소변줄이 막히거나 빠졌어요", "A catheter is blocked or has come out", "waiting-for-help"),
         needsEr(

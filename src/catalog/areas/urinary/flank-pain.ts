@@ -53,7 +53,7 @@ export const flankPain: SymptomEntry = {
   questionSet: {
     id: "flank-pain",
     questions: [
-      anyOf("danger", "옆구리 통증과 함께 이런 증상이 있나요?", "With the flank pain, is there any of these?", [
+      anyOf("danger", "옆구리 통증과 함께 이런 증상이 있나요?", "With the flank pain, are there any of these?", [
         sign.shockSigns,
         tearingPain,
         sign.sepsisSigns,
@@ -76,7 +76,7 @@ export const flankPain: SymptomEntry = {
       pregnancyFromTeens,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         stoneLikePain,
         needsEr(
           "waves",

@@ -59,7 +59,7 @@ export const frequentUrination: SymptomEntry = {
   questionSet: {
     id: "frequent-urination",
     questions: [
-      anyOf("danger", "소변이 잦으면서 이런 증상이 있나요?", "With the change in urination, is there any of these?", [
+      anyOf("danger", "소변이 잦으면서 이런 증상이 있나요?", "With the change in urination, are there any of these?", [
         ketoacidosisSigns,
         sign.newConfusion,
         sign.sepsisSigns,
@@ -78,7 +78,7 @@ export const frequentUrination: SymptomEntry = {
         ),
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         needsEr(
           "child-thirst",

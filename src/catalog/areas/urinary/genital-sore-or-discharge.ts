@@ -51,14 +51,14 @@ export const genitalSoreOrDischarge: SymptomEntry = {
   questionSet: {
     id: "genital-sore-or-discharge",
     questions: [
-      anyOf("danger", "생식기 증상과 함께 이런 증상이 있나요?", "With the genital symptom, is there any of these?", [
+      anyOf("danger", "생식기 증상과 함께 이런 증상이 있나요?", "With the genital symptom, are there any of these?", [
         spreadingGroinInfection,
         sign.sepsisSigns,
         suddenTesticlePain,
         sign.unstoppableBleeding,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "constricted",
           "젖혀진 포피가 돌아오지 않거나 성기가 무언가에 조여 부었어요",

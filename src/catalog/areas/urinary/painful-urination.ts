@@ -53,18 +53,17 @@ export const painfulUrination: SymptomEntry = {
   questionSet: {
     id: "painful-urination",
     questions: [
-      anyOf("danger", "소변 볼 때 아프면서 이런 증상이 있나요?", "With the painful urination, is there any of these?", [
-        sign.sepsisSigns,
-        sign.shockSigns,
-        sign.newConfusion,
-        suddenTesticlePain,
-        sign.suddenSevereBellyPain,
-      ]),
+      anyOf(
+        "danger",
+        "소변 볼 때 아프면서 이런 증상이 있나요?",
+        "With the painful urination, are there any of these?",
+        [sign.sepsisSigns, sign.shockSigns, sign.newConfusion, suddenTesticlePain, sign.suddenSevereBellyPain],
+      ),
       who,
       pregnancy,
       ectopicSigns,
       latePregnancyBellySigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         feverOnChemotherapy,
         illWithKidneySigns,
         feverAtHigherRisk,

@@ -43,7 +43,7 @@ export const testiclePain: SymptomEntry = {
   questionSet: {
     id: "testicle-pain",
     questions: [
-      anyOf("danger", "고환이 어떻게 아픈가요?", "Does any of these describe it?", [
+      anyOf("danger", "고환이 어떻게 아픈가요?", "Do any of these describe it?", [
         redFlag(
           "sudden",
           "부딪친 적 없이 고환이 갑자기 아프기 시작했어요",
@@ -63,7 +63,7 @@ export const testiclePain: SymptomEntry = {
         sign.sepsisSigns,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these describe it?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these describe it?", [
         needsEr(
           "young",
           "25세 미만인데 고환이 지금 아프거나 빨갛게 부었어요",

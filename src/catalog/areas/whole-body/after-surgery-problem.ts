@@ -53,7 +53,7 @@ export const afterSurgeryProblem: SymptomEntry = {
       anyOf(
         "danger",
         "수술이나 시술 뒤에 이런 증상이 있나요?",
-        "Since the operation or procedure, is there any of these?",
+        "Since the operation or procedure, are there any of these?",
         [
           sign.unstoppableBleeding,
           breathlessAfterLyingUp,
@@ -84,7 +84,7 @@ export const afterSurgeryProblem: SymptomEntry = {
         coldLimb,
         noUrineAllDay,
       ]),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag(
           "sight",
           "눈 수술이나 필러 시술 뒤 시력이 떨어지거나 눈이 몹시 아파요",

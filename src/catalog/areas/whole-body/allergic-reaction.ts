@@ -112,7 +112,7 @@ export const allergicReaction: SymptomEntry = {
         ),
         drugRashWithFever,
       ]),
-      anyOf("pattern", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("pattern", "이런 경우에 해당하나요?", "Do any of these apply?", [
         needsDoctor(
           "medicine",
           "약을 먹은 뒤 발진이나 두드러기가 났어요",

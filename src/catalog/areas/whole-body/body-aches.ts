@@ -67,7 +67,7 @@ export const bodyAches: SymptomEntry = {
   questionSet: {
     id: "body-aches",
     questions: [
-      anyOf("danger", "몸살과 함께 이런 증상이 있나요?", "With the aches, is there any of these?", [
+      anyOf("danger", "몸살과 함께 이런 증상이 있나요?", "With the aches, are there any of these?", [
         sign.fightingForBreath,
         sign.heartAttackSigns,
         sign.sepsisSigns,
@@ -78,7 +78,7 @@ export const bodyAches: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         feverOnChemotherapy,
         colaUrine,
         feverAfterTravel,

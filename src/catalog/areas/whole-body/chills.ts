@@ -75,7 +75,7 @@ export const chills: SymptomEntry = {
   questionSet: {
     id: "chills",
     questions: [
-      anyOf("danger", "오한과 함께 이런 증상이 있나요?", "With the chills, is there any of these?", [
+      anyOf("danger", "오한과 함께 이런 증상이 있나요?", "With the chills, are there any of these?", [
         sign.fightingForBreath,
         sign.sepsisSigns,
         sign.shockSigns,
@@ -104,7 +104,7 @@ export const chills: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("setting", "이런 경우의 오한인가요?", "Does any of these describe the chills?", [
+        anyOf("setting", "이런 경우의 오한인가요?", "Do any of these describe the chills?", [
           feverAfterTravel,
           feverAfterOutdoors,
           feverAfterProcedure,
@@ -119,7 +119,7 @@ export const chills: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("other-signs", "이런 증상도 있나요?", "Is there also any of these?", [
+        anyOf("other-signs", "이런 증상도 있나요?", "Are there also any of these?", [
           suddenFluSigns,
           feverWithBadThroat,
           feverWithUrinePain,

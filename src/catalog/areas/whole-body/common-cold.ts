@@ -87,7 +87,7 @@ export const commonCold: SymptomEntry = {
   questionSet: {
     id: "common-cold",
     questions: [
-      anyOf("danger", "감기 증상과 함께 이런 증상이 있나요?", "With the cold, is there any of these?", [
+      anyOf("danger", "감기 증상과 함께 이런 증상이 있나요?", "With the cold, are there any of these?", [
         sign.hadSeizure,
         sign.fightingForBreath,
         sign.droolingMuffledVoice,
@@ -107,7 +107,7 @@ export const commonCold: SymptomEntry = {
           [noisyBreathIn, barkingCough, whoopingCough],
         ),
       ),
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         feverOnChemotherapy,
         inhalerNotWorking,
         lowOxygen,

@@ -114,7 +114,7 @@ export const dehydration: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("risk", "이런 경우에 해당하나요?", "Does any of these apply?", [
+        anyOf("risk", "이런 경우에 해당하나요?", "Do any of these apply?", [
           needsDoctor(
             "losses",
             "구토가 이틀 넘게 가거나 물설사를 하루 6번 이상 해요",

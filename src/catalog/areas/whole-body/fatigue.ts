@@ -67,7 +67,7 @@ export const fatigue: SymptomEntry = {
   questionSet: {
     id: "fatigue",
     questions: [
-      anyOf("danger", "기운이 없으면서 이런 증상이 있나요?", "With the tiredness, is there any of these?", [
+      anyOf("danger", "기운이 없으면서 이런 증상이 있나요?", "With the tiredness, are there any of these?", [
         sign.strokeSigns,
         sign.heartAttackSigns,
         sign.fightingForBreath,
@@ -78,7 +78,7 @@ export const fatigue: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
-      anyOf("sudden", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("sudden", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag(
           "quiet-heart-attack",
           "갑자기 기운이 빠지면서 식은땀과 함께 숨이 차거나 메스꺼워요",
@@ -116,7 +116,7 @@ export const fatigue: SymptomEntry = {
         feverWithJaundice,
         feverAfterTravel,
       ]),
-      anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
         lowSugarNotLifting,
         thirstAndUrination,
         unplannedWeightLoss,

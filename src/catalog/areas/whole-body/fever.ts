@@ -78,7 +78,7 @@ export const fever: SymptomEntry = {
   questionSet: {
     id: "fever",
     questions: [
-      anyOf("danger", "열과 함께 이런 증상이 있나요?", "With the fever, is there any of these?", [
+      anyOf("danger", "열과 함께 이런 증상이 있나요?", "With the fever, are there any of these?", [
         sign.hadSeizure,
         sign.unresponsive,
         sign.fightingForBreath,
@@ -95,7 +95,7 @@ export const fever: SymptomEntry = {
       feverAfterBirth,
       onlyFor(
         ["adult", "older"],
-        anyOf("urgent", "몸 상태가 이런가요?", "Is any of these happening too?", [
+        anyOf("urgent", "몸 상태가 이런가요?", "Are any of these happening too?", [
           sign.shockSigns,
           feverOnChemotherapy,
           feverWithHeadacheAndGlare,
@@ -119,7 +119,7 @@ export const fever: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("setting", "이런 경우의 열인가요?", "Does any of these describe the fever?", [
+        anyOf("setting", "이런 경우의 열인가요?", "Do any of these describe the fever?", [
           feverAfterTravel,
           feverAfterOutdoors,
           feverAfterProcedure,
@@ -131,7 +131,7 @@ export const fever: SymptomEntry = {
       ),
       onlyFor(
         ["adult", "older"],
-        anyOf("other-signs", "이런 증상도 있나요?", "Is there also any of these?", [
+        anyOf("other-signs", "이런 증상도 있나요?", "Are there also any of these?", [
           suddenFluSigns,
           feverWithBadThroat,
           feverWithUrinePain,

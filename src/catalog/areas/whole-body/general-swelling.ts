@@ -57,7 +57,7 @@ export const generalSwelling: SymptomEntry = {
   questionSet: {
     id: "general-swelling",
     questions: [
-      anyOf("danger", "부기와 함께 이런 증상이 있나요?", "With the swelling, is there any of these?", [
+      anyOf("danger", "부기와 함께 이런 증상이 있나요?", "With the swelling, are there any of these?", [
         sign.swollenAirway,
         sign.fightingForBreath,
         cannotLieFlat,
@@ -69,7 +69,7 @@ export const generalSwelling: SymptomEntry = {
       who,
       pregnancy,
       preEclampsiaSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         breathlessAtRest,
         needsEr(
           "kidneys",

@@ -56,7 +56,7 @@ export const hangover: SymptomEntry = {
   questionSet: {
     id: "hangover",
     questions: [
-      anyOf("danger", "술을 마신 뒤 이런 증상이 있나요?", "After the drinking, is there any of these?", [
+      anyOf("danger", "술을 마신 뒤 이런 증상이 있나요?", "After the drinking, are there any of these?", [
         redFlag(
           "poisoned",
           "깨우기 어렵거나 숨이 느리고 불규칙해요",
@@ -71,7 +71,7 @@ export const hangover: SymptomEntry = {
         sign.thunderclapHeadache,
       ]),
       whoAmong(AGE.child, AGE.adult, AGE.older),
-      anyOf("body", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("body", "이런 경우에 해당하나요?", "Do any of these apply?", [
         sign.suddenSevereBellyPain,
         chestPainAfterVomiting,
         ketoacidosisSigns,

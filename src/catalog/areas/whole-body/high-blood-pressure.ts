@@ -62,7 +62,7 @@ export const highBloodPressure: SymptomEntry = {
   questionSet: {
     id: "high-blood-pressure",
     questions: [
-      anyOf("danger", "혈압이 높으면서 이런 증상이 있나요?", "With the high reading, is there any of these?", [
+      anyOf("danger", "혈압이 높으면서 이런 증상이 있나요?", "With the high reading, are there any of these?", [
         sign.strokeSigns,
         sign.heartAttackSigns,
         sign.thunderclapHeadache,
@@ -74,7 +74,7 @@ export const highBloodPressure: SymptomEntry = {
       whoAmong(AGE.child, AGE.adult, AGE.older),
       pregnancy,
       preEclampsiaSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         sign.suddenSightLoss,
         suddenLossOfBalance,
         cannotLieFlat,

@@ -56,7 +56,7 @@ export const highBloodSugar: SymptomEntry = {
   questionSet: {
     id: "high-blood-sugar",
     questions: [
-      anyOf("danger", "혈당이 높으면서 이런 증상이 있나요?", "With the high sugar, is there any of these?", [
+      anyOf("danger", "혈당이 높으면서 이런 증상이 있나요?", "With the high sugar, are there any of these?", [
         sign.unresponsive,
         sign.hadSeizure,
         ketoacidosisSigns,
@@ -106,7 +106,7 @@ export const highBloodSugar: SymptomEntry = {
         answer("lower", "250 mg/dL보다 낮아요", "Under 250 mg/dL (13.9 mmol/L)"),
         notSure(needsDoctor("unknown", "혈당을 재서 확인해야 해요", "The blood sugar needs to be measured")),
       ]),
-      anyOf("setting", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("setting", "이런 경우에 해당하나요?", "Do any of these apply?", [
         thirstyChild,
         needsEr(
           "pregnant",

@@ -57,7 +57,7 @@ export const lossOfAppetite: SymptomEntry = {
   questionSet: {
     id: "loss-of-appetite",
     questions: [
-      anyOf("danger", "입맛이 없으면서 이런 증상이 있나요?", "With the poor appetite, is there any of these?", [
+      anyOf("danger", "입맛이 없으면서 이런 증상이 있나요?", "With the poor appetite, are there any of these?", [
         sign.newConfusion,
         sign.shockSigns,
         sign.heartAttackSigns,
@@ -68,7 +68,7 @@ export const lossOfAppetite: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         noUrineAllDay,
         feverOnChemotherapy,
         cannotKeepFluids,
@@ -82,7 +82,7 @@ export const lossOfAppetite: SymptomEntry = {
           "waiting-for-help",
         ),
       ]),
-      anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
         unplannedWeightLoss,
         yellowEyes,
         needsDoctor(

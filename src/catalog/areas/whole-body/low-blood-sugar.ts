@@ -73,7 +73,7 @@ export const lowBloodSugar: SymptomEntry = {
       anyOf(
         "urgent",
         "삼킬 수 있다면 지금 주스를 드세요 (아기는 수유). 이런 경우인가요?",
-        "If able to swallow, take juice now (milk for a baby). Does any of these apply?",
+        "If able to swallow, take juice now (milk for a baby). Do any of these apply?",
         [
           sign.sepsisSigns,
           needsEr(
@@ -103,7 +103,7 @@ export const lowBloodSugar: SymptomEntry = {
           ),
         ],
       ),
-      anyOf("pattern", "이런 점이 있나요?", "Is any of these true?", [
+      anyOf("pattern", "이런 점이 있나요?", "Are any of these true?", [
         needsDoctor(
           "deep",
           "혈당이 54 mg/dL 아래였거나 남의 도움이 필요했어요",

@@ -74,7 +74,7 @@ export const medicineSideEffect: SymptomEntry = {
   questionSet: {
     id: "medicine-side-effect",
     questions: [
-      anyOf("danger", "약을 쓴 뒤 이런 증상이 있나요?", "Since the medicine, is there any of these?", [
+      anyOf("danger", "약을 쓴 뒤 이런 증상이 있나요?", "Since the medicine, are there any of these?", [
         sign.unresponsive,
         sign.swollenAirway,
         breathlessAfterAllergen,
@@ -84,7 +84,7 @@ export const medicineSideEffect: SymptomEntry = {
         sign.heartAttackSigns,
       ]),
       who,
-      anyOf("reaction", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("reaction", "이런 경우에 해당하나요?", "Do any of these apply?", [
         redFlag("overdose", "정해진 양보다 훨씬 많이 먹었어요", "Far more was taken than directed", "poisoning"),
         peelingRash,
         hotAndRigid,

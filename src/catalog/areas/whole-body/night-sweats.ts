@@ -58,7 +58,7 @@ export const nightSweats: SymptomEntry = {
   questionSet: {
     id: "night-sweats",
     questions: [
-      anyOf("danger", "땀이 나면서 이런 증상이 있나요?", "With the sweating, is there any of these?", [
+      anyOf("danger", "땀이 나면서 이런 증상이 있나요?", "With the sweating, are there any of these?", [
         sign.heartAttackSigns,
         sign.fightingForBreath,
         sign.shockSigns,
@@ -67,7 +67,7 @@ export const nightSweats: SymptomEntry = {
         sign.coughedUpBlood,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         feverOnChemotherapy,
         sign.nonFadingRash,
         lowSugarNotLifting,
@@ -81,7 +81,7 @@ export const nightSweats: SymptomEntry = {
         ),
         alcoholWithdrawal,
       ]),
-      anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
         needsDoctor(
           "cough",
           "기침이 2주 넘게 가거나 결핵 환자와 접촉했어요",

@@ -55,7 +55,7 @@ export const swollenGlands: SymptomEntry = {
   questionSet: {
     id: "swollen-glands",
     questions: [
-      anyOf("danger", "멍울과 함께 이런 증상이 있나요?", "With the swelling, is there any of these?", [
+      anyOf("danger", "멍울과 함께 이런 증상이 있나요?", "With the swelling, are there any of these?", [
         sign.fightingForBreath,
         noisyBreathIn,
         sign.droolingMuffledVoice,
@@ -71,7 +71,7 @@ export const swollenGlands: SymptomEntry = {
       ]),
       who,
       veryIllChildSigns,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         feverOnChemotherapy,
         needsEr(
           "deep-neck",
@@ -104,7 +104,7 @@ export const swollenGlands: SymptomEntry = {
         ),
         needsDoctor("lasting", "멍울이 2주 넘게 줄지 않아요", "The lump has not shrunk in over 2 weeks"),
       ]),
-      anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
         feverWithBadThroat,
         feverOverThreeDays,
         feverWithSkinChange,

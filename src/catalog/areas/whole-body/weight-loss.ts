@@ -57,7 +57,7 @@ export const weightLoss: SymptomEntry = {
   questionSet: {
     id: "weight-loss",
     questions: [
-      anyOf("danger", "체중이 줄면서 이런 증상이 있나요?", "With the weight loss, is there any of these?", [
+      anyOf("danger", "체중이 줄면서 이런 증상이 있나요?", "With the weight loss, are there any of these?", [
         ketoacidosisSigns,
         sign.newConfusion,
         sign.shockSigns,
@@ -66,7 +66,7 @@ export const weightLoss: SymptomEntry = {
         sign.intentToSelfHarm,
       ]),
       who,
-      anyOf("urgent", "이런 경우에 해당하나요?", "Does any of these apply?", [
+      anyOf("urgent", "이런 경우에 해당하나요?", "Do any of these apply?", [
         blackStool,
         cannotKeepFluids,
         racingPulse,
@@ -79,7 +79,7 @@ export const weightLoss: SymptomEntry = {
         ),
         feverWithJaundice,
       ]),
-      anyOf("alongside", "이런 증상도 있나요?", "Is there also any of these?", [
+      anyOf("alongside", "이런 증상도 있나요?", "Are there also any of these?", [
         thirstAndUrination,
         overactiveThyroidSigns,
         needsDoctor(

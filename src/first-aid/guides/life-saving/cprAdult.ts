@@ -19,7 +19,7 @@ export const cprAdult: GuideEntry = {
     step.checkBreathing,
     {
       ko: "단단한 바닥에 똑바로 눕히고, 가슴 한가운데에 깍지 낀 두 손의 손꿈치를 대세요.",
-      en: "With them face up on a firm surface, put the heel of your hand on the center of the chest, other hand on top.",
+      en: "With them face up on a firm surface, put the heel of your hand on the centre of the chest, other hand on top.",
     },
     {
       ko: "팔을 펴고 약 5 cm 깊이로 1분에 100~120번 세게 누르세요. 매번 가슴이 다 올라오게 하세요.",
