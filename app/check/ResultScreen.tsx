@@ -7,6 +7,7 @@ import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Section } from "../../components/ui/layout";
 import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
 import { findSymptom } from "../../src/catalog";
 import { EMERGENCY_NUMBER } from "../../src/emergency/numbers";
 import { useCheck } from "../../src/hooks/useCheck";
@@ -80,6 +81,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<"Result">) {
             title={t(needsDoctor(careLevel) ? "result.urgentIf" : "result.seekCareIf")}
           >
             <Bullets items={symptom.seekCareIf.map((sign) => t(sign))} />
+            <Text variant="strong">{t("result.nothingOpen")}</Text>
           </Card>
         )}
         <Row

@@ -36,8 +36,7 @@ export function EmergencyScreen({ navigation, route: { params: cause } }: Screen
   useEffect(() => haptics.alarm(), [haptics]);
   if (!situation) return <GoneScreen />;
 
-  const showFirstAid = () =>
-    navigation.navigate("Guide", { guideId: situation.firstAidId, patient: situation.patient });
+  const showFirstAid = () => navigation.navigate("Guide", { guideId: situation.firstAidId, patient: situation.aidFor });
 
   function showErs() {
     if (cause.crisis) navigation.navigate("Nearest", { type: "er" });

@@ -29,6 +29,8 @@ export function Text119Screen({ route }: ScreenProps<"Text119">) {
 
   const footer = (
     <>
+      {position.status === "unknown" && <Banner icon="location" title={t("text119.noPosition")} />}
+      {position.status !== "known" && <OwnPositionLine position={position} />}
       {failed && <Banner title={t("text119.failed")} detail={t("text119.failedDetail")} />}
       <Button
         large
@@ -48,7 +50,6 @@ export function Text119Screen({ route }: ScreenProps<"Text119">) {
         <Text variant="strong" selectable accessibilityLanguage="ko">
           {message.ko}
         </Text>
-        {position.status !== "known" && <OwnPositionLine position={position} />}
       </Card>
       {report.speaks === "en" && (
         <Card icon="language" title={t("text119.meaning")}>

@@ -56,7 +56,7 @@ function FacilityDetail({ facility, checkId }: { facility: Facility; checkId?: s
   const origin = useOrigin(inView, { mayPrompt: false });
   const { freshness, retry } = useFacilityRefresh(facility, now, inView);
   const directions = useDirections(facility);
-  const { id: facilityId, name, type, phone } = facility;
+  const { id: facilityId, name, type, phone, addressText } = facility;
   const time = formatMoment(facility.fetchedAt, useLanguage());
 
   const actions = (
@@ -93,11 +93,16 @@ function FacilityDetail({ facility, checkId }: { facility: Facility; checkId?: s
       {type === "er" && <BedsCard facility={facility} now={now} />}
       <NoticesCard notices={currentNotices(facility, now)} />
       <ContactCard facility={facility} />
+      <Row
+        icon="car"
+        title={t("staff.showDriver")}
+        onPress={() => navigation.navigate("ShowDriver", { name, addressText })}
+      />
       {checkId !== undefined && (
         <Row
           icon="id-card"
           title={t("staff.title")}
-          detail={t("staff.choosePlace")}
+          detail={t("staff.detail")}
           onPress={() => navigation.navigate("ShowToStaff", { checkId, facilityId })}
         />
       )}

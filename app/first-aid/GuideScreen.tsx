@@ -28,14 +28,15 @@ function GuideVersions({ asked, firstAge }: { asked: Guide; firstAge: GuideAge }
   const dial = useDial();
   const [age, setAge] = useState(firstAge);
   const guide = guideForAge(asked.id, age);
-  const isCpr = guide.id === guideForAge("cpr-adult", age).id;
+  const cpr = guideForAge("cpr-adult", age);
+  const mayNeedCpr = guide.nextIds.some((id) => guideForAge(id, age) === cpr);
 
   const footer = (
     <Columns>
-      {isCpr && (
+      {(guide === cpr || mayNeedCpr) && (
         <Button
           variant="danger"
-          label={t("cpr.withBeat")}
+          label={t(guide === cpr ? "cpr.withBeat" : "cpr.ifNotBreathing")}
           onPress={() => navigation.navigate("CprCoach", { age }, { pop: true })}
         />
       )}

@@ -14,6 +14,7 @@ import { Text119Screen } from "../emergency/Text119Screen";
 import { FacilityDetailScreen } from "../facility/FacilityDetailScreen";
 import { NearestScreen } from "../facility/NearestScreen";
 import { RegionScreen } from "../facility/RegionScreen";
+import { ShowDriverScreen } from "../facility/ShowDriverScreen";
 import { CprCoachScreen } from "../first-aid/CprCoachScreen";
 import { GuideScreen } from "../first-aid/GuideScreen";
 import { GuidesScreen } from "../first-aid/GuidesScreen";
@@ -63,6 +64,7 @@ export function RootNavigator() {
             <Stack.Screen name="GuideSteps" getComponent={() => GuideStepsScreen} />
             <Stack.Screen name="CprCoach" getComponent={() => CprCoachScreen} />
             <Stack.Screen name="FacilityDetail" getComponent={() => FacilityDetailScreen} />
+            <Stack.Screen name="ShowDriver" getComponent={() => ShowDriverScreen} />
             <Stack.Screen name="Nearest" getComponent={() => NearestScreen} />
             <Stack.Screen name="Region" getComponent={() => RegionScreen} />
             <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />

@@ -34,6 +34,7 @@ export type StackRoutes = {
   CprCoach: { age?: GuideAge } | undefined;
 
   FacilityDetail: { facilityId: string; checkId?: string };
+  ShowDriver: { name: string; addressText: string };
   Nearest: { type: "er" | "aed" };
   Region: undefined;
 

@@ -35,18 +35,13 @@ export function SwipeableCheck({ check, onOpen, onDelete }: Props) {
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
         <Animated.View
           accessible
-          role="button"
           accessibilityActions={[{ name: "activate" }, { name: "delete", label: t("common.delete") }]}
           onAccessibilityAction={({ nativeEvent }) =>
             (nativeEvent.actionName === "delete" ? onDelete : onOpen)(check.id)
           }
           style={swipe.front}
         >
-          <RectButton
-            accessibilityRole="none"
-            onPress={() => (swipe.isOpen ? swipe.close() : onOpen(check.id))}
-            style={cardSurface}
-          >
+          <RectButton onPress={() => (swipe.isOpen ? swipe.close() : onOpen(check.id))} style={cardSurface}>
             <CheckSummary check={check} />
           </RectButton>
         </Animated.View>

@@ -14,13 +14,23 @@ export type Situation = {
   trigger: Localized | `crisis.${CrisisGroup}`;
   /** Everything worth telling 119. */
   facts: Situation["trigger"][];
+  /** What the answers said. Typed words such as "baby" are too loose to pass on to 119. */
   patient: Patient;
+  /** Who the first aid is for. */
+  aidFor: Patient;
   firstAidId: string;
   selfHarm: boolean;
 };
 
 export function situationOfCheck({ symptomName, findings, patient, firstAidId, selfHarm }: Check): Situation {
-  return { trigger: findings[0] ?? symptomName, facts: [symptomName, ...findings], patient, firstAidId, selfHarm };
+  return {
+    trigger: findings[0] ?? symptomName,
+    facts: [symptomName, ...findings],
+    patient,
+    aidFor: patient,
+    firstAidId,
+    selfHarm,
+  };
 }
 
 export function situationOfText(crisis: CrisisGroup, text: string): Situation {
@@ -28,7 +38,8 @@ export function situationOfText(crisis: CrisisGroup, text: string): Situation {
   return {
     trigger,
     facts: [trigger],
-    patient: { age: ageMentionedIn(text) },
+    patient: {},
+    aidFor: { age: ageMentionedIn(text) },
     firstAidId: CRISIS_GUIDES[crisis],
     selfHarm: mentionsSelfHarm(text),
   };

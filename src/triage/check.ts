@@ -3,7 +3,7 @@ import { DEPARTMENTS, type Department } from "../catalog/departments";
 import { localizedSchema } from "../catalog/localized";
 import { isChild, patientSchema } from "../catalog/patient";
 import { FACILITY_TYPES } from "../facilities/facility";
-import { CARE_LEVELS, isEmergency } from "./careLevel";
+import { CARE_LEVELS } from "./careLevel";
 
 export const MAX_NOTE_LENGTH = 300;
 
@@ -42,7 +42,6 @@ export type Check = z.infer<typeof checkSchema>;
 /** Departments whose work a children's doctor does for anyone under 18. */
 const ADULT_MEDICINE: Department[] = ["internalMedicine", "familyMedicine", "neurology"];
 
-export function departmentToAskFor({ careLevel, departments: [first = "familyMedicine"], patient }: Check): Department {
-  if (isEmergency(careLevel)) return "emergency";
+export function departmentToAskFor({ departments: [first = "familyMedicine"], patient }: Check): Department {
   return isChild(patient) && ADULT_MEDICINE.includes(first) ? "paediatrics" : first;
 }

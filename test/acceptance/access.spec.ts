@@ -161,8 +161,11 @@ const TOURS = {
     await places(page).first().click();
     await page.getByRole("switch").click();
     await audit("facility.address");
+    await tap("staff.showDriver");
+    await audit("staff.takeMe");
     await back();
-    await app.set({ network: "offline", clock: new Date(Date.now() + 3_600_000).toISOString() });
+    await back();
+    await app.set({ network: "offline", clock: new Date(Date.now() + 2 * 3_600_000).toISOString() });
     await audit("common.retry");
     await page
       .getByRole("button", { name: /Gangnam-gu|강남구 중심/ })

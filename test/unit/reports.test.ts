@@ -25,6 +25,12 @@ describe("the text to 119", () => {
     expect(message).not.toMatch(/위도|undefined|false/);
   });
 
+  test("gives no age that the user did not choose", () => {
+    const situation = situationOfText("notBreathing", "신생아가 숨을 안 쉬어요");
+    expect(situation.aidFor).toEqual({ age: "infant" });
+    expect(messageFor119(translators.ko, { situation, speaks: "ko" })).not.toContain("개월");
+  });
+
   test("stays text inside the link", () => {
     expect(smsUrl("a&b=c#d", "android")).toBe("sms:119?body=a%26b%3Dc%23d");
     expect(smsUrl("a b", "ios")).toBe("sms:119&body=a%20b");

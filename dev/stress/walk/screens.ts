@@ -25,6 +25,7 @@ const ROUTE_SIGNS: Record<Route, Sign> = {
   Suggestions: titled("suggestions.title"),
   StepPicker: titled("picker.title"),
   ShowToStaff: titled("staff.title"),
+  ShowDriver: titled("staff.showDriver"),
   Text119: titled("text119.title"),
   NoDialer: titled("noDialer.title"),
   CprCoach: titled("cpr.title"),

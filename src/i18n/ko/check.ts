@@ -4,7 +4,7 @@ export const check: typeof english = {
   suggestions: {
     title: "가장 가까운 증상은?",
     youTyped: "입력한 내용",
-    matched: "‘%{words}’ 표현과 맞아요",
+    matched: "관련 표현: ‘%{words}’",
     pending: "스마트 검색으로 더 찾는 중",
     noneFit: "맞는 게 없어요",
     unavailable: "스마트 검색을 쓸 수 없어요",
@@ -26,7 +26,7 @@ export const check: typeof english = {
   questions: {
     number: "질문 %{number}",
     progress: "진행 상황",
-    pickFirst: "처음 해당하는 것을 고르세요. 없으면 맨 아래 ‘해당 없음’을 누르세요.",
+    pickFirst: "해당하는 것 중 맨 위의 것을 고르세요. 없으면 맨 아래 ‘해당 없음’을 누르세요.",
   },
   careLevel: {
     call: {
@@ -57,7 +57,8 @@ export const check: typeof english = {
     departmentIfWorse: "진료가 필요해지면 찾아갈 곳",
     firstAid: "응급처치 방법",
     seekCareIf: "이럴 땐 진료를 받으세요",
-    urgentIf: "이럴 땐 미루지 마세요",
+    urgentIf: "주의해서 볼 증상",
+    nothingOpen: "나빠지는데 문 연 곳이 없으면 119에 상담하거나 응급실로 가세요.",
     alsoConsider: "함께 살펴볼 증상",
     note: "메모",
     noteExample: "예: 먹은 약과 시간",
@@ -77,6 +78,7 @@ export const check: typeof english = {
     answers: "답변",
     denied: "없다고 답한 증상",
     deniedSign: "[없음] %{sign}",
+    showDriver: "택시 기사님께 보여 주기",
     driver: "택시 기사님께",
     takeMe: "이곳으로 가 주세요.",
     choosePlace: "택시 기사님께 보여 줄 곳",
