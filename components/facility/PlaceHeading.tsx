@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FacilityType } from "../../src/facilities/facility";
+import { withoutOwner } from "../../src/facilities/romanise";
 import { readableName } from "../../src/i18n/facilityText";
 import { useLanguage, useT } from "../../src/i18n/useT";
 import { color, space, tones } from "../../src/ui/tokens";
@@ -12,7 +13,7 @@ import { FACILITY_LOOK } from "./facilityLook";
 
 type Props = { name: string; type: FacilityType; distance?: string; large?: boolean; trailing?: ReactNode };
 
-/** What a place is called, what it is and how far away. */
+/** What a place is called, what it is and how far away. Only the large heading names its legal owner. */
 export function PlaceHeading({ name, type, distance, large, trailing }: Props) {
   const t = useT();
   const romanised = readableName(name, useLanguage());
@@ -20,7 +21,7 @@ export function PlaceHeading({ name, type, distance, large, trailing }: Props) {
   return (
     <Beside trailing={trailing}>
       <Stack gap="xxs">
-        <Text variant={large ? "prompt" : "strong"}>{name}</Text>
+        <Text variant={large ? "prompt" : "strong"}>{large ? name : withoutOwner(name)}</Text>
         {romanised !== undefined && (
           <Text variant="detail" color={color.muted}>
             {romanised}

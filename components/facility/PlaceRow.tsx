@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { currentNotices } from "../../src/facilities/erStatus";
+import { concernsChildren, currentNotices } from "../../src/facilities/erStatus";
 import type { Facility } from "../../src/facilities/facility";
 import { lunchNoteAt } from "../../src/facilities/hoursStatus";
 import { useT } from "../../src/i18n/useT";
@@ -29,7 +29,7 @@ export function PlaceRow({ facility, distance, now, forChild, onOpen, action }: 
   const t = useT();
   const largeText = useLargeText();
   const { name, type, placementNote } = facility;
-  const notices = currentNotices(facility, now).length;
+  const notices = currentNotices(facility, now);
   const lunchNote = lunchNoteAt(facility, now);
   const roomForAction = action && !largeText && <View style={styles.roomForAction} />;
   return (
@@ -41,7 +41,12 @@ export function PlaceRow({ facility, distance, now, forChild, onOpen, action }: 
           <HoursPills facility={facility} now={now} />
           {type === "er" && <BedsPill facility={facility} ward="all" />}
           {type === "er" && forChild && <BedsPill facility={facility} ward="children" />}
-          {notices > 0 && <Pill tone="warning" icon="alert-circle" label={t("notices.count", { count: notices })} />}
+          {forChild && notices.some(concernsChildren) && (
+            <Pill tone="danger" icon="call" label={t("notices.children")} />
+          )}
+          {notices.length > 0 && (
+            <Pill tone="warning" icon="alert-circle" label={t("notices.count", { count: notices.length })} />
+          )}
         </Inline>
         <BedsAge facility={facility} now={now} />
         {lunchNote !== undefined && (

@@ -1,10 +1,8 @@
-import { xor } from "es-toolkit/array";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { FacilityType } from "../../src/facilities/facility";
-import { RADII_KM, type MapFilters } from "../../src/facilities/mapFilters";
+import { RADII_KM, typesAfterTap, type MapFilters } from "../../src/facilities/mapFilters";
 import { radiusText, type Unit } from "../../src/i18n/facilityText";
 import { useT } from "../../src/i18n/useT";
-import { useLargeText } from "../../src/ui/fontScale";
 import { color, size, space, tones } from "../../src/ui/tokens";
 import { FACILITY_LOOK } from "../facility/facilityLook";
 import { Chip } from "../ui/Chip";
@@ -12,37 +10,27 @@ import { Text } from "../ui/Text";
 import { Toggle } from "../ui/Toggle";
 import { Touchable } from "../ui/Touchable";
 
-/** The longest name goes last, so that AED is in view without scrolling. */
+/** The longest name goes last, so that two lines hold them all on a small phone. */
 const CHIP_ORDER: FacilityType[] = ["hospital", "er", "pharmacy", "aed", "nightChildClinic"];
 
 type Props = { filters: MapFilters; unit: Unit; onChange: (changes: Partial<MapFilters>) => void };
 
 export function FilterBar({ filters: { types, openNow, radiusKm }, unit, onChange }: Props) {
   const t = useT();
-  const largeText = useLargeText();
-  const chips = (
-    <View role="group" aria-label={t("map.types")} style={[styles.chips, largeText && styles.wrapping]}>
-      {CHIP_ORDER.map((type) => (
-        <View key={type} style={styles.chip}>
-          <Chip
-            {...FACILITY_LOOK[type]}
-            label={t(`facilityType.${type}`)}
-            checked={types.includes(type)}
-            onPress={() => onChange({ types: xor(types, [type]) })}
-          />
-        </View>
-      ))}
-    </View>
-  );
   return (
     <View>
-      {largeText ? (
-        chips
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          {chips}
-        </ScrollView>
-      )}
+      <View role="group" aria-label={t("map.types")} style={[styles.wrapping, styles.chips]}>
+        {CHIP_ORDER.map((type) => (
+          <View key={type} style={styles.chip}>
+            <Chip
+              {...FACILITY_LOOK[type]}
+              label={t(`facilityType.${type}`)}
+              checked={types.includes(type)}
+              onPress={() => onChange({ types: typesAfterTap(types, type) })}
+            />
+          </View>
+        ))}
+      </View>
       <View style={[styles.wrapping, styles.options]}>
         <Toggle label={t("map.openNow")} checked={openNow} onChange={(checked) => onChange({ openNow: checked })} />
         <View role="radiogroup" aria-label={t("map.radius")} style={styles.wrapping}>
@@ -67,7 +55,7 @@ export function FilterBar({ filters: { types, openNow, radiusKm }, unit, onChang
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", gap: space.xs, paddingHorizontal: space.lg },
+  chips: { gap: space.xs, paddingHorizontal: space.lg },
   chip: { flexShrink: 1 },
   wrapping: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%" },
   options: { justifyContent: "space-between", paddingHorizontal: space.lg },

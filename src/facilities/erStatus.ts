@@ -19,3 +19,12 @@ export function currentNotices({ notices = [] }: Pick<Facility, "notices">, now:
   );
   return partition(current, ({ procedure }) => procedure === null).flat();
 }
+
+/** Infant bowel obstruction, low birth weight care, and children's endoscopy, bronchoscopy and vascular intervention. */
+const CHILD_PROCEDURES = ["Y0070", "Y0100", "Y0082", "Y0092", "Y0172"];
+const CHILD_WORDS = /소아|유아|영아|신생아|미숙아|환아|아동|어린이|청소년|미성년|\d\s*(?:세|개월)\s*(?:미만|이하)/;
+
+export function concernsChildren({ text, procedure, department }: Notice): boolean {
+  if (procedure && CHILD_PROCEDURES.includes(procedure.code)) return true;
+  return CHILD_WORDS.test([text, procedure?.name, department].join());
+}

@@ -65,9 +65,16 @@ const KNOWN_WORD = new RegExp(
   "g",
 );
 
-/** The owner's legal name, which the register puts in front of many hospitals and no signboard shows. */
+/**
+ * The owner's legal name, which the register puts in front of many hospitals and no signboard shows.
+ * A 의학원 stays, since it tells two hospitals of one name apart.
+ */
 const OWNER =
-  /^(?:\([의재사학주]\)|(?:의료|학교|재단|사단|사회복지)법인\)?)?(?:.*?(?:의료재단|재단|학원)\)?(?=.{2,}(?:병원|의원|의료원)))?/;
+  /^(?:\([의재사학주]\)|(?:의료|학교|재단|사단|사회복지)법인\)?)?(?:.*?(?:의료재단|재단|[^의]학원)\)?(?=.{2,}(?:병원|의원|의료원)))?/;
+
+export function withoutOwner(name: string): string {
+  return name.normalize("NFC").replace(OWNER, "").trim() || name;
+}
 
 /** Names run words together, and the library would join their sounds: 한양 as "hannyang". So it is given pieces. */
 function romanisedWord(word: string): string {
@@ -81,9 +88,7 @@ function romanisedWord(word: string): string {
 
 /** "연세온누리약국" is "Yonsei Onnuri Pharmacy". */
 export function romanisedName(name: string): string {
-  return name
-    .normalize("NFC")
-    .replace(OWNER, "")
+  return withoutOwner(name)
     .replace(KNOWN_WORD, (word) => ` ${SIGNBOARD_WORDS[word] ?? ENDINGS[word]} `)
     .replace(/[가-힣]+/g, (word) => ` ${romanisedWord(word)} `)
     .replace(/\s+/g, " ")

@@ -86,7 +86,9 @@ test("a child's ER shows its beds, their age and its notices, and is refreshed i
   await reopenResult({ app, page }, { careLevel: "er", patient: { age: "infant" } });
 
   await expect(shown(page, "Call ahead for a child")).toBeVisible();
-  await expect(places(page)).toHaveText([/Beds: 3 of 20 freeChildren's beds: Full.*1 noticeUpdated 3 min ago$/]);
+  await expect(places(page)).toHaveText([
+    /Beds: 3 of 20 freeChildren's beds: Full.*Notice about children: call first.*1 noticeUpdated 3 min ago$/,
+  ]);
   await places(page).click();
   for (const text of ["Paediatric endoscopy", "인력 부재로 불가", "Show to staff"])
     await expect(shown(page, text)).toBeVisible();
@@ -110,12 +112,19 @@ test("with no ER within 10 km, a Result names the three nearest beyond it", asyn
   await expect(places(page)).toHaveText([/At 16.*Not reported/, /At 38/, /At 40/]);
 });
 
+test("when the only ER within 10 km is full, a Result also names ERs beyond it", async ({ app, page }) => {
+  await serve(page, [er("Local", 2, 0), er("Also Full", 20, 0), er("Has Beds", 30, 4)]);
+  await reopenResult({ app, page }, { careLevel: "er" });
+  await expect(shown(page, /Nearest ERs beyond 10\skm/)).toBeVisible();
+  await expect(places(page)).toHaveText([/Local/, /Has Beds/, /Also Full/]);
+});
+
 test("when nothing listed is open, a Result offers open places further off and ERs", async ({ app, page }) => {
   await serve(page, [pharmacy("Shut", 1, { hours: weekdays }), pharmacy("All Night", 6), er("City", 4, 2)]);
   await reopenResult({ app, page }, { careLevel: "pharmacy" }, "2027-01-08T02:00+09:00");
   await expect(places(page)).toHaveText([/Shut/]);
 
-  await named(page, /Open places up to 10\skm/).click();
+  await named(page, /Show what is open within 10\skm/).click();
   await expect(page.getByRole("dialog").getByTestId("place")).toHaveText([/All Night/]);
   await named(page, /^(Cancel|Close)$/).click();
   await button(page, "Show emergency rooms").click();

@@ -54,7 +54,8 @@ export async function savedChecks(page: Page): Promise<Check[]> {
 export async function showOnly(page: Page, kind: string) {
   const chips = page.getByRole("group", { name: "Kinds of place" }).getByRole("checkbox");
   await expect(chips).toHaveCount(5);
-  for (const chip of await chips.filter({ hasNotText: kind }).all()) await chip.uncheck();
+  await chips.filter({ hasText: kind }).click();
+  await expect(chips.and(page.getByRole("checkbox", { checked: true }))).toHaveText([new RegExp(kind)]);
 }
 
 /** A font scale that throws when it is used as a number, which every piece of text does. */

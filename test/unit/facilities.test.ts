@@ -2,10 +2,12 @@ import { describe, expect, test } from "@jest/globals";
 import { clustersAt, zoomOf } from "../../src/facilities/clusters";
 import { directionsUrl } from "../../src/facilities/directions";
 import { distanceM } from "../../src/facilities/distance";
-import { currentNotices, mayBeOutdated } from "../../src/facilities/erStatus";
+import { concernsChildren, currentNotices, mayBeOutdated } from "../../src/facilities/erStatus";
+import { FACILITY_TYPES } from "../../src/facilities/facility";
+import { typesAfterTap } from "../../src/facilities/mapFilters";
 import { telUrl } from "../../src/facilities/phone";
 import { placesAround } from "../../src/facilities/places";
-import { romanisedName } from "../../src/facilities/romanise";
+import { romanisedName, withoutOwner } from "../../src/facilities/romanise";
 import { facilityAt, GANGNAM } from "../support/facilities";
 
 const now = new Date("2027-01-08T03:00:00Z");
@@ -51,6 +53,37 @@ test.each([
   ["국회의원회관", "Gukhoeuiwonhoegwan"],
   ["City General ER", "City General ER"],
 ])("%s reads as %s", (name, romanised) => expect(romanisedName(name)).toBe(romanised));
+
+test.each([
+  [{ text: "야간 소아 진료 불가" }, true],
+  [{ text: "영유아 수용 불가" }, true],
+  [{ text: "신생아 입원 불가" }, true],
+  [{ text: "영아 진료 제한" }, true],
+  [{ text: "만 15세 미만 진료 불가" }, true],
+  [{ text: "7세이하 봉합 불가" }, true],
+  [{ text: "24개월 미만 불가" }, true],
+  [{ department: "소아청소년과" }, true],
+  [{ procedure: { code: "Y0100", name: "저체중 출생아" } }, true],
+  [{ text: "80세 이상 입원 불가" }, false],
+  [{ department: "안과", procedure: { code: "Y0081", name: "성인 위장관 응급내시경" } }, false],
+])("whether the notice %j concerns children: %s", (fields, expected) => {
+  expect(concernsChildren({ text: "불가", procedure: null, department: null, ...fields })).toBe(expected);
+});
+
+test.each([
+  ["학교법인가톨릭학원가톨릭대학교서울성모병원", "가톨릭대학교서울성모병원"],
+  ["의료법인한빛의료재단 하나병원(본관)", "하나병원(본관)"],
+  ["한양대학교병원", "한양대학교병원"],
+  ["동남권원자력의학원원자력병원", "동남권원자력의학원원자력병원"],
+  ["의료법인", "의료법인"],
+])("without its owner, %s is %s", (name, short) => expect(withoutOwner(name)).toBe(short));
+
+test("a type chip picks one of all, then adds or removes, and the last one brings all back", () => {
+  expect(typesAfterTap(FACILITY_TYPES, "aed")).toEqual(["aed"]);
+  expect(typesAfterTap(["aed"], "er")).toEqual(["aed", "er"]);
+  expect(typesAfterTap(["aed", "er"], "aed")).toEqual(["er"]);
+  expect(typesAfterTap(["er"], "er")).toEqual(FACILITY_TYPES);
+});
 
 describe("directions", () => {
   const place = { type: "er", name: "A&B, 1/2 #약국?", lat: 37.5, lng: 127 };

@@ -52,6 +52,7 @@ export const facility = {
   },
   notices: {
     count: { one: "1 notice", other: "%{count} notices" },
+    children: "Notice about children: call first",
     title: "Notices from this ER",
     explanation: "These usually say what it cannot treat now, and are in Korean. Call to check.",
     wholeEr: "The ER in general",
@@ -79,7 +80,7 @@ export const facility = {
       nearestOpen: "Nearest open ER",
     },
     noneListedOpen: "None of these is listed as open now",
-    showOpen: "Open places up to %{radius}",
+    showOpen: "Show what is open within %{radius}",
     showErs: "Show emergency rooms",
     child: "Call ahead for a child",
     childEr: "Not every ER treats children at all hours. 119 can find one that does.",

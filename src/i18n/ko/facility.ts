@@ -52,7 +52,7 @@ export const facility: typeof english = {
     children: "소아 병상",
     free: "%{free}개 남음",
     freeOfTotal: "%{total}개 중 %{free}개 남음",
-    full: "가득 참",
+    full: "남은 병상 없음",
     notReported: "정보 없음",
     updatedNow: "방금 갱신",
     updatedMinutesAgo: "%{minutes}분 전 갱신",
@@ -63,6 +63,7 @@ export const facility: typeof english = {
   },
   notices: {
     count: { one: "공지 1건", other: "공지 %{count}건" },
+    children: "소아 관련 공지: 먼저 전화하세요",
     title: "응급실 공지",
     explanation: "주로 지금 진료가 어려운 항목이에요. 해당되면 전화로 확인하세요.",
     wholeEr: "응급실 전반",
@@ -86,7 +87,7 @@ export const facility: typeof english = {
     widened: "가까운 곳에 없어서 %{radius}까지 넓혀 찾았어요.",
     section: {
       beyondReach: "%{radius} 밖에서 가장 가까운 응급실",
-      withBeds: "위 응급실은 가득 찼어요. 병상이 남은 곳",
+      withBeds: "위 응급실은 남은 병상이 없어요. 병상이 있는 곳",
       nearestOpen: "운영 중인 가장 가까운 응급실",
     },
     noneListedOpen: "이 중에 지금 운영 중으로 확인된 곳이 없어요",
