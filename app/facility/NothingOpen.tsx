@@ -14,13 +14,17 @@ type Props = { further: Place[]; isLive: boolean; radius: string; showErs: Actio
 export function NothingOpen({ further, isLive, radius, showErs, rows }: Props) {
   const t = useT();
   const [showsFurther, setShowsFurther] = useState(false);
-  const title = t("places.showOpen", { radius });
   return (
     <Card tone="warning" icon="moon" title={t("places.noneListedOpen")}>
-      <Button label={title} onPress={() => setShowsFurther(true)} />
+      <Button label={t("places.showOpen", { radius })} onPress={() => setShowsFurther(true)} />
       <Button variant="secondary" {...showErs} />
       {showsFurther && (
-        <PlacesSheet title={title} places={further} onClose={() => setShowsFurther(false)} {...rows}>
+        <PlacesSheet
+          title={t("places.openWithin", { radius })}
+          places={further}
+          onClose={() => setShowsFurther(false)}
+          {...rows}
+        >
           {further.length === 0 && (
             <>
               <Text variant="strong">{isLive ? t("places.noneOpen", { radius }) : t("places.noneSavedOpen")}</Text>

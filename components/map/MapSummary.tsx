@@ -1,7 +1,7 @@
 import { MAX_RADIUS_KM } from "../../src/contracts/facilitiesNear";
 import type { Freshness } from "../../src/facilities/feeds";
 import { holidayCautionFor } from "../../src/facilities/holidays";
-import { DEFAULT_FILTERS, type MapFilters } from "../../src/facilities/mapFilters";
+import type { MapFilters } from "../../src/facilities/mapFilters";
 import { radiusText, type Unit } from "../../src/i18n/facilityText";
 import { useT } from "../../src/i18n/useT";
 import { color } from "../../src/ui/tokens";
@@ -25,8 +25,6 @@ export function MapSummary({ count, capped, freshness, filters, unit, now, onCha
   const { types, openNow, radiusKm } = filters;
 
   function nextStep(): Action | undefined {
-    if (types.length === 0)
-      return { label: t("map.allTypes"), onPress: () => onChange({ types: DEFAULT_FILTERS.types }) };
     if (radiusKm < MAX_RADIUS_KM) {
       const label = t("map.widen", { radius: radiusText(MAX_RADIUS_KM, unit) });
       return { label, onPress: () => onChange({ radiusKm: MAX_RADIUS_KM }) };
@@ -37,14 +35,7 @@ export function MapSummary({ count, capped, freshness, filters, unit, now, onCha
 
   if (count === 0 && freshness.kind === "live") {
     const nothing = t(openNow ? "places.noneOpen" : "places.none", { radius: radiusText(radiusKm, unit) });
-    return (
-      <Banner
-        tone="neutral"
-        icon="search"
-        title={types.length === 0 ? t("map.noTypes") : nothing}
-        action={nextStep()}
-      />
-    );
+    return <Banner tone="neutral" icon="search" title={nothing} action={nextStep()} />;
   }
   if (count === 0 && freshness.kind !== "loading") return null;
 

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { findSymptom } from "../../src/catalog";
 import { GUIDE_GROUPS, GUIDES_BY_ID } from "../../src/first-aid";
 import { translators } from "../../src/i18n/translate";

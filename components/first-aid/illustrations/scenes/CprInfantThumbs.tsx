@@ -1,5 +1,5 @@
 import { BabyChest } from "../parts/baby";
-import { limb, sleeve } from "../parts/geometry";
+import { sleeve } from "../parts/geometry";
 import { Line, Placed, Shape } from "../parts/Shape";
 
 const CHEST = [180, 122] as const;
