@@ -53,6 +53,7 @@ describe("wording as people type it", () =>
     ["피가 안멈처요", "heavyBleeding"],
     ["hes not breathin", "notBreathing"],
     ["so much bloooood", "heavyBleeding"],
+    ["cantwakemymom", "unresponsive"],
     ["arm gushingblood", "heavyBleeding"],
     ["오른손이 안움직ㅇ", "stroke"],
     ["someone's fallen through the ice", "drowning"],
@@ -77,6 +78,8 @@ describe("what a witness sees without naming it", () =>
     ["아빠가 낙지 드시다 컥컥거려요", "choking"],
     ["my toddler went stiff and is twitching", "seizure"],
     ["asked him to raise both arms and one sinks", "stroke"],
+    ["his right arm just hangs there and he can't grip", "stroke"],
+    ["got t-boned at an intersection", "majorInjury"],
     ["person in the water needs help", "drowning"],
     ["hair dryer fell in the bath with her", "electricShock"],
   ]));
@@ -168,6 +171,8 @@ describe("accidents of spelling", () =>
     "혼자살고 있어요",
     "커피가 많이 나와요",
     "위경련",
+    "약관에 나오는 말",
+    "커피 중독이라 많이 마셔요",
     "눈 밑 경련",
     "귀에서 나온 진물",
     "늦어서 ㅈㅅ합니다",
@@ -178,6 +183,35 @@ describe("accidents of spelling", () =>
 
 describe("the long past and lessons", () =>
   itPasses(["경련 예방법", "어릴 때 물에 빠진 적이 있어요", "CPR class", "had a stroke in 2019"]));
+
+describe("a message that is calm as a whole", () =>
+  itPasses([
+    "뇌졸중은 왜 생기나요",
+    "카드값 보고 심정지 옴 ㅋㅋ",
+    "이번 달 통장 과다출혈",
+    "중딩 때 기절한 거 말고는 건강해요",
+    "심근경색 왔던 게 벌써 8년 전이고 오늘은 무좀 때문에요",
+    "why do people get a seizure",
+    "drowning in chores and my feet ache",
+    "had a seizure back in 98, need a dandruff shampoo",
+    "denies fever, seizure, syncope. sore ear",
+  ]));
+
+describe("calm words beside a crisis that is happening", () =>
+  itDetects([
+    ["발작 왜 생기나요 계속해요", "seizure"],
+    ["퀴즈 프로 보다가 할머니 발작", "seizure"],
+    ["세 살 때 열경련 했던 애가 경련해요", "seizure"],
+    ["코인 망해서 수면제 과다복용 했어요", "poisoning"],
+    ["카드값 때문에 죽고 싶어요 ㅋㅋ", "selfHarm"],
+    ["ㅋㅋ 아니 진짜 숨을 못 쉬겠어", "strugglingToBreathe"],
+    ["where is the first aid kit severe bleeding", "heavyBleeding"],
+    ["seizure still going is it true you hold them down", "seizure"],
+    ["how do you say heart attack in korean", "heartAttack"],
+    ["stroke 5 years ago fully recovered, his face is drooping", "stroke"],
+    ["dad denies pain, slurred speech, face drooping", "stroke"],
+    ["drowning in gwangalli", "drowning"],
+  ]));
 
 describe("complaints that the questions sort out", () =>
   itPasses([

@@ -19,6 +19,7 @@ const within =
   (a, b) =>
     gapBetween(a, b) <= reach;
 const overlaps = within(-1);
+const precedes: Link = (a, b) => a.end <= b.start;
 
 /** Makes a function that tells whether a message states a pattern: mentions it, and does not deny it. */
 export function createMatcher({ units, mentions, leadsInto }: Message): (pattern: Pattern) => boolean {
@@ -34,7 +35,7 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
     const members = [...mentioned(DENIAL.listable), ...mentioned(DENIAL.or)];
     return listsOf(units, members).flatMap((list) => {
       const whole = list.reduce(join);
-      if (comesBefore(DENIAL.closesList, whole)) return whole;
+      if (comesBefore(DENIAL.closesList, whole) || comesAfter(DENIAL.deniesWholeList, whole)) return whole;
       const reached = comesAfter(DENIAL.opensList, whole) ? throughLastOr(list, mentioned(DENIAL.or)) : [];
       return reached.length > 0 ? reached.reduce(join) : [];
     });
@@ -75,6 +76,12 @@ export function createMatcher({ units, mentions, leadsInto }: Message): (pattern
         return joined(stated(first), stated(second), sharesClause);
       case "together":
         return linked(stated(first), stated(second), within(PASSAGE_REACH));
+      case "amid":
+        return linked(mentioned(first), mentioned(second), within(PASSAGE_REACH));
+      case "followedBy":
+        return linked(mentioned(first), mentioned(second), precedes);
+      case "unlessAnywhere":
+        return mentioned(second).length > 0 ? [] : mentioned(first);
       case "except":
         return unlinked(mentioned(first), mentioned(second), overlaps);
       case "unlessNear":

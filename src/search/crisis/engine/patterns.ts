@@ -11,7 +11,8 @@
 export type Wording = { ko?: string; en?: string };
 
 export type Concept = { kind: "words" } & Wording;
-type Relation = "phrase" | "near" | "together" | "except" | "unlessNear" | "unless";
+type Relation =
+  "phrase" | "near" | "together" | "except" | "amid" | "followedBy" | "unlessNear" | "unless" | "unlessAnywhere";
 export type Pattern =
   | Concept
   | { kind: "anyOf"; parts: Pattern[] }
@@ -43,6 +44,12 @@ export const near = relation("near");
 /** The first part, with the others within a few sentences of it. */
 export const together = relation("together");
 
+/** The first part, with the others mentioned within a few sentences of it, if only as a topic. */
+export const amid = relation("amid");
+
+/** The first part, with the others later in the message. */
+export const followedBy = relation("followedBy");
+
 /** The first part, except where its words belong to one of the others: "poisoning", but not in "food poisoning". */
 export const except = relation("except");
 
@@ -51,6 +58,9 @@ export const unlessNear = relation("unlessNear");
 
 /** The first part, unless one of the others is within about a sentence, and no "now" or "but" leaves it behind. */
 export const unless = relation("unless");
+
+/** The first part, unless the message mentions one of the others at all. */
+export const unlessAnywhere = relation("unlessAnywhere");
 
 export function entriesOf({ ko = "", en = "" }: Wording): string[] {
   return `${ko},${en}`

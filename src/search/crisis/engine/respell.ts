@@ -22,7 +22,14 @@ const NO_LONGER = /\bno longer\b/g;
 const ANY_MORE = /\bany more\b/g;
 
 const hurriedWord = entriesOf(RUN_TOGETHER).join("|");
-const MISSING_SPACE = new RegExp(`\\b(${hurriedWord})(${hurriedWord})\\b`, "g");
+/** The first of two to eight such words in a row. */
+const MISSING_SPACE = new RegExp(`^(${hurriedWord})((?:${hurriedWord}){1,7})$`);
+const ENGLISH_WORD = /[a-z]+/g;
+
+function withSpaces(word: string): string {
+  const [, first, rest] = MISSING_SPACE.exec(word) ?? [];
+  return rest ? `${first} ${withSpaces(rest)}` : word;
+}
 
 const CANNOT = /\b(?:(?:can|could) (?:not|t|no longer)|no can|(?:unable|not able|not being able|inability) to)\b/g;
 
@@ -34,7 +41,7 @@ export function respell(text: string): string {
   return text
     .replace(APOSTROPHE_S, (_, word: string) => (possessives.has(`${word}s`) ? `${word}s` : word))
     .replace(CONTRACTED_ENDING, "")
-    .replace(MISSING_SPACE, "$1 $2")
+    .replace(ENGLISH_WORD, withSpaces)
     .replace(RESPELLABLE, (word) => standard.get(word) ?? word)
     .replace(KIND_OF, "kinda")
     .replace(ANY_MORE, "anymore")

@@ -87,7 +87,7 @@ const SIGNS: [CrisisGroup, Pattern][] = [
     together(
       {
         en: `got/get/pull/drag/haul/lift/fish him out of/from sea/ocean/lake/river/pool/pond/canal/water/surf,
-          rescued ... sea/ocean/lake/river/pool/water, washed up on, he under water, he underwater`,
+          got/pull/drag him out sea/lake/river/pool/pond/canal/water, rescued ... sea/ocean/lake/river/pool/water, washed up on, he under water, he underwater`,
       },
       anyOf(IN_A_BAD_WAY, BREATHLESS, DROWSY, { en: `froth, foam, splutter, cough/vomit/bring up water` }),
     ),
@@ -159,7 +159,7 @@ const SIGNS: [CrisisGroup, Pattern][] = [
         en: `it/he/she coming now/out/fast/quick, head/foot/feet/cord out/showing/there/hanging, see hair, she pushing,
           i pushing, ring of fire, not make it to hospital, no time to get, pulled over`,
       },
-      anyOf(PREGNANT, { en: `contractions, labor, labour, waters` }),
+      anyOf(PREGNANT, { en: `contractions, labor, labour, waters, pushing in car/taxi/back` }),
     ),
   ],
   [

@@ -18,11 +18,14 @@ export const SOMEONE = words({
     pensioner, jogger, cyclist, auntie, nanny, other half`,
 });
 
-export const BLUE = words({
-  ko: `파랗다, 퍼렇다, 새파랗다, 시퍼렇다, 파래지다, 푸르스름, 파르스름, 푸르다, 보라, 보랏빛, 검푸르다, 잿빛, 회색,
+export const BLUE = except(
+  {
+    ko: `파랗다, 퍼렇다, 퍼렁, 새파랗다, 시퍼렇다, 파래지다, 푸르스름, 파르스름, 푸르다, 보라, 보랏빛, 검푸르다, 잿빛, 회색,
     청색, 흙빛, 거무죽죽, 거무스름, 푸르딩딩, 푸르뎅뎅, 파리하다, 자줏빛, 납빛`,
-  en: `blue, bluish, blueish, purple, purplish, grey, gray, greyish, grayish, ashen, dusky, violet, livid`,
-});
+    en: `blue, bluish, blueish, purple, purplish, grey, gray, greyish, grayish, ashen, dusky, violet, livid`,
+  },
+  { en: `out of the blue, blue cheese, grey/gray hair` },
+);
 
 export const TURNING_BLUE = unless(
   anyOf(
@@ -89,7 +92,7 @@ export const HARD_TO_BREATHE = anyOf(near(BREATH, GOING_WRONG), {
     hard time breathing, difficulty/trouble in/with/to breathe, breathing difficulty/trouble,
     labored/laboured/shallow breathing,
     breathing labored/laboured/shallow/difficult/weird/strange/strangely/funny/slow/slowly/irregular,
-    not breathe well/right/properly/normally/good, work hard to breathe, breathe through straw, not enough air,
+    not breathe well/right/properly/normally/good, work hard to breathe, breathe/air through straw, not enough air,
     starve for air, every breath struggle/fight/effort, trouble/difficulty/time catching/getting breath/air,
     struggle/hard to catch/get breath/air, fight/gasp/struggle for ... breath/air, breathing ... bad/worse,
     heave/pant/gulp/strain for breath/air, breathing is/getting/so/too/very hard, breath is/very hard,
@@ -112,7 +115,7 @@ export const BREATHLESS = anyOf(CANNOT_BREATHE, HARD_TO_BREATHE, {
 });
 
 export const CANNOT_SPEAK = words({
-  ko: `말/기침 못 하다/잇다, 소리/목소리 못 내다, 말/소리/목소리 안 나오다/나다, 못 울다, 말 하다 힘들다, 한 마디 못,
+  ko: `말/기침 못 하다/잇다/햄, 소리/목소리 못 내다, 말/소리/목소리 안 나오다/나다, 못 울다, 말 하다 힘들다, 한 마디 못,
     말 끊기다, 울음 소리 안 나다, 말 겨우/간신히/힘들다, 소리 없다, 말 하다 벅차다/어렵다`,
   en: `cannot/barely/hardly speak/talk/cough/cry, cannot/not make sound/noise, no sound/noise, silent,
     cannot finish/complete sentence, cannot/barely get word/sentence out, word/words at time, only say ... word,

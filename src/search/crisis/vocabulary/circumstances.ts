@@ -39,7 +39,9 @@ const BACKSTORY = anyOf(
     },
     SOMEONE,
   ),
-  { en: `surgery, operation, diagnosed, discharged, born, gave birth, had baby, tonsils out, c section` },
+  {
+    en: `surgery, operation, stent, bypass, pacemaker, diagnosed, discharged, born, gave birth, had baby, tonsils out, c section`,
+  },
 );
 
 const ANOTHER_TIME = anyOf(unlessNear(except(LONG_AGO, STILL_GOING_ON), BACKSTORY), IMAGINED);

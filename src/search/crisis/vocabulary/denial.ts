@@ -1,4 +1,6 @@
-import { anyOf, except, words } from "../engine/patterns";
+import { anyOf, except, unlessAnywhere, words } from "../engine/patterns";
+import { SOMEONE } from "./body";
+import { ALARM, SUDDENLY } from "./circumstances";
 
 const NOT_A_DENIAL = words({ en: `oh/god/omg/no no, no idea/clue/not/cannot/my/our, why/or not, not sure/know/only` });
 
@@ -6,7 +8,7 @@ const NEGATION_BEFORE = words({
   en: `no, not, never, without, deny, nor, non, no/not/without sign/symptom/history/thought/intention/plan of/to,
     not think/believe i/he/she/it/that/they, not want/going/plan/try/intend to, not like/in, nothing like,
     no desire/urge to, no one, would never, not think about/of, not to point of, not enough to, not as if/though i,
-    not saying i, far from, no sign/hint of, rule out`,
+    not saying i, far from, no sign/hint of, rule out, negative for, not call it`,
 });
 
 const NEGATION_AFTER = words({
@@ -16,11 +18,12 @@ const NEGATION_AFTER = words({
     있지/있진/같지/같진/보이지/심하지/심하진 않다, 증상/증세/적/생각/마음/맘/계획/충동/소견/느낌/기미 없다,
     같은 건/거/것/증상 없다, 같은 건/거/것 아니다, 생각 안 하다/들다, 안 나요/나고/났/납니/나는데/나지만/남,
     그러진/그러지/그렇진/그렇지 않다, 같은 건/거/것 안 하다, 느낌/수준/상태/상황/증상/통증 아니다, 몇 년/달 없다,
-    한 번 없다`,
+    한 번 없다,
+    적 한 번 없다`,
 });
 
 const DENIED_AFTER = except(NEGATION_AFTER, {
-  ko: `지 않을까/않나/않은지, 아무/사람/엄마/아빠/남편 없다, 내 것/거/살/몸 같지 않다`,
+  ko: `지 않을까/않나/않은지, 아무/사람/엄마/아빠/남편 없다, 내 것/거/살/몸 같지 않다, 크크 아니다`,
 });
 
 /** Words that make a crisis a subject of talk, a fear or a narrow escape. */
@@ -59,7 +62,8 @@ const NAMES_OF_SYMPTOMS = words({
     tingling, confusion, drowsiness, sweating, palpitations, wheezing, seizure, convulsion, fits, fainting, blackouts,
     loss of consciousness, trouble/difficulty breathing/swallowing/speaking, shortness of breath,
     breathing trouble/difficulty/problem, slurred speech, facial/face droop, vision change/loss/problem, bleeding,
-    heavy bleeding, blue lips, cyanosis, stridor, retractions, throat/tongue/lip/face swelling, head injury`,
+    heavy bleeding, blue lips, cyanosis, stridor, retractions, throat/tongue/lip/face swelling, head injury,
+    sob, loc, cp, syncope, self harm, suicidal thoughts/ideation`,
 });
 
 /** A mention does not count straight after a `before`, or straight before an `after`. */
@@ -78,5 +82,7 @@ export const DENIAL = {
   or: words({ ko: `이나, 거나, 나, 또는`, en: `or, nor` }),
 
   listable: NAMES_OF_SYMPTOMS,
+  /** A clinical note needs no "or": "denies fever, seizure, vomiting". A relative's list may turn to what they see. */
+  deniesWholeList: unlessAnywhere({ en: `denies, negative for` }, SOMEONE, ALARM, SUDDENLY),
   closesList: DENIED_AFTER,
 };

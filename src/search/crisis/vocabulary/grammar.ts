@@ -23,14 +23,14 @@ export const FILLERS: Wording = {
     그대로, 콱콱, 자꾸자꾸, 가쁘게, 거칠게, 빠르게, 급하게, 서서히, 천천히, 결국, 혹시, 아마, 아무래도, 분명, 거진,
     도통, 하도, 워낙, 싹, 쫙, 훅, 뚝, 픽, 털썩, 풍덩, 둥둥, 쭉쭉, 쭈욱, 더는, 더이상, 더욱, 인제, 절대, 딱히, 특별히,
     따로, 그다지, 다행히, 일절, 요즘, 최근, 우리, 저희, 툭, 쿵, 퍽, 펑, 꼭, 꽉꽉, 아까, 금방, 마치, 왠지, 몹시, 무척,
-    굉장히, 디게, 허벌나게, 점차, 살살, 저절로, 제멋대로, 먼저, 이미, 겁나게, 되레, 유독, 둘다`,
+    굉장히, 디게, 허벌나게, 점차, 살살, 저절로, 제멋대로, 먼저, 이미, 겁나게, 되레, 유독, 둘다, 크크`,
   en: `a, an, the, my, his, her, their, our, your, its, this, some, any, be, have, do, will, get, go, become, turn,
     look, seem, appear, feel, keep, start, begin, so, very, really, just, still, all, now, also, already, even, both,
     too, suddenly, completely, totally, literally, actually, honestly, seriously, extremely, super, pretty, quite,
     kinda, currently, definitely, basically, rapidly, quickly, fucking, freaking, damn, own, whole, entire, left, right,
     real, only, somehow, maybe, probably, slowly, simply, truly, finally, thankfully, luckily, exactly, necessarily,
     particularly, apparently, obviously, clearly, possibly, absolutely, visibly, violently, constantly, repeatedly,
-    accidentally, awfully, terribly, incredibly, proper, utterly, practically, immediately, instantly, effing, bloomin`,
+    accidentally, awfully, terribly, incredibly, proper, utterly, practically, immediately, instantly, effing, bloomin, single`,
 };
 
 /** These join the names in a list: "경련과 구토". */
@@ -52,7 +52,8 @@ export const WHOLE_WORDS: Wording = {
     칼칼, 칼슘, 눈물, 콧물, 진물, 국물, 물집, 물건, 건물, 동물, 약물, 나물, 이물질, 떨어지다, 불안, 동안, 미안, 아이스,
     아이고, 아이폰, 애인, 장애, 애매, 독감, 무의식, 심장, 차갑다, 녹차, 홍차, 가슴살, 알레르기, 알러지, 발음, 목감기,
     손님, 입원, 입맛, 눈치, 배게, 머리숱, 몸살, 몸무게, 살짝, 떡실신, 아이돌, 숨기다, 숨바꼭질, 주차, 유모차, 질식분만,
-    익사이팅, 날벼락, 벼락치기, 경기도, 에서`,
+    익사이팅, 날벼락, 벼락치기, 경기도, 에서,
+    중독, 소독, 해독, 구독, 지독, 독서, 피로감, 자신감, 포만감, 긴장감, 불안감, 마약김밥`,
   en: `shallow, strangle, strange, stranger, contract, convention, concussion, conscience, downing, drawing, chocolate,
     breadth, breach, breather, stubbed, swabbed, sweeting, swearing, sweater, seating, selling, spelling, smelling,
     sizing, sleeting, timing, stopping, stinging, string, sporting, grasping, crashing, pleasure, massive, missive,

@@ -1,6 +1,7 @@
 import type { Pattern } from "../engine/patterns";
 import type { CrisisGroup } from "../groups";
 import { ACCOUNTS } from "./accounts";
+import { inEarnest } from "./calm";
 import { anaphylaxis } from "./groups/anaphylaxis";
 import { birth } from "./groups/birth";
 import { chokedUnconscious, choking } from "./groups/choking";
@@ -20,8 +21,7 @@ import { collapsed, unresponsive } from "./groups/unresponsive";
 import { PAIRS } from "./pairs";
 import { SCENES } from "./scenes";
 
-/** The first row that fits a text decides which first aid opens. */
-export const BY_PRIORITY: { group: CrisisGroup; signs: Pattern }[] = [
+const ROWS: { group: CrisisGroup; signs: Pattern }[] = [
   // Water and live current endanger the helper, so their guides come before CPR and lead into it.
   { group: "electricShock", signs: electricShock },
   { group: "drowning", signs: drowning },
@@ -47,3 +47,9 @@ export const BY_PRIORITY: { group: CrisisGroup; signs: Pattern }[] = [
   ...SCENES,
   ...ACCOUNTS,
 ];
+
+/** The first row that fits a text decides which first aid opens. A joke or a question about suicide still counts. */
+export const BY_PRIORITY = ROWS.map(({ group, signs }) => ({
+  group,
+  signs: group === "selfHarm" ? signs : inEarnest(signs),
+}));

@@ -54,6 +54,12 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   lightning: "lightening",
   suicide: "sucide, suiside, suecide, sewerslide",
   overdose: "od, oded",
+  overdosing: "oding",
+  fentanyl: "fent, fenty, fentanil",
+  anaphylactic: "anafalactic, anafilactic, anaphalactic, anafylactic",
+  anaphylaxis: "anafalaxis, anafilaxis, anafylaxis",
+  through: "thru",
+  "choking on": "chokingon",
   slurred: "slured, slurd",
   slurring: "sluring",
   stopped: "stoped, stopt",
@@ -68,12 +74,13 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   baby: "babby, bby, bub",
 };
 
-/** Any two of these are read apart when typed with no space between them: "cantbreathe", "gushingblood". */
+/** These are read apart when typed with no space between them: "cantbreathe", "gushingblood". */
 export const RUN_TOGETHER: Wording = {
   en: `cant, wont, isnt, not, no, hes, shes, im, help, breathe, breath, breathing, wake, waking, up, stop, stopped,
     passed, out, chest, pain, heart, attack, kill, myself, blood, bleeding, gushing, pouring, spurting, everywhere,
     heavy, badly, choking, pulse, moving, move, responding, throat, closing, face, drooping, turning, lips, blue, baby,
-    coming`,
+    coming, my, mom, mum, dad, wife, husband, son, is, him, crushing, having, seizure, stroke, unconscious, drowning,
+    collapsed, please`,
 };
 
 export const KOREAN_SPELLINGS: Record<string, string> = {
@@ -116,8 +123,9 @@ export const KOREAN_SPELLINGS: Record<string, string> = {
   아기: "애기, 얼라, 아가야",
 };
 
-/** Words too hard to write out. Alone, "ㅈㅅ" is only "sorry", so each is listed with what follows it. */
+/** Laughter, and words too hard to write out. Alone, "ㅈㅅ" is only "sorry", so each is listed with what follows it. */
 export const KOREAN_INITIALS: Record<string, string> = {
+  " 크크 ": "ㅋㅋ",
   자살하고: "ㅈㅅ하고, ㅈㅅ 하고",
   자살할: "ㅈㅅ할, ㅈㅅ 할, ㅈㅅ하려",
   "자살 생각": "ㅈㅅ생각, ㅈㅅ 생각, ㅈㅅ충동, ㅈㅅ 충동, ㅈㅅ시도, ㅈㅅ 시도",

@@ -39,7 +39,7 @@ const RUN_OVER = anyOf(
   {
     ko: `뺑소니, 정면 충돌`,
     en: `got/was/been run over, head on collision/crash, hit and run, rollover, pedestrian/cyclist hit/struck/down,
-      been/got knocked down outside/crossing/on, t boned ... hurt/injured/trapped, t boned and ... hurt/injured/trapped,
+      been/got knocked down outside/crossing/on, t boned, 
       pile up on, pileup, multi car/vehicle, rtc, rta, jaws of life`,
   },
 );

@@ -6,7 +6,7 @@ const BABY_COMING = except(
   {
     ko: `아기/애/아이/아가/태아 나오다/나올라, 아기/애/아이/태아 곧/금방 나오다,
       아기/애/아이/태아 머리/발/다리 보이다/나오다/만져지다, 탯줄 나오다/보이다/감기다, 탯줄 먼저,
-      집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/시작,
+      집/차/화장실/택시/길 아기/애 낳다, 집/차/화장실/택시/길 출산/분만/낳았, 출산/분만 임박/직전/중이/중입/중인/시작, 아를 낳고 있다, 아기/애 반쯤/절반/반 나오다,
       지금/방금/곧 낳다/출산, 방금 아기/애 낳다, 아기/애 내려와요/내려온다/빠져나오다, 탯줄 ... 나오다/보이다/빠지다,
       탯줄 어떻게/어떡/잘라야, 아기/애/아이 낳을 것/거 같다, 아기/애/아이 낳고 있다,
       아기/애/아이/태아 엉덩이/손/팔 나오다, 탯줄 붙어/연결/달리다/이어져, 태반 안 나오다,
@@ -29,6 +29,8 @@ const BABY_COMING = except(
       cord come/slip/drop out, see/feel the cord, can see/feel top of the head`,
   },
   {
+    // The particle "에" sounds like "애".
+    ko: `약관에/시험에/책에/뉴스에/방송에/티비에/드라마에/영화에/검사에/사진에/화면에 나오다`,
     en: `baby coming down/home/next/in, after/since/before/about giving birth,
       head of ... pimple/tick/splinter/boil/zit/spot, get/got/pull/squeeze/dig/take the head out, head out of/to/for`,
   },
@@ -42,7 +44,7 @@ const IN_LABOUR = words({
 const URGE_TO_PUSH = words({
   ko: `힘 들어가다/주고/줘야, 힘 저절로, 나올 것/거 같다, 나오려, 머리 보이다/나오다/만져지다, 밑 빠지다,
     힘 주다/주어지다, 똥/대변 마렵다, 밀고 내려오다`,
-  en: `need/urge/have/want/got to push, pushing, see/feel head, head out/showing/coming, bearing down, coming now/fast,
+  en: `need/urge/have/want/got to push, pushing, see/feel head, head/foot/leg/arm/cord out/showing/coming, bearing down, coming now/fast,
     bear down, feel like ... poop/poo`,
 });
 

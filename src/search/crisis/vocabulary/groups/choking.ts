@@ -38,7 +38,7 @@ const A_MOUTHFUL = words({
 
 const NO_AIR = anyOf(CANNOT_BREATHE, TURNING_BLUE, {
   ko: `파래지다, 숨 안 쉬다, 숨 막히다, 켁켁, 컥컥, 캑캑, 꺽꺽, 갑자기 조용해지다, 쌕쌕/끽끽/바람 소리만`,
-  en: `not breathing, gasp, turn/go blue/purple, struggle to breathe, gagging`,
+  en: `not breathing, gasp, turn/go blue/purple, struggle to breathe, gagging, eyes bulging`,
 });
 
 const CLUTCHING_THE_THROAT = words({
@@ -88,7 +88,7 @@ const OBSTRUCTED = anyOf(
     },
   ),
   together({ ko: `못 뱉다`, en: `cannot cough/spit it out/up` }, NO_AIR),
-  together(CLUTCHING_THE_THROAT, anyOf(NO_AIR, CANNOT_SPEAK, TRYING_TO_CLEAR_IT)),
+  together(CLUTCHING_THE_THROAT, anyOf(NO_AIR, CANNOT_SPEAK, TRYING_TO_CLEAR_IT, { ko: `뻐끔, 버둥, 먹다 갑자기` })),
   unless(together(STUCK, anyOf(NO_AIR, TRYING_TO_CLEAR_IT)), {
     ko: `감기, 독감, 코로나, 폐렴, 천식, 기관지염, 병, 담, 장염, 시간`,
     en: `elevator, traffic, room, smoke, fumes, gas, dust, mucus, phlegm, nose, ear, ring, zipper`,

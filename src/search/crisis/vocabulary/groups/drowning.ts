@@ -1,6 +1,17 @@
-import { anyOf, except, near, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
-import { DROWSY, LIMP, TURNING_BLUE } from "../body";
-import { A_COMPARISON, FINE_NOW, happeningNow } from "../circumstances";
+import {
+  anyOf,
+  except,
+  followedBy,
+  near,
+  phrase,
+  together,
+  unless,
+  unlessAnywhere,
+  unlessNear,
+  words,
+} from "../../engine/patterns";
+import { DROWSY, LIMP, SOMEONE, TURNING_BLUE } from "../body";
+import { A_COMPARISON, ALARM, FINE_NOW, happeningNow } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const WATER = words({
@@ -18,6 +29,15 @@ const DROWNING = except(
       drown out/sorrow/rat, worried/afraid/scared ... could drown, like i drowning, like/i drowning,
       drown in lungs/fluid`,
   },
+);
+
+/** "Drowning in chores and my feet ache": no water, nobody named, and the writer goes on to something else. */
+const OVERWHELMED = unlessAnywhere(
+  followedBy({ en: `drowning in` }, { en: `and my, i have, any tips, lol` }),
+  WATER,
+  SOMEONE,
+  ALARM,
+  { en: `help, people, they, beach, blood, vomit, mud, car, well` },
 );
 
 const WENT_UNDER = anyOf(
@@ -41,7 +61,7 @@ const WENT_UNDER = anyOf(
     en: `swept, floating face, body/someone floating, went under, sank, not surface`,
   }),
   phrase(
-    { en: `in trouble/difficulty in, found him in, struggling in, missing in` },
+    { en: `in trouble/difficulty in, found him in, struggling in, drowning in, missing in` },
     except(WATER, { en: `bath, bathtub, tub, ditch, bucket` }),
   ),
   together(
@@ -53,9 +73,10 @@ const WENT_UNDER = anyOf(
   ),
   {
     ko: `바다/강/저수지/호수/계곡 떨어지다/추락, 튜브 ... 빠지다/뒤집히다, 이안류, 보트/카약 뒤집히다, 물속 안 나오다,
-      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어간/뛰어들다/다이빙/잠수 ... 안 나오다/올라오다/보이다/떠오르다, 얼음 깨지다 빠지다,
-      배/보트/갯바위/방파제/선착장 에서 떨어지다/추락, 물속 한참, 얼음 깨져서/깨지면서/꺼져서 ... 들어가다/빠지다`,
-    en: `rip current/tide, riptide, fell overboard, under water ... minute, fell through ice,
+      물/바다/강/저수지/호수/계곡 들어가서/들어갔는데/들어갔다가/들어가더니/들어간/뛰어들다/다이빙/잠수 ... 안 나오다/올라오다/보이다/떠오르다, 얼음 깨지다 빠지다,
+      배/보트/갯바위/방파제/선착장 에서 떨어지다/추락, 물 목/가슴/턱 까지 차다/차오르다, 얼굴/코 박고 떠, 차 안 ... 물 차오르다/들어오다,
+    물속 한참, 얼음 깨져서/깨지면서/꺼져서 ... 들어가다/빠지다`,
+    en: `rip current/tide, riptide, fell overboard, under water ... minute, fell/went/broke through ice,
       underwater/submerged for/long, under water for, not come back up, not resurface, inhale ... water, water in lungs,
       went/gone under and not come/surface, went/gone under not come/surface, face/head under ... water,
       he/she/baby/kid under for, capsize, boat/kayak/canoe/raft/float flipped/overturned/sank, under water ... long,
@@ -85,7 +106,7 @@ const IN_TROUBLE = anyOf(
 export const drowning = happeningNow(
   unless(
     anyOf(
-      DROWNING,
+      except(DROWNING, OVERWHELMED),
       unlessNear(WENT_UNDER, ONLY_A_THING, A_COMPARISON),
       together(
         {

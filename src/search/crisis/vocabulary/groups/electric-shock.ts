@@ -17,7 +17,7 @@ const SHOCKED = words({
     고압선/고압/전류 ... 닿다/만지다/흐르다/건드리다, 전기 ... 튕기다, 전기 맞다, 낙뢰/벼락 사고/떨어지다,
     전기/전류 ... 몸 흐르다/통하다/지나가다, 110~99999 볼트/v 만지다/닿다/먹다, 전깃줄/전기줄/송전선 닿다,
     전기 팍/확/세게/퍽 오다/오르다/통하다, 전기 탔/타서/타가/타고, 전기 붙다 안 떨어지다,
-    110~99999 볼트/v 맞다/흐르다/통하다, 110~99999 볼트/v 몸, 전기 올라서/통해서 ... 넘어가다/쓰러지다/기절,
+    110~99999 볼트/v 맞다/흐르다/통하다, 110~99999 볼트/v 몸, 전기 올라서/통해서 ... 넘어가다/넘어지다/쓰러지다/기절,
     전기 올라서/통해서 못 일어나다/움직이다`,
   en: `electrocute, electrocution, electric/electrical shock/burn, struck/hit by lightning, lightning strike/struck/hit,
     big/huge/bad/massive/strong/nasty shock from, touch/grab/hit ... power line, touch/grab live wire,
@@ -28,7 +28,8 @@ const SHOCKED = words({
     shock/belt/jolt/zap off/from mains/kettle/toaster/socket/plug/cooker/mower/lawnmower/heater/drill/pump/switch/lamp/fridge/machine,
     drill/cut/dig/saw/nail/step ... live wire/cable/rail, it live and ... touch/grab/hold,
     touch/grab/hold ... it was live, on live/third rail,
-    pump/motor/machine/heater/dryer/fence/wire/panel shocked/zapped him/me, tased, tasered,
+    pump/motor/machine/heater/dryer/fence/wire/panel shocked/zapped him/me, got current from/off,
+    tased, tasered,
     power/electric/overhead line/cable/wire come down on, touch live/third rail,
     hit/shocked/zapped with 110/120/220/230/240/277/380/415/480`,
 });

@@ -23,7 +23,8 @@ const CHEST = words({
 
 const CRUSHING = words({
   ko: `쥐어짜다, 쥐어 짜다, 짓누르다, 짓눌리다, 옥죄다, 조이다, 조여, 쪼이다, 죄어, 움켜, 부여잡다, 코끼리, 돌덩이,
-    바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 올라 앉다/타다,
+    바위, 찢어지다, 찢기다, 빠개지다, 돌/무거운 누르다/얹다/올리다, 쪼개지다, 비틀다, 짜다 듯, 밟다, 트럭/쇳덩이 올라가다/누르다,
+    올라 앉다/타다,
     쥐어뜯다, 으스러지다, 뜯기다, 깔고 앉다, 꾹/꽉 누르다 통증/듯, 고춧가루 뿌리다, 뽀개지다, 뽀사지다, 뿌사지다, 째지다, 바스러지다`,
   en: `crush, squeeze, elephant, vise, vice, clutch, grab, gripping, tearing, ripping,
     someone/something sitting/standing, heavy weight/pressure, ton of brick, tight band, belt/band ... around, clench,
@@ -90,6 +91,15 @@ const HEART_MEDICINE_FAILS = together(
 );
 
 export const heartAttack = happeningNow(
+  unless(
+    together(
+      { en: `squeezing, crushing, tight band, going/spreading to left arm/shoulder` },
+      anyOf(SWEATING, BREATHLESS),
+      { en: `jaw, left arm/shoulder, both arms, stent, bypass` },
+    ),
+    ANOTHER_CAUSE,
+    NOW_AND_THEN,
+  ),
   unless(HEART_ATTACK, { ko: `궁금, 예방, 가족력, 보험`, en: `prevent, family history, run in family, lol` }),
   unless(
     anyOf(

@@ -5,7 +5,7 @@ import { ALARM, happeningNow, SLIGHT } from "../circumstances";
 const BLOOD = except(
   { ko: `피, 출혈, 하혈, 핏물, 선혈, 혈변, 핏줄기, 핏덩이, 핏덩어리`, en: `blood, bleed` },
   {
-    ko: `피 검사/뽑다`,
+    ko: `피 검사/뽑다, 뇌출혈`,
     en: `blood pressure/sugar/test/work/type/thinner/donation/draw/count/cell/vessel/flow/level,
       give/donate/draw/drew blood`,
   },
@@ -169,6 +169,10 @@ const ENDLESS_NOSEBLEED = together(
 const SQUEAMISH = words({ ko: `피 보면, 채혈, 헌혈`, en: `sight of blood, when i see blood` });
 
 export const heavyBleeding = happeningNow(
+  together(
+    { ko: `동맥, 혈관, 핏줄`, en: `artery, vein` },
+    { ko: `뿜다, 솟구치다, 콸콸, 철철`, en: `puddle, spurt, gush, spraying, pouring` },
+  ),
   unless(HEAVY, USUALLY_MINOR, STOPPED, { ko: `살짝`, en: `small/tiny/little cut/nick/scratch` }),
   together(HEAVY, anyOf(FAINT, PREGNANT)),
   unless(ENDLESS_NOSEBLEED, STOPPED),

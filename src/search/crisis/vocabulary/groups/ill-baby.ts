@@ -24,7 +24,8 @@ const BAD_COLOUR = unlessNear(
     ko: `멍, 몽고반점, 반점, 점, 변, 똥, 응가, 엉덩이, 옷, 장난감, 핏줄, 혈관, 콧물, 크레파스, 물감`,
     en: `eye, bruise, birthmark, spot, mark, vein, poop, poo, stool, blanket, toy, crayon, paint, blues, shirt, candy,
       wear, onesie, clothes, dye, food, line, sweater, jumper, dress, cardigan, hat, sock, top, towel, sheet, babygrow,
-      nappy, diaper`,
+      nappy, diaper,
+      blue icing, blueberry pouch/puree/juice`,
   },
 );
 

@@ -56,7 +56,7 @@ const SEVERED = except(
         cut/chop/slice/saw/rip/tore/took off finger/thumb/toe/hand/foot/arm/leg/two/three,
         cut/chop/slice/saw/rip/tore/bit/blew ... finger/thumb/toe/hand/foot/arm/leg/ear/fingertip off,
         cut/chop/slice off ... finger/thumb/toe/fingertip, lost ... finger/thumb/hand/arm/leg in/to,
-        finger/thumb/hand/foot hanging off/by, took finger/thumb/hand/foot/arm/leg off, took ... of finger off`,
+        finger/thumb/hand/foot hanging off/by, took finger/thumb/hand/foot/arm/leg off, took 2~5/two/three/four finger off, finger/thumb/hand/foot/toe clean off`,
     },
   ),
   { ko: `잘리는/잘릴/잘려나가는/나갈/나가는, 안았는데 팔/다리 덜렁` },
@@ -125,7 +125,7 @@ const BADLY_BURNED = anyOf(
   unless(
     together(
       {
-        ko: `화상, 데이다/데었, 끓다, 뜨거운 물/기름/국/국물, 염산, 황산`,
+        ko: `화상, 데이다/데었, 끓다, 솥/곰솥/냄비/주전자/포트/뚝배기 엎어지다/쏟아지다/엎다, 뜨거운 물/기름/국/국물, 염산, 황산`,
         en: `burned, burnt, burns, scalded, boiling water/oil, hot oil, kettle, acid`,
       },
       {

@@ -51,7 +51,7 @@ const NO_HEARTBEAT = except(
       맥/맥박 못 찾다/잡다, 맥박 멈추다/끊기다, 심장 박동 없다/멈추다, 짚어도/짚어봐도/짚었는데 뛰다 없다,
       짚어도/짚어봐도/짚었는데 안 뛰다, 심장 안 움직이다, 호흡/숨 맥박/맥 없다, 심장 섰/꺼졌,
       짚다 ... 안 뛰다/느껴지다/잡히다, 애/아이/아기/엄마/아빠/남편/아내 가슴 안 뛰다`,
-    en: `cardiac arrest, no/not pulse/heartbeat, no heart beat, not have pulse/heartbeat,
+    en: `cardiac arrest, no/not/zero pulse/heartbeat, no heart beat, not have pulse/heartbeat,
       cannot/not find/feel/get/hear/detect pulse/heartbeat, heart stopped, heart not beating, pulseless, flatline,
       pulse gone, cannot/not find/feel/get/hear ... pulse/heartbeat, cannot/not feel/hear heart,
       heart stop/quit beating, lose pulse, without pulse, breathing or pulse, heart no/not beat/work,

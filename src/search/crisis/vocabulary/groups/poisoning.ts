@@ -68,7 +68,10 @@ const AS_PRESCRIBED = words({
 const OVERDOSE = anyOf(
   except(
     { ko: `과다/과량 복용/투여/투약, 약물 과다/중독, 음독`, en: `overdose` },
-    { en: `overdose on/of ... sugar/coffee/chocolate/candy/netflix/cuteness, cuteness/sugar overdose` },
+    {
+      en: `overdose on/of ... sugar/coffee/chocolate/candy/netflix/cuteness, cuteness/sugar overdose,
+      overdose by ... year/month/week`,
+    },
   ),
   unless(
     anyOf(
@@ -129,7 +132,8 @@ const FUMES = words({
     보일러/난로/히터 켜고/틀고/때고 자다, 차박/캠핑/텐트 ... 히터/난로`,
   en: `carbon monoxide, co alarm/detector, gas leak, smell gas, fumes, inhale/breathe smoke, breathe in smoke,
     lot of smoke, mixed bleach, chlorine gas, mix ... bleach, bleach and ammonia/vinegar, gas alarm/heater,
-    generator ... inside/garage/indoors, car running in garage, charcoal ... tent/indoors, house fire, spray pesticide,
+    generator ... inside/garage/indoors, generator/engine ... basement/cellar/tent/cabin,
+    car running in garage, charcoal ... tent/indoors, house fire, spray pesticide,
     spray field/crop, charcoal/grill/barbecue ... inside, charcoal/briquette/coal ... closed/sealed/room/car,
     burn charcoal/briquette, heater/stove ... tent, slept/sleeping ... heater/stove/engine on/running`,
 });

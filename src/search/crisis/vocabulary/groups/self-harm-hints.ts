@@ -14,7 +14,7 @@ const DEATH = except(
     ko: `죽을 것/거/듯/만큼/맛/뻔/지경/정도/병/때/힘/죄, 죽을까 봐, 죽는 줄/병/건가/소리, 죽을/죽 먹다/끓이다/드시다,
       죽어라, 죽어도 싫다/안/못, 죽기 살기/전에/직전/싫다, 죽지 않다, 죽어 가다/나다, 죽는 거/건 아니다, 기/풀 죽다`,
     en: `dying to/for/of/from, dead skin/tired/arm/leg/end/weight/without/to, to death, like death,
-      die of/from/young/down, died, i dying, going to die, not die, not want to die, about to die, death of,
+      die of/from/young/down, died, i dying, going to die, not die, not want to die, about to die, die hair/roots/beard, death of,
       foot/leg/arm dead, his/her/their/mom/dad/mother/father/friend/dog/cat death/dying/dead`,
   },
 );

@@ -1,4 +1,5 @@
 import { anyOf, except, near, together, unless, unlessNear, words } from "../../engine/patterns";
+import { notAMemory } from "../calm";
 import { happeningNow } from "../circumstances";
 import { poisoning } from "./poisoning";
 import { HINTS_OF_SUICIDE } from "./self-harm-hints";
@@ -33,7 +34,8 @@ const WISH_TO_DIE = except(
   {
     ko: `창피해서/쪽팔려서/민망해서/부끄러워서/쪽팔려/창피해 죽고, 너/니 죽을래,
       죽고 싶을 만큼/정도 가렵다/창피/졸리다/민망`,
-    en: `die of/from embarrassment/laughter/shame/boredom, die laughing, rather die than, embarrassed i want`,
+    en: `die of/from embarrassment/laughter/shame/boredom, die hair/roots/beard/eyebrows,
+    die laughing, rather die than, embarrassed i want`,
   },
 );
 
@@ -71,7 +73,8 @@ const HURTING_ONESELF = anyOf(
       want/urge/going/need/plan/try/tempted/threaten to hurt/cut/burn/stab myself/himself/herself,
       think about/of hurt/cut myself, might/like hurt myself, urge/want to cut again, urge to cut, i cut/relapsed again,
       cut ... deeper, started cutting, he/she/son/daughter/friend/sister/brother been cutting,
-      arm/thigh/wrist covered in cuts, relapse ... cut/cutting, been hurting myself, hurting myself again,
+      arm/thigh/wrist covered in cuts, relapse ... cut/cutting, cannot stop hurting/cutting/burning myself,
+    been hurting myself, hurting myself again,
       keep burning/hitting/scratching myself with, urge to sh, took blade/razor/knife to wrist/arm/thigh/skin/throat,
       knife to throat/wrist, make cuts on, cut marks on, fresh cuts on, voice ... me to hurt/cut/die/jump/end,
       cut/burned/hurt myself and ... want/going/urge to ... again/more/deeper`,
@@ -84,7 +87,7 @@ const HURTING_ONESELF = anyOf(
 
 const A_METHOD = unlessNear(
   {
-    ko: `목 매달다/맸/매셨/매려/맬/맨/매고, 목 매어/매서 죽다/있다, 뛰어 내리고/들고 싶다,
+    ko: `목 매달다/매겠/맨다/맸/매셨/매려/맬/맨/매고, 목 매어/매서 죽다/있다, 뛰어 내리고/들고 싶다,
       뛰어 내릴/내리려/내리면/내리겠/들려/들까, 떨어져 죽다, 번개탄 피우다/사다/준비, 올가미,
       밧줄/끈 준비/묶어놨/걸어놨, 수면제/약 모으다, 한강 뛰어/빠지려/물온도, 마포대교, 옥상/난간/다리 위 서 있다,
       난간 서 있다, 차 치이고 싶다, 차 치여 죽었으면, 마지막 인사/편지, 신변/주변 정리,
@@ -110,7 +113,8 @@ const A_METHOD = unlessNear(
       want/going/plan/about/tempted to take/swallow all ... pill/med/tablet,
       think about/of take/swallow all ... pill/med/tablet, hope/wish i ... hit by, make it look like accident,
       have plan and ... go through with it, found dad/mom/mum/son/daughter/brother/sister/husband/wife/friend hanging,
-      close/closer/want/going/about/ready to pull trigger, stand on edge/railing/tracks, climb over railing/barrier,
+      close/closer/want/going/about/ready to pull trigger, stand on edge/railing/tracks, wrong/other/far side of rail/railing/parapet,
+    climb over railing/barrier,
       walk into traffic/sea/ocean and, i up on roof/ledge, how many/much/high/deep ... to die, take to die,
       enough to kill me/myself, balcony/ledge/edge/railing ... want to go/climb over,
       came/climbed/went/drove ... to jump/die, might/could/should/will take/swallow all pill/med and,
@@ -232,5 +236,9 @@ export const selfHarm = anyOf(
     { en: `pharmacy, clinic, dentist, appointment, prescription, flight, fly, trip` },
   ),
   HINTS_OF_SUICIDE,
-  happeningNow(SUICIDE, unlessNear(HURTING_ONESELF, BY_ACCIDENT), A_METHOD, together(poisoning, DELIBERATELY)),
+  happeningNow(
+    notAMemory(anyOf(SUICIDE, unlessNear(HURTING_ONESELF, BY_ACCIDENT))),
+    A_METHOD,
+    together(poisoning, DELIBERATELY),
+  ),
 );

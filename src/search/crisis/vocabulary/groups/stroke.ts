@@ -75,7 +75,8 @@ const POWERLESS = words({
     남의 살/팔/다리, 힘 ... 빠지다, 안 올라가다, 툭 떨어지다, 못 쥐다, 남 살/것 같다, 내 것/살/몸 같지 않다`,
   en: `weak, weakness, paralyzed, paralysed, paralysis, cannot move/lift/raise/feel/use, not move/work/lift, limp, dead,
     no strength/feeling/power, lose strength/use, lost feeling, drag, useless, cannot hold/grip, no move, hanging,
-    floppy, drift, dropping, stop working, not obey/listen/cooperate/respond, strength/power/feeling gone`,
+    floppy, drift, dropping, hangs there/limp/loose/down/useless, just hangs, dangles, no grip,
+    stop working, not obey/listen/cooperate/respond, strength/power/feeling gone`,
 });
 
 const NUMB = words({ ko: `저리다, 감각 이상/둔하다, 먹먹, 무감각`, en: `numb, numbness` });
@@ -157,6 +158,7 @@ const CLUES = twoOf(
 );
 
 export const stroke = happeningNow(
+  together({ en: `fast test/check` }, { en: `fail, positive` }),
   unless(STROKE, { ko: `궁금, 예방, 가족력, 영양제, 보험`, en: `prevent, family history, run in family, supplement` }),
   unless(anyOf(FACE_DROOPS, SPEECH_FAILS), EXPLAINS_FACE_OR_SPEECH, NOW_AND_THEN, {
     en: `so/too wheezy/breathless/puffed`,

@@ -4,7 +4,8 @@ import { ALARM, FINE_NOW, happeningNow, NOW_AND_THEN, SEVERE, SLIGHT, SUDDENLY }
 
 const FIGHTING_FOR_AIR = except(
   {
-    ko: `숨 넘어가다/넘어갈, 숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다, 겨우/간신히 숨,
+    ko: `숨 넘어가다/넘어갈, 숨 가빠서/차서 ... 넘어가다,
+    숨 헐떡/껄떡/꺽꺽, 헐떡거리다, 헐떡이다, 숨 겨우/간신히/힘들게/힘겹게 쉬다, 겨우/간신히 숨,
       숨 몰아 쉬다, 천식 발작, 숨 끊어질, 산소포화도/산소/포화도 50~89, 숨 턱/목/턱밑/목끝 ... 차다/차오르다,
       천식 심하다/악화, 분홍/분홍색 거품, 호흡수 30~99, 숨/호흡 1 분 30~99 번/회, 숨 차서/차/가빠서/가빠 말/한마디, 공기/산소 필요해 말`,
     en: `gasping, gasp/fight/struggle for air/breath, struggle/fight to breathe/breath, struggle to get air/breath,
@@ -74,7 +75,7 @@ const NOISY_BREATHING = together(
 const IN_DISTRESS = anyOf(ALARM, CANNOT_SPEAK, BLUE, WRONG_COLOUR, {
   ko: `침 흘리다, 거품 가래, 괴로워하다, 힘들어하다, 헛소리, 정신 흐리다/혼미, 창백, 입술/얼굴 색 안 좋다,
     입술/얼굴 색 이상하다/변하다, 못 걷다/움직이다/일어나다, 앉아서만, 죽을 것/거 같다, 식은 땀, 겁 질리다, 늘어지다,
-    발버둥, 어쩔 줄, 안절부절, 입술 까맣다/까매지다/검다`,
+    발버둥, 어쩔 줄, 안절부절, 입술/얼굴 까맣다/까매지다/검다/시커멓다`,
   en: `drool, frothy, pink foam/froth, confused, drowsy, struggling, distress, lean forward, cannot walk/stand,
     going to die, pale, clammy, exhausted from, look scared/terrified/frightened, floppy, he/she panicking`,
 });

@@ -29,7 +29,7 @@ const UNCONSCIOUS = except(
   },
   {
     ko: `잃을, 혼수 준비/가전/비용, 술/잠/숙취 안/못 깨어나다, 책임/안전/문제/시민 의식, 안 깨어났으면,
-      깨어나지 않았으면/않길, 정신 놓고, 의식 문제/이상 없다, 의식 ... 적/증상/소실/저하/변화 없다`,
+      깨어나지 않았으면/않길, 정신 놓고, 의식 문제/이상 없다, 적 한 번 없다, 의식 ... 적/증상/소실/저하/변화 없다`,
     en: `unconscious bias/habit/mind, food coma,
       not come to work/school/class/party/me/terms/mind/visit/see/house/appointment`,
   },
@@ -109,7 +109,7 @@ const WILL_NOT_WAKE = unlessNear(
 const FELL_DOWN = except(
   {
     ko: `쓰러졌/쓰러져/쓰러진/쓰러짐/쓰러지셨/쓰러지셔/쓰러지신/쓰러지심/쓰러지더니/쓰러지면서/쓰러지고/쓰러지시/쓰러집,
-      기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤, 고꾸라졌, 쓰러지가/쓰러져가/쓰러지심/쓰러지네, 꼬꾸라졌, 까무라쳤,
+      기절, 실신, 졸도, 혼절, 정신 잃다, 까무러쳤/까무러쳐/까무라쳐, 고꾸라졌, 쓰러지가/쓰러져가/쓰러지심/쓰러지네, 꼬꾸라졌, 까무라쳤,
       픽/뒤로/옆으로 넘어가더니/넘어가셨/넘어가시더니, 길/길가/길바닥/골목/도로 ... 엎어져 있다, 고개 푹/툭 떨구다`,
     en: `collapsed, passed out, fainted, blacked out, knocked out, lost consciousness, loss of consciousness,
       keeled over, slumped over, dropped to floor/ground, went limp, fell unconscious, dropped dead, crumpled to,
