@@ -1,10 +1,10 @@
 import { limb } from "./geometry";
 
-const BACK_OF_HAND = "M-8 -8H4C12 -9 20 -12 32 -11.5Q35 0 30 12C20 13 12 9 4 8H-8Z";
+const BACK_OF_HAND = "M-4 -8H4C12 -9 20 -12 32 -11.5Q35 0 30 12C20 13 12 9 4 8H-4Z";
 const THUMB = limb([11, -3, 5.5], [22, -14, 3.9], [33, -18.5, 3]);
 const INDEX = limb([30, -8.4, 3.2], [44, -9.4, 2.9], [54, -9.6, 2.5]);
 const MIDDLE = limb([31, -2.4, 3.2], [47, -2.8, 3], [58, -2.8, 2.6]);
-const PINCH_PALM = "M-8 -8H4C11 -10 17 -18 28 -18L32 -9C26 -5 25 2 28 8L23 14.5C15 14 10 9 4 8H-8Z";
+const PINCH_PALM = "M-4 -8H4C11 -10 17 -18 28 -18L32 -9C26 -5 25 2 28 8L23 14.5C15 14 10 9 4 8H-4Z";
 const SPARE_FINGERS = [
   limb([18, -12, 2.8], [25, -23, 2.6], [32, -26, 2.3]),
   limb([23, -13, 3], [32, -21, 2.8], [40, -22, 2.5]),
@@ -36,7 +36,7 @@ export const HAND_POSES = {
   },
   /** From the side, bent back at the wrist so that only the heel touches. */
   heel: {
-    palm: "M-8 -8H2C7 -9 6 -16 3 -25L15 -27C17 -20 19 -14 22 -7C25 0 24 9 16 9.5C11 9.5 8 8 4 8H-8Z",
+    palm: "M-4 -8H2C7 -9 6 -16 3 -25L15 -27C17 -20 19 -14 22 -7C25 0 24 9 16 9.5C11 9.5 8 8 4 8H-4Z",
     digits: [
       limb([6.5, -23, 3], [0, -34, 2.6], [-5, -40, 2.3]),
       limb([8, -25, 3], [2.5, -38, 2.8], [-3, -47, 2.4]),
@@ -47,7 +47,7 @@ export const HAND_POSES = {
   },
   /** From the side, on top of a `heel` hand, with its fingers hooked between the lower ones. */
   laced: {
-    palm: "M-8 -8H2C7 -9 7 -16 6 -27L15 -27C17 -20 19 -14 21 -7C23 0 23 9 16 9.5C11 9.5 8 8 4 8H-8Z",
+    palm: "M-4 -8H2C7 -9 7 -16 6 -27L15 -27C17 -20 19 -14 21 -7C23 0 23 9 16 9.5C11 9.5 8 8 4 8H-4Z",
     digits: [
       limb([9, -26, 3.2], [9, -39, 3], [21, -42, 2.5]),
       limb([10, -24, 3.2], [12, -33, 3], [24, -35.5, 2.5]),
@@ -56,7 +56,7 @@ export const HAND_POSES = {
     ],
   },
   fist: {
-    palm: "M-8 -8H4C10 -9 15 -12 22 -11Q25 0 24 13C16 13 11 9 4 8H-8Z",
+    palm: "M-4 -8H4C10 -9 15 -12 22 -11Q25 0 24 13C16 13 11 9 4 8H-4Z",
     digits: [
       limb([22, 10, 3], [34, 10, 3]),
       limb([22, 4, 3.2], [37, 4, 3.2]),
@@ -94,7 +94,7 @@ export const HAND_POSES = {
   },
   /** From the side, palm up, curved to hold a baby's head. */
   cradle: {
-    palm: "M-8 -8H4C12 -8 20 -2 32 -1L32 11C22 13 12 9 4 8H-8Z",
+    palm: "M-4 -8H4C12 -8 20 -2 32 -1L32 11C22 13 12 9 4 8H-4Z",
     digits: [
       limb([30, 8, 3.2], [47, 6, 3], [58, -3, 2.5]),
       limb([30, 5, 3.2], [46, 2, 3], [56, -8, 2.6]),
@@ -104,7 +104,7 @@ export const HAND_POSES = {
   },
   /** From the side, palm up, with thumb and fingers on either side of a baby's jaw. */
   jawHold: {
-    palm: "M-8 -8H4C12 -8 20 -7 29 -5Q34 2 28 8C20 12 12 9 4 8H-8Z",
+    palm: "M-4 -8H4C12 -8 20 -7 29 -5Q34 2 28 8C20 12 12 9 4 8H-4Z",
     digits: [
       limb([26, 5, 3.2], [35, 3, 3], [38, -1, 2.5]),
       limb([25, 1, 3.2], [31, -2, 3], [33, -7, 2.6]),

@@ -1,4 +1,4 @@
-import { Arm, Hand } from "../parts/Arm";
+import { Arm } from "../parts/Arm";
 import { limb, oval, sleeve } from "../parts/geometry";
 import { ProfileHead } from "../parts/heads";
 import { Arrow, Inset, Target } from "../parts/marks";
@@ -15,15 +15,15 @@ export function BackBlows() {
       <ProfileHead of="helper" at={[106, 36]} turn={24} scale={0.8} />
       <Shape paint="patientTrousers" d={sleeve([108, 166, 23], [118, 256, 16])} />
       <Shape paint="patientTrousers" d={sleeve([106, 162, 25], [98, 256, 16])} />
-      <Shape paint="helper" d={sleeve([122, 152, 10], [137, 179, 10], [165, 174, 7.6])} />
+      <Shape paint="helper" d={limb([122, 152, 10], [140, 179, 9.5])} />
       <Shape paint="patientSkin" d={limb([204, 144, 10], [232, 150, 9])} />
       <Shape paint="patient" d={sleeve([190, 144, 26], [150, 144, 24], [110, 159, 25.5])} />
       <ProfileHead at={[238, 154]} turn={72} scale={0.82} />
-      <Hand pose="flat" at={[166, 174]} turn={-34} scale={0.74} />
-      <Shape paint="helper" d="M150 169H163L168 181L150 186Z" />
-      <Fill paint="helper" d="M146 169H152V185.5L146 187Z" />
-      <Arm of="patient" pose="flat" from={[201, 144, 11]} elbow={[212, 194, 8.5]} wrist={[178, 216, 6.8]} bend={14} />
-      <Fill paint="patient" d={oval(199, 141, 14.5)} />
+      <Arm pose="flat" from={[140, 179, 9.5]} wrist={[168, 177, 7.6]} bend={-24} />
+      <Fill paint="helper" d={oval(138, 176, 7)} />
+
+      <Arm of="patient" pose="flat" from={[198, 144, 11]} elbow={[204, 196, 8.5]} wrist={[238, 216, 6.8]} bend={-16} />
+      <Fill paint="patient" d={oval(197, 141, 14)} />
       <Target at={[182, 120]} radius={11} />
       <Arm pose="heel" from={[88, 78, 12]} elbow={[136, 76, 10]} wrist={[171, 103, 7.8]} bend={32} />
       <Fill paint="helper" d={oval(85, 78, 15)} />

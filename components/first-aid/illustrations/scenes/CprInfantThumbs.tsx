@@ -1,6 +1,6 @@
 import { BabyChest } from "../parts/baby";
-import { sleeve } from "../parts/geometry";
-import { Line, Placed, Shape } from "../parts/Shape";
+import { box, sleeve } from "../parts/geometry";
+import { Fill, Line, Placed, Shape } from "../parts/Shape";
 
 const CHEST = [180, 122] as const;
 const SIDES = ["left", "right"] as const;
@@ -11,6 +11,7 @@ const FINGERS = ["M72 56C80 40 78 20 62 10L50 40Z", "M68 42C76 18 66 -4 38 -7V10
 export function CprInfantThumbs() {
   return (
     <>
+      <Fill paint="floor" d={box(36, -20, 288, 280, 0)} />
       {SIDES.map((side) => (
         <Placed key={side} at={CHEST} scale={1.1} mirror={side === "left"}>
           {FINGERS.map((finger) => (

@@ -29,7 +29,7 @@ export function EyeRinse() {
         <Fill paint="water" d="M-18 -26H-4L6 26H-14Z" />
       </Placed>
       <Arm pose="clasp" flip from={[400, 22, 20]} wrist={[270, 56, 13]} />
-      <Arm of="patient" pose="twoFingers" flip from={[330, 270, 21]} wrist={[260, 162, 13]} bend={-34} />
+      <Arm of="patient" pose="twoFingers" flip from={[362, 262, 21]} wrist={[260, 162, 13]} bend={-22} />
       <Arm of="patient" pose="twoFingers" from={[120, 300, 20]} wrist={[146, 226, 13]} />
       <Arrow from={[218, 184]} to={[222, 228]} />
     </>

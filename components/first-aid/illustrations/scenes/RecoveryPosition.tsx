@@ -22,7 +22,7 @@ export function RecoveryPosition() {
         d="M92 100C92 82 102 74 118 76C144 78 164 88 190 81Q182 110 188 138C160 140 130 142 108 141Q92 138 92 118Z"
       />
       <Hand of="patient" pose="flat" at={[84, 133]} turn={190} scale={0.82} />
-      <FrontHead at={[58, 109]} turn={-68} scale={0.88} faceShift={-4} />
+      <FrontHead at={[58, 109]} turn={-74} scale={0.88} faceShift={-4} />
       <Shape paint="patient" d={sleeve([112, 92, 12], [130, 142, 10], [85, 135, 7.8])} />
       <Fill paint="patient" d={oval(112, 91, 14, 13.5)} />
     </>
