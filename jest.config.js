@@ -15,11 +15,9 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
     transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
-    resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native/setup.ts"],
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULES}|${PHONE_MODULES})/)`,
-      "/node_modules/react-native-reanimated/plugin/",
       "/node_modules/@react-native/babel-preset/",
     ],
   };

@@ -4,6 +4,15 @@ body {
   overflow-wrap: anywhere;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. In a browser the navigator takes it away,
+ * and FlashList, finding that no row has any height, would draw them all.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .map.leaflet-container {
   flex: 1;
   isolation: isolate;

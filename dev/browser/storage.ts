@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { delay } from "es-toolkit/promise";
 import type { Storage } from "../../src/services/services";
 import { controls, onControlsChange } from "./phone";
 
@@ -17,7 +18,8 @@ async function unless<Value>(fault: "full" | "unreadable", access: () => Promise
 export const storage: Storage = {
   getAllKeys: () => unless("unreadable", () => AsyncStorage.getAllKeys()),
   getItem: (key) => unless("unreadable", () => AsyncStorage.getItem(key)),
-  multiGet: (keys) => unless("unreadable", () => AsyncStorage.multiGet(keys)),
+  // A phone answers in a later task, which lets taps through between batches.
+  multiGet: (keys) => unless("unreadable", () => delay(0).then(() => AsyncStorage.multiGet(keys))),
   setItem: (key, value) => unless("full", () => AsyncStorage.setItem(key, value)),
   multiRemove: (keys) => AsyncStorage.multiRemove(keys),
 };

@@ -8,7 +8,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 jest.mock("react-native-maps", () => {

@@ -25,7 +25,7 @@ const controlSchema = z.object({
   maxRows: z.int().positive().optional(),
   xmlOnly: z.boolean().default(false),
 });
-type ProviderControl = z.input<typeof controlSchema>;
+export type ProviderControl = z.input<typeof controlSchema>;
 
 type Options = {
   port?: number;
