@@ -166,7 +166,7 @@ const TOURS = {
     await back();
     await back();
     await app.set({ network: "offline", clock: new Date(Date.now() + 2 * 3_600_000).toISOString() });
-    await audit("common.retry");
+    await audit(page.getByRole("button", { name: t("common.retry") }));
     await page
       .getByRole("button", { name: /Gangnam-gu|강남구 중심/ })
       .first()
