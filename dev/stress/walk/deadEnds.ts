@@ -64,7 +64,7 @@ export function assertWayOn({ view, taps, opened }: Report): void {
 
   if (screen === "Starting") return ok(view.controls.length > 0, "There is no 119 button while the app starts");
   // A dialog and the large number are one tap from a screen that has the button.
-  const wayBack = view.dialog ? "common.cancel" : screen === "NoDialer" && "common.back";
+  const wayBack = view.dialog ? "common.close" : screen === "NoDialer" && "common.back";
   const leadsTo119 = (control: Control) => (wayBack ? reads(control.label, wayBack) : calls119(control));
   ok(view.controls.some(leadsTo119), `119 cannot be reached from ${screen}`);
   ok(!view.controls.every(calls119), `There is no way on from ${screen}`);
