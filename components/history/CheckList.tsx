@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Check } from "../../src/triage/check";
 import { space } from "../../src/ui/tokens";
+import { LongList } from "../ui/LongList";
 import { SwipeableCheck } from "./SwipeableCheck";
 
 type Props = {
@@ -14,14 +14,12 @@ type Props = {
 
 export function CheckList({ checks, header, onOpen, onDelete }: Props) {
   return (
-    <FlashList
-      data={checks}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <SwipeableCheck check={item} onOpen={onOpen} onDelete={onDelete} />}
-      ListHeaderComponent={header}
-      // Otherwise a new check is added above the top, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
+    <LongList
+      items={checks}
+      keyOf={({ id }) => id}
+      renderRow={(check) => <SwipeableCheck check={check} onOpen={onOpen} onDelete={onDelete} />}
+      header={header}
+      contentStyle={styles.list}
     />
   );
 }
