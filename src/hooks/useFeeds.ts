@@ -3,7 +3,8 @@ import type { Point } from "../facilities/facility";
 import { keyOf, requestFor, type Search } from "../facilities/search";
 import { feedFor } from "../store/facilityFeeds";
 import { loadFacilities, refreshFacilities } from "../store/facilityRequests";
-import { useServices, useSignal } from "./useServices";
+import { useServices } from "./useServices";
+import { useSignal } from "./useSignal";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 /** Runs the searches and keeps them fresh while in view. `searches` must keep its identity between renders. */

@@ -1,6 +1,6 @@
 import type { Origin } from "../regions/origin";
 import { selectOrigin } from "../store/origin";
-import { useLocating } from "./useOwnPosition";
+import { useLocating } from "./useLocating";
 import { useAppSelector } from "./useStore";
 
 export function useOrigin(inView: boolean, options: { mayPrompt: boolean }): Origin {

@@ -1,21 +1,7 @@
-import { useEffect } from "react";
 import type { Fix } from "../services/services";
-import { askAndLocate, locate } from "../store/locate";
-import { useServices } from "./useServices";
+import { askAndLocate } from "../store/locate";
+import { useLocating } from "./useLocating";
 import { useAppDispatch, useAppSelector } from "./useStore";
-
-/** Follows the person while `active`: at once, each minute, and on returning from the system's settings. */
-export function useLocating(active: boolean, { mayPrompt }: { mayPrompt: boolean }): void {
-  const { clock } = useServices();
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    if (!active) return;
-    const update = () => void dispatch(locate({ quietly: true }));
-    if (mayPrompt) void dispatch(askAndLocate("arrival"));
-    else update();
-    return clock.subscribe(update);
-  }, [active, mayPrompt, clock, dispatch]);
-}
 
 export type OwnPosition =
   { status: "locating" } | { status: "known"; fix: Fix } | { status: "unknown"; ask: () => void };
