@@ -2,11 +2,13 @@ import { distanceM, METRES_PER_KM } from "./distance";
 import type { Facility, Point } from "./facility";
 import { openStateAt, type OpenState } from "./hours";
 
+export type Found = { facility: Facility; distanceM: number };
+
 /** A facility as seen from one point at one moment. */
-export type Place = { facility: Facility; distanceM: number; state: OpenState };
+export type Place = Found & { state: OpenState };
 
 /** Ties end on the id, so places in one building keep their order from reply to reply. */
-export function byDistance(a: Place, b: Place): number {
+export function byDistance(a: Found, b: Found): number {
   return a.distanceM - b.distanceM || (a.facility.id < b.facility.id ? -1 : 1);
 }
 

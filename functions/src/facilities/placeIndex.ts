@@ -2,9 +2,9 @@ import { uniqBy } from "es-toolkit/array";
 import KDBush from "kdbush";
 import { distanceM, longitudeScale, METRES_PER_DEGREE } from "../../../src/facilities/distance";
 import type { Facility, Point } from "../../../src/facilities/facility";
+import type { Found } from "../../../src/facilities/places";
 
 export type Circle = Point & { radiusM: number };
-export type Found = { facility: Facility; distanceM: number };
 
 /** Covers whole-metre rounding and the way a circle on a globe bulges past its east–west diameter. */
 const BOX_SLACK = 1.01;

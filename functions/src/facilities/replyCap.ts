@@ -1,17 +1,13 @@
 import { groupBy } from "es-toolkit/array";
 import { NEAREST_OPEN_PER_HALF_HOUR, NEAREST_PER_TYPE } from "../../../src/contracts/facilitiesNear";
 import type { Facility, Span } from "../../../src/facilities/facility";
+import { byDistance, type Found } from "../../../src/facilities/places";
 import { openHalfHours, type HalfHours } from "./halfHours";
-import type { Found } from "./placeIndex";
 
 const EVERY_HALF_HOUR: HalfHours = -1n;
 
 /** Going outwards ring by ring rules out most of a city's thousands of places without sorting them. */
 const RING_M = 250;
-
-function nearestFirst(a: Found, b: Found): number {
-  return a.distanceM - b.distanceM || (a.facility.id < b.facility.id ? -1 : 1);
-}
 
 /**
  * The nearest places, plus the nearest open ones in each half hour of the week and of a holiday, nearest first.
@@ -42,7 +38,7 @@ export function capReply(found: Found[]): Facility[] {
 
   // An object lists whole-number keys in rising order.
   for (const ring of Object.values(groupBy(found, ({ distanceM }) => Math.floor(distanceM / RING_M)))) {
-    for (const place of ring.filter(isNeeded).sort(nearestFirst)) if (isNeeded(place)) take(place);
+    for (const place of ring.filter(isNeeded).sort(byDistance)) if (isNeeded(place)) take(place);
   }
   return taken;
 }
