@@ -74,7 +74,7 @@ export const swallowedObject: SymptomEntry = {
         sign.vomitedBlood,
       ]),
       who,
-      anyOf("urgent", "삼킨 뒤 이런 증상이 있나요?", "Has any of these begun since?", [
+      anyOf("urgent", "삼킨 뒤 이런 증상이 있나요?", "Have any of these begun since?", [
         sign.suddenSevereBellyPain,
         needsEr(
           "lodged",

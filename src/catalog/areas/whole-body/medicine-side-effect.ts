@@ -93,7 +93,7 @@ export const medicineSideEffect: SymptomEntry = {
         ketoacidosisSigns,
         sign.intentToSelfHarm,
       ]),
-      anyOf("urgent", "몸에 이런 변화가 있나요?", "Has any of these changes appeared?", [
+      anyOf("urgent", "몸에 이런 변화가 있나요?", "Have any of these changes appeared?", [
         needsEr(
           "bleeding",
           "검은 변을 보거나 피가 잘 멎지 않아요",
