@@ -10,7 +10,7 @@ import { requestFor } from "../../src/facilities/search";
 import { callFunction } from "../servers/callFunction";
 import { startProvider, type ProviderControl } from "../servers/provider";
 import { GANGNAM_STATION } from "../servers/provider/samples";
-import { createDice } from "../servers/provider/samples/dice";
+import { createDice } from "../dice";
 import { startBackend } from "../stack/backend";
 
 const CALLERS = 200;

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import type { Dice } from "../../servers/provider/samples/dice";
+import type { Dice } from "../../dice";
 import type { RunningBackend } from "../../stack/backend";
 import { createAim } from "./aim";
 import type { Coverage } from "./coverage";

@@ -2,7 +2,7 @@ import { groupBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import type { Question } from "../../../src/catalog/schema";
 import type { TextKey } from "../../../src/i18n/translate";
-import type { Dice } from "../../servers/provider/samples/dice";
+import type { Dice } from "../../dice";
 import { screenOf, type ScreenName } from "./screens";
 import type { Control, View } from "./view";
 import { isFixedWording, reads } from "./words";

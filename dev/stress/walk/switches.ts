@@ -1,5 +1,5 @@
 import { DEFAULT_CONTROLS, type Controls } from "../../browser/controls";
-import type { Dice } from "../../servers/provider/samples/dice";
+import type { Dice } from "../../dice";
 import type { RunningBackend } from "../../stack/backend";
 import type { Phone } from "./phone";
 

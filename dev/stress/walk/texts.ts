@@ -1,5 +1,5 @@
 import { SYMPTOMS } from "../../../src/catalog";
-import type { Dice } from "../../servers/provider/samples/dice";
+import type { Dice } from "../../dice";
 import { reads } from "./words";
 
 const AREAS = ["Gangnam", "강남", "해운대구", "jung-gu", "울릉"];

@@ -2,7 +2,7 @@ import { range } from "es-toolkit/math";
 import pTimeout from "p-timeout";
 import type { TextKey } from "../../../src/i18n/translate";
 import { appAddress } from "../../browser/controls";
-import { createDice } from "../../servers/provider/samples/dice";
+import { createDice } from "../../dice";
 import type { RunningBackend } from "../../stack/backend";
 import { inRepository } from "../../stack/paths";
 import { createActions } from "./actions";

@@ -2,7 +2,7 @@ import { addHours } from "date-fns/addHours";
 import { addMinutes } from "date-fns/addMinutes";
 import { minutesInDay } from "date-fns/constants";
 import type { SourceRow } from "../dataset";
-import { createDice } from "./dice";
+import { createDice } from "../../../dice";
 
 const KOREA_UTC_OFFSET_HOURS = 9;
 

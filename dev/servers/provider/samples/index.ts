@@ -3,7 +3,7 @@ import { AED_DAYS, DUTY_DAYS, SUNDAY_FLAGS } from "../../../../functions/src/row
 import { DEPARTMENTS, type Department } from "../../../../src/catalog/departments";
 import { DISTRICTS, type District } from "../../../../src/regions/districts";
 import { hoursFields, type Dataset, type SourceRow } from "../dataset";
-import { createDice } from "./dice";
+import { createDice } from "../../../dice";
 import { bedsRow, noticeRows } from "./erStatus";
 import { createRowMaker, type Site } from "./rows";
 import { everyDay } from "./timetables";

@@ -3,7 +3,7 @@ import { AED_DAYS, DUTY_DAYS, SUNDAY_FLAGS } from "../../../../functions/src/row
 import { DEPARTMENT_NAMES, type Department } from "../../../../src/catalog/departments";
 import type { Point } from "../../../../src/facilities/facility";
 import { hoursFields, type SourceRow } from "../dataset";
-import type { Dice } from "./dice";
+import type { Dice } from "../../../dice";
 import { buildingWeek, childClinicWeek, clinicWeek, pharmacyWeek } from "./timetables";
 
 export type Site = Point & { province: string; district: string };

@@ -1,4 +1,4 @@
-import type { Dice } from "./dice";
+import type { Dice } from "../../../dice";
 
 /** Monday to Sunday and then a holiday, in the provider's notation. A closed day is empty. */
 type Week = string[];

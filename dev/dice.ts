@@ -1,6 +1,6 @@
 import seedrandom from "seedrandom";
-import { longitudeScale, METRES_PER_DEGREE } from "../../../../src/facilities/distance";
-import type { Point } from "../../../../src/facilities/facility";
+import { longitudeScale, METRES_PER_DEGREE } from "../src/facilities/distance";
+import type { Point } from "../src/facilities/facility";
 
 export type Dice = ReturnType<typeof createDice>;
 
@@ -10,6 +10,7 @@ export function createDice(seed: string) {
   const int = (least: number, most: number) => least + Math.floor(random() * (most - least + 1));
   return {
     int,
+    between: (least: number, most: number) => least + random() * (most - least),
     chance: (probability: number) => random() < probability,
     pick: <Item>(items: readonly Item[]) => items[int(0, items.length - 1)] as Item,
     /** Even over distance rather than area, so points crowd towards the centre as a town does. */
