@@ -5,7 +5,7 @@ import type { Symptom } from "../../../catalog/schema";
 import type { Clue } from "./clue";
 import type { Reading } from "./lexicon";
 import { splitWords, withoutApostrophe } from "./passage";
-import { matchAsTyped, matchInside, toQuery, type Phrase, type Query } from "./phrases";
+import { matchAsTyped, matchInside, toQuery, type Phrase } from "./phrases";
 import { termsOf } from "./terms";
 
 /** Of the symptoms that the index finds, this many have their phrases compared with the text. */
@@ -40,22 +40,23 @@ export function createCatalogIndex(symptoms: Symptom[]) {
   );
   const rarity = (term: string) => Math.log(symptoms.length / (symptomsWith[term] ?? 1));
 
-  const candidates = ({ terms }: Query, options?: SearchOptions) =>
+  const candidates = (terms: string[], options?: SearchOptions) =>
     index
-      .search([...terms.keys()].join(), options)
+      .search(terms.join(), options)
       .slice(0, CANDIDATES)
       .flatMap(({ id }) => documents[id]?.phrases ?? []);
 
   function phrasesIn(reading: Reading): Clue[] {
     const query = toQuery(reading);
-    return candidates(query).flatMap((phrase) => matchInside(query, phrase, rarity));
+    const known = [...query.terms.keys()].filter((term) => term in symptomsWith);
+    return candidates(known).flatMap((phrase) => matchInside(query, phrase, rarity));
   }
 
   function completionsOf(reading: Reading): Clue[] {
     if (reading.words.length > LONGEST_PHRASE) return [];
     const query = toQuery(reading);
     const prefix = (_: string, at: number) => at === query.terms.size - 1;
-    return candidates(query, { prefix }).flatMap((phrase) => matchAsTyped(query, phrase));
+    return candidates([...query.terms.keys()], { prefix }).flatMap((phrase) => matchAsTyped(query, phrase));
   }
 
   return { words: [...termsByWord.keys()], phrasesIn, completionsOf };

@@ -7,7 +7,7 @@ import { isConcept, listOf, partsOf, type Part } from "./notation";
 import { distance, nearness, overlap } from "./passage";
 
 type Sign = { symptomId: string; weight: number; parts: Part[] };
-type IndexedReading = Reading & { said: Map<string, Mention[]>; denied: Span[] };
+type IndexedReading = Reading & { said: Map<string, Mention[]>; bodyParts: Mention[]; denied: Span[] };
 
 /** The most words that may stand between parts joined by "&". */
 const CLOSE = 2;
@@ -25,11 +25,14 @@ const expressionsIn = (signs: Sign[]) =>
   uniq(signs.flatMap(({ parts }) => parts.flatMap(({ anyOf }) => anyOf))).filter((name) => !isConcept(name));
 
 /** In "배가 아파요 생리는 끝났고요", the pain is the belly's and not the period's. */
-function belongsElsewhere([subject, ...rest]: Mention[], reading: Reading): boolean {
+function belongsElsewhere([subject, ...rest]: Mention[], reading: IndexedReading): boolean {
   const sensation = rest[0];
   if (!sensation || !subject || !isBodily(subject)) return false;
-  const rivals = reading.mentions.filter((other) => isBodyPart(other) && other !== subject && !rest.includes(other));
-  return rivals.some((rival) => distance(reading, rival, sensation) + CLOSE < distance(reading, subject, sensation));
+  const toBeat = distance(reading, subject, sensation) - CLOSE;
+  return (
+    toBeat > 0 &&
+    reading.bodyParts.some((rival) => distance(reading, rival, sensation) < toBeat && !rest.includes(rival))
+  );
 }
 
 /** Follows a sign from a mention of its first part to the nearest mention of each next part. */
@@ -69,11 +72,12 @@ export function createSignFinder(vocabulary: Signs) {
   function cluesIn(reading: Reading, denied: Span[]): Clue[] {
     const mentions = [...reading.mentions, ...reading.fragments];
     const said = indexBy(mentions, ({ meanings }) => meanings);
+    const indexed = { ...reading, said, bodyParts: reading.mentions.filter(isBodyPart), denied };
     const isSaid = ({ anyOf }: Part) => anyOf.some((meaning) => said.has(meaning));
     return mentions.flatMap((mention) =>
       uniq(mention.meanings.flatMap((meaning) => signsStartingWith.get(meaning) ?? []))
         .filter(({ parts }) => parts.every(isSaid))
-        .flatMap((sign) => follow(sign, mention, { ...reading, said, denied })),
+        .flatMap((sign) => follow(sign, mention, indexed)),
     );
   }
 
