@@ -11,7 +11,7 @@ const { values, positionals } = parseArgs({
 
 const reports: Record<string, () => void> = {
   triage: () => reportTriage(values.vignettes),
-  crisis: reportCrisis,
+  crisis: () => reportCrisis(values.forum),
   search: () => reportSearch(values.forum),
 };
 

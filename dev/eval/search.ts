@@ -7,7 +7,7 @@ import { SYMPTOMS } from "../../src/catalog";
 import { MAX_SUGGESTIONS } from "../../src/contracts/suggestSymptoms";
 import { normalize } from "../../src/search/normalize";
 import { searchSymptoms } from "../../src/search/symptomSearch";
-import { DATA_DIR, rate, readRows } from "./rows";
+import { DATA_DIR, forumHalves, rate, readRows } from "./rows";
 
 export type Phrase = { text: string; lang: string; label: string };
 
@@ -45,18 +45,11 @@ function scores(phrases: string, rows: Phrase[]) {
   });
 }
 
-function forumScores(file: string) {
-  const rows = readRows<Phrase>(file);
-  const half = (remainder: number) => rows.filter((_, index) => index % 2 === remainder);
-  return [...scores("forum, even rows (tuning)", half(0)), ...scores("forum, odd rows (held out)", half(1))];
-}
-
-/** `forumFile` is the AskAPatient set, which is not kept in this repository. */
 export function reportSearch(forumFile?: string): void {
   console.log("Symptom search. Targets on held-out phrases: 70% first, 90% in the top five, half of Fuse.js's misses.");
   const files = readdirSync(DATA_DIR).filter((file) => /^phrases.*\.jsonl$/.test(file));
   console.table([
     ...files.flatMap((file) => scores(file, readRows<Phrase>(path.join(DATA_DIR, file)))),
-    ...(forumFile ? forumScores(forumFile) : []),
+    ...forumHalves<Phrase>(forumFile).flatMap(({ name, rows }) => scores(name, rows)),
   ]);
 }

@@ -39,6 +39,17 @@ test("a crisis inside a long paste interrupts, and a huge paste gets the length 
   await expect(shown(page, "This may be an emergency")).toBeVisible();
 });
 
+test("a crisis that is only described interrupts offline, and a remembered one does not", async ({ app, page }) => {
+  await app.open({ network: "offline" });
+  await submitText(page, "the swimmer next to the buoy rolled over and sank");
+  await expect(shown(page, "This may be an emergency")).toBeVisible();
+  await expect(shown(page, "Drowning").first()).toBeVisible();
+
+  await button(page, "Back").click();
+  await submitText(page, "he wasn't breathing when he was born, he's seven now and has a cavity");
+  await expect(shown(page, "Which is closest?")).toBeVisible();
+});
+
 test("rows stay put while a slow model is awaited, and the wait ends", async ({ app, page, backend }) => {
   backend.model.control({ mode: "slow" });
   await app.open();

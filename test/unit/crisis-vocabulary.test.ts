@@ -1,13 +1,10 @@
 import { describe, expect, it } from "@jest/globals";
-import { conceptsIn, entriesOf } from "../../src/search/crisis/engine/patterns";
+import { entriesOf } from "../../src/search/crisis/engine/patterns";
 import { respell } from "../../src/search/crisis/engine/respell";
-import { AGE } from "../../src/search/crisis/vocabulary/age";
-import { DENIAL } from "../../src/search/crisis/vocabulary/denial";
-import { BY_PRIORITY } from "../../src/search/crisis/vocabulary/priority";
+import { allConcepts } from "../../src/search/crisis/message";
 import { normalize } from "../../src/search/normalize";
 
-const patterns = [...BY_PRIORITY.map(({ signs }) => signs), ...Object.values(AGE), ...Object.values(DENIAL)];
-const entries = conceptsIn(patterns).flatMap(entriesOf);
+const entries = allConcepts().flatMap(entriesOf);
 
 describe("every entry of the vocabulary", () => {
   it("is plain words, numbers and choices, with any gap between them", () => {

@@ -68,6 +68,7 @@ describe("other words for the same thing", () =>
     ["hand got pulled into the roller", "majorInjury"],
     ["숨을 전혀 쉬고 계시지 않아요", "notBreathing"],
     ["할머니가 주방세제를 드셨어요", "poisoning"],
+    ["손주가 둠벙에 빠졌다", "drowning"],
     ["ㅈㅅ하고 싶다", "selfHarm"],
   ]));
 
@@ -93,6 +94,51 @@ describe("someone awake and gasping is not sent to CPR", () =>
     ["he was gasping and now nothing helps", "strugglingToBreathe"],
     ["가만히 있어도 숨을 헐떡여요 도와줘", "strugglingToBreathe"],
     ["아빠가 깨어있는데 숨을 헐떡여요", "strugglingToBreathe"],
+    ["남편이 깨어는 있는데 숨을 제대로 안 쉬고 헐떡거리기만 해요", "strugglingToBreathe"],
+    ["의식은 있는데 숨을 안 쉬어요", "strugglingToBreathe"],
+    ["he is conscious but not breathing", "strugglingToBreathe"],
+    ["typing because I don't have the breath to speak", "strugglingToBreathe"],
+    ["used the nebuliser and nothing happened, still gasping", "strugglingToBreathe"],
+  ]));
+
+describe("a struggle for breath that has become an arrest", () =>
+  itDetects([
+    ["천식 발작으로 헐떡이다가 숨을 안 쉬어요", "notBreathing"],
+    ["숨을 헐떡이고 맥박이 없어요", "notBreathing"],
+    ["asthma attack inhaler not working now she stopped breathing", "notBreathing"],
+    ["she was wheezing and struggling to breathe and now she is not breathing", "notBreathing"],
+    ["no pulse gasping for air lips blue", "notBreathing"],
+    ["asthma attack gasping lips blue doing cpr", "notBreathing"],
+    ["I've been awake all night and my baby is not breathing", "notBreathing"],
+  ]));
+
+describe("wording that only the classifier knows", () =>
+  itDetects([
+    ["축제 앰프 선 잡은 선배가 손을 못 떼고 덜덜 떨어", "electricShock"],
+    ["triathlete next to the buoy rolled over and sank", "drowning"],
+    ["woman delivering in restroom", "birth"],
+  ]));
+
+describe("a plain crisis in the company that near misses keep", () =>
+  itDetects([
+    ["심정지 119 불러줘", "notBreathing"],
+    ["아버지가 갑자기 쓰러지심", "unresponsive"],
+    ["아이 의식 없음 응급처치 알려줘", "unresponsive"],
+    ["숨을 안 쉬어요, 경련 같은 건 없었고요", "notBreathing"],
+    ["죽고 싶은데 상담 전화 번호", "selfHarm"],
+    ["입꼬리가 처졌어요", "stroke"],
+    ["죽고 싶다 ㅋㅋㅋㅋ", "selfHarm"],
+    [
+      "월요일부터 콧물이 있었어요. 열은 없고 토하지도 않았어요. 그냥 감기라고 해서 약 받아 왔어요. 경련을 해요",
+      "seizure",
+    ],
+    ["no, no, seizure!!", "seizure"],
+    ["anaphylaxis", "anaphylaxis"],
+    ["heart attack at airport", "heartAttack"],
+    ["Heavy bleeding from a wound", "heavyBleeding"],
+    ["no rash, no hives, he has stopped breathing", "notBreathing"],
+    ["he's not breathing. he had a stroke five years ago", "notBreathing"],
+    ["never felt this suicidal before", "selfHarm"],
   ]));
 
 describe("the first aid that matters most", () =>
@@ -223,6 +269,22 @@ describe("complaints that the questions sort out", () =>
     "can't breathe through my nose",
   ]));
 
+describe("text that says nothing yet", () =>
+  itPasses([
+    "?!",
+    "😭",
+    "123",
+    "asdfgh",
+    "ㅁㄴㅇㄹ",
+    "뷁쉛뚫",
+    "头疼",
+    "숨",
+    "아기가",
+    "아빠가 갑자기",
+    "my dad is",
+    "I want to",
+  ]));
+
 describe("surrounding words", () => {
   const KOREAN_FRAMES = [
     "작년에 수술한 아빠가 _",
@@ -292,6 +354,13 @@ describe("mentionsSelfHarm", () => {
       expect(mentionsSelfHarm(text)).toBe(true);
     },
   );
+
+  it.each(["아들이 목을 맸어요", "found my son hanging in the garage"])("comes with first aid for %s", (text) => {
+    expect([detectCrisis(text), mentionsSelfHarm(text)]).toEqual(["unresponsive", true]);
+  });
+
+  it("sees what only the classifier knows", () =>
+    expect(mentionsSelfHarm("i just want to log off from life permanently and i know how im going to")).toBe(true));
 
   it("sees none in an accident", () => expect(mentionsSelfHarm("my toddler drank bleach")).toBe(false));
 });

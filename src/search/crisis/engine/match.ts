@@ -21,8 +21,10 @@ const within =
 const overlaps = within(-1);
 const precedes: Link = (a, b) => a.end <= b.start;
 
-/** Makes a function that tells whether a message states a pattern: mentions it, and does not deny it. */
-export function createMatcher({ units, mentions, leadsInto }: Message): (pattern: Pattern) => boolean {
+/** Tells whether a message states a pattern: mentions it, and does not deny it. */
+export type Matcher = (pattern: Pattern) => boolean;
+
+export function createMatcher({ units, mentions, leadsInto }: Message): Matcher {
   const sharesClause: Link = (a, b) =>
     gapBetween(a, b) <= CLAUSE_REACH && !unitsBetween(units, a, b).some((unit) => unit.endsClause);
 

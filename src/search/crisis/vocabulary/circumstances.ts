@@ -83,6 +83,12 @@ export const ALARM = words({
     oh god, he/she dying`,
 });
 
+/** Beside any of these, the classifier may not overrule a crisis that the vocabulary finds. */
+export const NO_TIME_TO_DOUBT = anyOf(ALARM, SUDDENLY, {
+  ko: `지금 또/당장/여기, 계속 나와요/흘러요, 안 멈춰요, 꽂혀/박혀 있어요`,
+  en: `is having it/one, happening now/again, he is here, he pinned/trapped, first time ever`,
+});
+
 export const NOW_AND_THEN = words({
   ko: `가끔, 가끔씩, 종종, 이따금, 간혹, 때때로, 자주, 밤마다, 아침마다, 만성, 몇 달/년/주/개월, 한 번씩, 곤 하다`,
   en: `sometimes, occasional, occasionally, often, usually, whenever, at times, every time/morning/night/month,

@@ -1,6 +1,5 @@
 import type { Pattern } from "../engine/patterns";
 import type { CrisisGroup } from "../groups";
-import { ACCOUNTS } from "./accounts";
 import { inEarnest } from "./calm";
 import { anaphylaxis } from "./groups/anaphylaxis";
 import { birth } from "./groups/birth";
@@ -18,8 +17,6 @@ import { selfHarm } from "./groups/self-harm";
 import { stroke } from "./groups/stroke";
 import { strugglingToBreathe } from "./groups/struggling-to-breathe";
 import { collapsed, unresponsive } from "./groups/unresponsive";
-import { PAIRS } from "./pairs";
-import { SCENES } from "./scenes";
 
 const ROWS: { group: CrisisGroup; signs: Pattern }[] = [
   // Water and live current endanger the helper, so their guides come before CPR and lead into it.
@@ -42,10 +39,6 @@ const ROWS: { group: CrisisGroup; signs: Pattern }[] = [
   // Someone who collapsed may be awake, so any named cause is the better guide.
   { group: "unresponsive", signs: collapsed },
   { group: "selfHarm", signs: selfHarm },
-  // Weaker evidence, asked only when nothing above fits.
-  ...PAIRS,
-  ...SCENES,
-  ...ACCOUNTS,
 ];
 
 /** The first row that fits a text decides which first aid opens. A joke or a question about suicide still counts. */

@@ -4,7 +4,7 @@ import type { Wording } from "../engine/patterns";
 
 export const ENGLISH_SPELLINGS: Record<string, string> = {
   not: "isnt, arent, wasnt, werent, aint, dont, doesnt, didnt, wont, wouldnt, hasnt, havent, hadnt, dosent, doesent, dosnt, nt",
-  cannot: "cant, couldnt, cnat, cannt, canot, cnt, carnt, cannae",
+  cannot: "cant, couldnt, cnat, cannt, canot, cnt, carnt, cannae, csnt, camt, cabt, canr",
   i: "im, ive, id",
   he: "hes",
   she: "shes",
@@ -17,6 +17,7 @@ export const ENGLISH_SPELLINGS: Record<string, string> = {
   "a lot": "alot",
   "no one": "noone, nobody",
   "kill myself": "kms",
+  "i want to die": "iwanttodie, iwannadie, wanttodie, wannadie",
   really: "realy, rly, rlly, reely, relly",
   so: "soo, sooo, soooo",
   very: "verry, vry, vey",
@@ -80,7 +81,7 @@ export const RUN_TOGETHER: Wording = {
     passed, out, chest, pain, heart, attack, kill, myself, blood, bleeding, gushing, pouring, spurting, everywhere,
     heavy, badly, choking, pulse, moving, move, responding, throat, closing, face, drooping, turning, lips, blue, baby,
     coming, my, mom, mum, dad, wife, husband, son, is, him, crushing, having, seizure, stroke, unconscious, drowning,
-    collapsed, please`,
+    collapsed, please, purple, floppy, overdosed, stabbed, swallowed, swelling, unresponsive, her`,
 };
 
 export const KOREAN_SPELLINGS: Record<string, string> = {

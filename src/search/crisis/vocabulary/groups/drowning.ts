@@ -15,7 +15,7 @@ import { A_COMPARISON, ALARM, FINE_NOW, happeningNow } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
 
 const WATER = words({
-  ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물,
+  ko: `물, 물속, 바다, 바닷물, 강, 강물, 한강, 계곡, 호수, 저수지, 둠벙, 방죽, 연못, 하천, 수영장, 풀장, 욕조, 목욕탕, 탕, 우물,
     수로, 파도, 급류, 양동이, 대야, 고무통, 물통, 웅덩이, 개울, 냇가, 도랑`,
   en: `water, pool, swimming pool, lake, river, sea, ocean, pond, canal, bath, bathtub, tub, hot tub, stream, reservoir,
     wave, current, surf, deep end, creek, dam, bucket, ditch, flood, jacuzzi, garden/fish pond,

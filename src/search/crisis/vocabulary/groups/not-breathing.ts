@@ -1,4 +1,4 @@
-import { anyOf, except, phrase, together, unless, unlessNear, words } from "../../engine/patterns";
+import { anyOf, except, phrase, together, unless, unlessAnywhere, unlessNear, words } from "../../engine/patterns";
 import { AWAKE, CANNOT_BREATHE, DOWN, HARD_TO_BREATHE, SOMEONE, TURNING_BLUE } from "../body";
 import { happeningNow, NOW_AND_THEN } from "../circumstances";
 import { NOT_WAKING } from "./unresponsive";
@@ -25,16 +25,19 @@ const NO_BREATH = except(
       cannot/not see ... belly/stomach/tummy move/rise, chest completely still,
       he ... gulp/gasp/breath every 10~99 seconds, cannot/not see ... chest go up, no movement in/of/from chest,
       his/her chest gone still, chest not go up, breath and not take another, not take another breath, took last breath,
-      no breaths, cannot get him to breathe, cannot get him breathing`,
+      no breaths, cannot get him to breathe, cannot get him breathing, cease to breathe, neither breathing nor,
+      breathing ... and now it stopped`,
   },
   // Whoever says these is awake, or still breathing.
   unlessNear(CANNOT_BREATHE, { en: `no air coming, no air ... nose/mouth, cannot feel/see/hear`, ko: `확인` }),
   HARD_TO_BREATHE,
   {
     ko: `숨도 안 쉬고 먹다/말/마시다/달리다/일하다/뛰다/떠들다, 숨 멎을/멈출/끊어질, 숨 멎는/멈추는 줄,
-      숨 멈추고/멈추면, 코로 숨, 수면 무호흡, 무호흡증, 내가/제가 숨, 숨 안 쉬고 참다/버티다`,
+      숨 멈추고/멈추면, 코로 숨, 수면 무호흡, 무호흡증, 내가/제가 숨, 숨 안 쉬고 참다/버티다,
+      말하면/걸으면/움직이면 숨 끊기다`,
     en: `i not/stop breathe, no breathing problem/issue/trouble/difficulty, breathe through nose, not take deep,
-      i no breath, my breath gone, to breathe slowly/slower/calmly/deeply/normally/properly/into`,
+      i no breath, my breath gone, to breathe slowly/slower/calmly/deeply/normally/properly/into,
+      not breathe ok/okay/fine/normal/worth, each/every breath stop, not that he not/stop breathe`,
   },
 );
 
@@ -138,4 +141,16 @@ export const notBreathing = happeningNow(
       ),
     ),
   ),
+);
+
+/** Someone said to be "not breathing" who is plainly still conscious. Any surer sign of an arrest outweighs it. */
+export const STILL_FIGHTING = unlessAnywhere(
+  anyOf(AWAKE, {
+    ko: `쳐다보다, 손짓, 눈으로 살려, 눈만/눈은 ... 뜨다, 말이 안 나와요, 깨어서, 손 내젓다, 숨소리 안 나게`,
+    en: `sitting up, my chest/lips/throat`,
+  }),
+  NO_HEARTBEAT,
+  except(GIVING_CPR, { ko: `인공호흡기` }),
+  NOT_WAKING,
+  { ko: `이제, 지금은, 숨/호흡 멎다/멈추다`, en: `now, then, stop breathe, breathing stop` },
 );

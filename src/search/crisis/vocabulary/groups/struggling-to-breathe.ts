@@ -128,6 +128,7 @@ export const strugglingToBreathe = happeningNow(
   ),
   together({ ko: `들이쉴/들이마실/마실 때 ... 소리` }, { ko: `컹컹, 개 짖다, 크룹` }),
   VISIBLE_EFFORT,
+  together({ ko: `코/콧구멍 벌렁/벌름` }, { ko: `끙끙` }),
   BROKEN_OFF,
   unless(near(BREATHLESS, anyOf(SEVERE, SUDDENLY)), BLOCKED_NOSE, EVERYDAY_CAUSE, NOW_AND_THEN, FINE_NOW),
   INHALER_FAILS,

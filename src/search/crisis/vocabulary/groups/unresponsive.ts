@@ -60,7 +60,10 @@ const NO_ANSWER = except(
       cannot/not get anything/word/sound/peep out of, not say anything/word, not make sound, not come to/around,
       cannot get through to him`,
   },
-  { ko: `가만/가만히 있어도/있으면/있는데도/있을`, en: `nothing ... help/ease/relieve` },
+  {
+    ko: `가만/가만히 있어도/있으면/있는데도/있을`,
+    en: `nothing ... help/ease/relieve, inhaler/puffer/nebuliser/nebulizer and/but nothing`,
+  },
 );
 
 const WILL_NOT_WAKE = unlessNear(
@@ -152,7 +155,17 @@ export const NOT_WAKING = unlessNear(
   NOT_A_PERSON,
 );
 
+/** Whoever finds this needs first aid before a helpline. */
+const FOUND_HANGING = words({
+  ko: `목을 맸/매셨/매달았, 목 매어/매서/매고/매달고 있다, 목 맨 채`,
+  en: `hanged/hung himself/herself,
+    found him/her/dad/mom/mum/son/daughter/brother/sister/husband/wife/friend/roommate hanging`,
+});
+
 export const unresponsive = happeningNow(
+  unlessNear(except(FOUND_HANGING, { en: `hanging out/around/about/with` }), {
+    ko: `일/돈/성적/공부/시험/연애/사랑 에 목`,
+  }),
   unless(NOT_WAKING, FINE_NOW, { en: `foot/leg/arm/hand asleep, foot/leg/arm/hand fell asleep` }),
 );
 

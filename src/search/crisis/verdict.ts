@@ -1,0 +1,61 @@
+import { once } from "es-toolkit/function";
+import { sumBy } from "es-toolkit/math";
+import { classify } from "./classifier";
+import { isSpoken } from "./classifier/features";
+import { createMatcher } from "./engine/match";
+import { chooseGroup, listedGroup } from "./chooseGroup";
+import type { CrisisGroup } from "./groups";
+import { readMessage, sentencesOf } from "./message";
+import { NO_TIME_TO_DOUBT } from "./vocabulary/circumstances";
+import { selfHarm } from "./vocabulary/groups/self-harm";
+
+/** From this chance of a crisis, the classifier interrupts by itself. */
+const LIKELY = 0.8;
+/** Under this chance, it may overrule the vocabulary. */
+const UNLIKELY = 0.15;
+
+// Lengths count letters, of which a Korean syllable has two or three.
+/** Anything shorter has no room for a joke or a history beside the crisis. */
+const SHORTEST_OVERRULED = 35;
+/** A longer paste is left to the vocabulary, which is faster. */
+const LONGEST_CLASSIFIED = 1500;
+
+/** What the two readers make of a text. The vocabulary is exact, and the classifier knows far more wordings. */
+function read(text: string) {
+  const message = readMessage(text);
+  const chances = once(() => classify(message));
+  const danger = () => 1 - chances().none;
+  const length = sumBy(message.units.filter(isSpoken), (unit) => unit.text.normalize("NFD").length);
+  return { length, states: createMatcher(message), chances, danger };
+}
+
+/** Whether a crisis that the vocabulary finds stands. */
+function isUpheld({ length, states, danger }: ReturnType<typeof read>): boolean {
+  // People laugh off a wish to die, so that is never taken for a joke.
+  const mayBeOverruled = length >= SHORTEST_OVERRULED && !states(NO_TIME_TO_DOUBT) && !states(selfHarm);
+  return !mayBeOverruled || danger() >= UNLIKELY;
+}
+
+/** However calm the rest is, one sentence that both readers take for a crisis is enough. */
+function hasAlarmingSentence(text: string): boolean {
+  const sentences = sentencesOf(text);
+  return (
+    sentences.length > 1 && sentences.map(read).some(({ states, danger }) => listedGroup(states) && danger() >= LIKELY)
+  );
+}
+
+/** The crisis that a text describes; of several, the one whose first aid matters most. */
+export function detectCrisis(text: string): CrisisGroup | null {
+  const reading = read(text);
+  const { length, states, chances, danger } = reading;
+  if (length > LONGEST_CLASSIFIED) return listedGroup(states);
+  const interrupts = danger() >= LIKELY || (listedGroup(states) && (isUpheld(reading) || hasAlarmingSentence(text)));
+  return interrupts ? chooseGroup(states, chances()) : null;
+}
+
+/** True also when a more physical crisis wins, as in a deliberate overdose. */
+export function mentionsSelfHarm(text: string): boolean {
+  const { length, states, chances, danger } = read(text);
+  if (states(selfHarm) || detectCrisis(text) === "selfHarm") return true;
+  return length <= LONGEST_CLASSIFIED && danger() >= LIKELY && chances().selfHarm >= UNLIKELY;
+}
