@@ -1,5 +1,4 @@
 import { once } from "es-toolkit/function";
-import { sumBy } from "es-toolkit/math";
 import { classify } from "./classifier";
 import { isSpoken } from "./classifier/features";
 import { createMatcher } from "./engine/match";
@@ -8,6 +7,7 @@ import type { CrisisGroup } from "./groups";
 import { readMessage, sentencesOf } from "./message";
 import { NO_TIME_TO_DOUBT } from "./vocabulary/circumstances";
 import { selfHarm } from "./vocabulary/groups/self-harm";
+import { BY_PRIORITY } from "./vocabulary/priority";
 
 /** From this chance of a crisis, the classifier interrupts by itself. */
 const LIKELY = 0.8;
@@ -20,28 +20,34 @@ const SHORTEST_OVERRULED = 35;
 /** A longer paste is left to the vocabulary, which is faster. */
 const LONGEST_CLASSIFIED = 1500;
 
+type Reading = ReturnType<typeof read>;
+
 /** What the two readers make of a text. The vocabulary is exact, and the classifier knows far more wordings. */
 function read(text: string) {
   const message = readMessage(text);
   const chances = once(() => classify(message));
   const danger = () => 1 - chances().none;
-  const length = sumBy(message.units.filter(isSpoken), (unit) => unit.text.normalize("NFD").length);
+  const words = message.units.filter(isSpoken).map((unit) => unit.text);
+  const { length } = words.join("").normalize("NFD");
   return { length, states: createMatcher(message), chances, danger };
 }
 
 /** Whether a crisis that the vocabulary finds stands. */
-function isUpheld({ length, states, danger }: ReturnType<typeof read>): boolean {
+function isUpheld({ length, states, danger }: Reading): boolean {
   // People laugh off a wish to die, so that is never taken for a joke.
   const mayBeOverruled = length >= SHORTEST_OVERRULED && !states(NO_TIME_TO_DOUBT) && !states(selfHarm);
   return !mayBeOverruled || danger() >= UNLIKELY;
 }
 
 /** However calm the rest is, one sentence that both readers take for a crisis is enough. */
-function hasAlarmingSentence(text: string): boolean {
+function hasAlarmingSentence(text: string, whole: Reading): boolean {
   const sentences = sentencesOf(text);
-  return (
-    sentences.length > 1 && sentences.map(read).some(({ states, danger }) => listedGroup(states) && danger() >= LIKELY)
-  );
+  if (sentences.length === 1) return false;
+  const found = BY_PRIORITY.map(({ signs }) => signs).filter(whole.states);
+  return sentences.some((sentence) => {
+    const { states, danger } = read(sentence);
+    return found.some(states) && danger() >= LIKELY;
+  });
 }
 
 /** The crisis that a text describes; of several, the one whose first aid matters most. */
@@ -49,7 +55,8 @@ export function detectCrisis(text: string): CrisisGroup | null {
   const reading = read(text);
   const { length, states, chances, danger } = reading;
   if (length > LONGEST_CLASSIFIED) return listedGroup(states);
-  const interrupts = danger() >= LIKELY || (listedGroup(states) && (isUpheld(reading) || hasAlarmingSentence(text)));
+  const interrupts =
+    danger() >= LIKELY || (listedGroup(states) && (isUpheld(reading) || hasAlarmingSentence(text, reading)));
   return interrupts ? chooseGroup(states, chances()) : null;
 }
 

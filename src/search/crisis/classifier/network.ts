@@ -29,8 +29,8 @@ export function run(network: Network, featuresByToken: string[][]) {
 
   const steps = featuresByToken.map((features) => {
     const meanings = features.map(network.meaningOf).filter((meaning) => meaning !== undefined);
-    const token = zeros(memory.length);
-    for (const meaning of meanings) addScaled(token, meaning, 1);
+    const token = meanings[0]?.slice() ?? zeros(memory.length);
+    for (const meaning of meanings.slice(1)) addScaled(token, meaning, 1);
     addScaled(gist, token, shareOfGist);
 
     const before = memory;

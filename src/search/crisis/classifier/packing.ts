@@ -1,4 +1,3 @@
-import { memoize } from "es-toolkit/function";
 import type { Layer, Network } from "./network";
 import type { Vector } from "./vector";
 
@@ -27,11 +26,11 @@ function layerOf(packed: PackedRows): Layer {
 export function unpack({ features, meanings, remembering, weighing, scoring }: PackedNetwork): Network {
   const names = features.join(" ").split(" ");
   const rows = new Map(names.map((feature, row) => [feature, row]));
-  const meaningAt = memoize((row: number) => rowOf(meanings, row));
+  const unpacked = new Array<Vector | undefined>(names.length);
   return {
     meaningOf: (feature) => {
       const row = rows.get(feature);
-      return row === undefined ? undefined : meaningAt(row);
+      return row === undefined ? undefined : (unpacked[row] ??= rowOf(meanings, row));
     },
     remembering: layerOf(remembering),
     weighing: layerOf(weighing),
