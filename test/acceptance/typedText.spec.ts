@@ -45,7 +45,7 @@ test("a crisis that is only described interrupts offline, and a remembered one d
   await expect(shown(page, "This may be an emergency")).toBeVisible();
   await expect(shown(page, "Drowning").first()).toBeVisible();
 
-  await button(page, "Back").click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await submitText(page, "he wasn't breathing when he was born, he's seven now and has a cavity");
   await expect(shown(page, "Which is closest?")).toBeVisible();
 });
