@@ -1,15 +1,11 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
 import { OUTCOMES, type Outcome } from "../../src/search/crisis/classifier/outcomes";
+import { linesOf } from "../lines";
 
 export type Example = { text: string; outcome: Outcome; language: string; kind: string };
 
 const EXAMPLES_DIR = path.join(__dirname, "examples");
-
-const linesOf = (file: string) =>
-  readFileSync(file, "utf8")
-    .split("\n")
-    .filter((line) => line.trim() !== "");
 
 /** One message a line, in `ko/seizure.txt` for a crisis, or in any file under `ko/none/` for what must not interrupt. */
 function examplesIn(file: string): Example[] {

@@ -1,11 +1,10 @@
-import { readFileSync } from "node:fs";
 import path from "node:path";
+import { linesOf } from "../lines";
 
 export const DATA_DIR = path.join(__dirname, "data");
 
 export function readRows<Row>(file: string): Row[] {
-  const lines = readFileSync(file, "utf8").split("\n");
-  return lines.filter((line) => line.trim() !== "").map((line): Row => JSON.parse(line.trim()));
+  return linesOf(file).map((line): Row => JSON.parse(line.trim()));
 }
 
 /** The AskAPatient set is not kept in this repository, so there may be no file. */

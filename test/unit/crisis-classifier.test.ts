@@ -3,9 +3,10 @@ import fc from "fast-check";
 import { backpropagate } from "../../dev/crisis/backpropagate";
 import { readAsides, readExamples } from "../../dev/crisis/examples";
 import { learn } from "../../dev/crisis/learn";
+import { featuresIn } from "../../dev/crisis/variation";
 import { detectCrisis } from "../../src/search/crisis";
 import { classify } from "../../src/search/crisis/classifier";
-import { featuresOf, nameOf } from "../../src/search/crisis/classifier/features";
+import { nameOf } from "../../src/search/crisis/classifier/features";
 import { run } from "../../src/search/crisis/classifier/network";
 import { OUTCOMES } from "../../src/search/crisis/classifier/outcomes";
 import { unpack } from "../../src/search/crisis/classifier/packing";
@@ -13,7 +14,6 @@ import weights from "../../src/search/crisis/classifier/weights.json";
 import { allConcepts, readMessage } from "../../src/search/crisis/message";
 
 const examples = readExamples();
-const featuresIn = (text) => featuresOf(readMessage(text));
 const shareOf = (items, counts) => items.filter(counts).length / items.length;
 
 describe("the app's weights, which `npm run train` renews,", () => {

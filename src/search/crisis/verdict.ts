@@ -29,7 +29,7 @@ function read(text: string) {
   const danger = () => 1 - chances().none;
   const words = message.units.filter(isSpoken).map((unit) => unit.text);
   const { length } = words.join("").normalize("NFD");
-  return { length, states: createMatcher(message), chances, danger };
+  return { text, length, states: createMatcher(message), chances, danger };
 }
 
 /** Whether a crisis that the vocabulary finds stands. */
@@ -40,8 +40,8 @@ function isUpheld({ length, states, danger }: Reading): boolean {
 }
 
 /** However calm the rest is, one sentence that both readers take for a crisis is enough. */
-function hasAlarmingSentence(text: string, whole: Reading): boolean {
-  const sentences = sentencesOf(text);
+function hasAlarmingSentence(whole: Reading): boolean {
+  const sentences = sentencesOf(whole.text);
   if (sentences.length === 1) return false;
   const found = BY_PRIORITY.map(({ signs }) => signs).filter(whole.states);
   return sentences.some((sentence) => {
@@ -50,19 +50,20 @@ function hasAlarmingSentence(text: string, whole: Reading): boolean {
   });
 }
 
-/** The crisis that a text describes; of several, the one whose first aid matters most. */
-export function detectCrisis(text: string): CrisisGroup | null {
-  const reading = read(text);
+function crisisIn(reading: Reading): CrisisGroup | null {
   const { length, states, chances, danger } = reading;
   if (length > LONGEST_CLASSIFIED) return listedGroup(states);
-  const interrupts =
-    danger() >= LIKELY || (listedGroup(states) && (isUpheld(reading) || hasAlarmingSentence(text, reading)));
+  const interrupts = danger() >= LIKELY || (listedGroup(states) && (isUpheld(reading) || hasAlarmingSentence(reading)));
   return interrupts ? chooseGroup(states, chances()) : null;
 }
 
+/** The crisis that a text describes; of several, the one whose first aid matters most. */
+export const detectCrisis = (text: string) => crisisIn(read(text));
+
 /** True also when a more physical crisis wins, as in a deliberate overdose. */
 export function mentionsSelfHarm(text: string): boolean {
-  const { length, states, chances, danger } = read(text);
-  if (states(selfHarm) || detectCrisis(text) === "selfHarm") return true;
+  const reading = read(text);
+  const { length, states, chances, danger } = reading;
+  if (states(selfHarm) || crisisIn(reading) === "selfHarm") return true;
   return length <= LONGEST_CLASSIFIED && danger() >= LIKELY && chances().selfHarm >= UNLIKELY;
 }

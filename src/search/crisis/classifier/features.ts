@@ -4,15 +4,14 @@ import { memoize } from "es-toolkit/function";
 import { isHangul } from "../engine/korean";
 import { entriesOf, type Concept } from "../engine/patterns";
 import type { Message } from "../engine/reader";
-import type { Unit } from "../engine/units";
+import { isMark, type Unit } from "../engine/units";
 
-const PUNCTUATION = ".,!?;";
 /** Enough letters to tell a word by, whatever its ending. */
 const STEM_LENGTH = 4;
 const OTHER_CHOICES_AND_SPACES = /\/\S+| /g;
 
 /** Punctuation and spacing are left out, since frightened people leave them out. */
-export const isSpoken = ({ text }: Unit) => !PUNCTUATION.includes(text);
+export const isSpoken = ({ text }: Unit) => !isMark(text);
 
 /** A last consonant often carries only the grammar: 쓰러지, 쓰러진, 쓰러질, 쓰러짐. */
 const halvesOf = memoize((syllable: string) => {

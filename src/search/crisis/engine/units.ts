@@ -16,7 +16,11 @@ const PAUSE = /[.,]{2,}/g;
 const REPEATED = /(\D{1,10}?)\1{3,}/g;
 const PIECE = /[가-힣]+|[a-z]+|\d+(?:\.\d+)?|[.,!?;]/g;
 
-const clauseEndings = new Set([...entriesOf(CLAUSE_ENDINGS), ...".,!?;"]);
+const MARKS = ".,!?;";
+
+export const isMark = (word: string) => MARKS.includes(word.charAt(0));
+
+const clauseEndings = new Set([...entriesOf(CLAUSE_ENDINGS), ...MARKS]);
 
 function syllablesOf(word: string): Unit[] {
   return word.split("").map((syllable, at) => ({

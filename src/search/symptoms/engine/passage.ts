@@ -1,5 +1,5 @@
 import { bySound, isHangul } from "../../crisis/engine/korean";
-import type { Span, Unit } from "../../crisis/engine/units";
+import { isMark, type Span, type Unit } from "../../crisis/engine/units";
 
 /** A Korean syllable, an English word, a number or a mark, with the index of its word and its place in the text. */
 export type PlacedUnit = Unit & { spelling: string; word: number; place: number };
@@ -18,7 +18,6 @@ const CLAUSE_END = /.[고데며]$|[^에]서$|지만$|^(?:but|because|although|th
 /** Korean is often typed without full stops. */
 const SENTENCE_END = /.요$|니다$/;
 
-export const isMark = (word: string) => ".,!?;".includes(word.charAt(0));
 export const splitWords = (normalized: string): string[] => normalized.match(WORD) ?? [];
 /** "son's" → "son", "can't" → "cant". */
 export const withoutApostrophe = (word: string) => word.replace(CONTRACTION, "");

@@ -1,9 +1,9 @@
 import { sumBy } from "es-toolkit/math";
 import { isHangul } from "../../crisis/engine/korean";
-import type { Span } from "../../crisis/engine/units";
+import { isMark, type Span } from "../../crisis/engine/units";
 import { WEIGHT, type Clue } from "./clue";
 import type { Reading } from "./lexicon";
-import { distance, isMark, nearness } from "./passage";
+import { distance, nearness } from "./passage";
 import { termsOf, toLetters } from "./terms";
 
 /** A name or synonym from the catalog. */

@@ -1,9 +1,9 @@
 import { disassemble } from "es-hangul";
 import { memoize } from "es-toolkit/function";
+import { isMark } from "../../crisis/engine/units";
 import { isHangul } from "../../crisis/engine/korean";
 import { KOREAN_ENDINGS, STOP_WORDS } from "../vocabulary/grammar";
 import { listOf } from "./notation";
-import { isMark } from "./passage";
 
 const KOREAN_STEM = new RegExp(`^(.+?)(?:${listOf(KOREAN_ENDINGS).join("|")})$`);
 const ENGLISH_STEM = /^(.{3,}?)(?:ing|ed|es|e|s)$/;
