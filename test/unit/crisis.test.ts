@@ -112,6 +112,12 @@ describe("a struggle for breath that has become an arrest", () =>
     ["I've been awake all night and my baby is not breathing", "notBreathing"],
   ]));
 
+describe("a described arrest, beside words that could be said of someone conscious", () =>
+  itDetects([
+    ["눈은 뜨고 계신데 몸이 식었고 코에 휴지를 대도 안 흔들려요", "unresponsive"],
+    ["baby was asleep on my chest, gone cold and still, nothing coming from her nose", "unresponsive"],
+  ]));
+
 describe("wording that only the classifier knows", () =>
   itDetects([
     ["축제 앰프 선 잡은 선배가 손을 못 떼고 덜덜 떨어", "electricShock"],

@@ -2,6 +2,7 @@ import { maxBy } from "es-toolkit/array";
 import type { Chances } from "./classifier";
 import type { Matcher } from "./engine/match";
 import { CRISIS_GROUPS, type CrisisGroup } from "./groups";
+import { AWAKE } from "./vocabulary/body";
 import { STILL_FIGHTING } from "./vocabulary/groups/not-breathing";
 import { BY_PRIORITY } from "./vocabulary/priority";
 
@@ -28,5 +29,5 @@ export function chooseGroup(states: Matcher, chances: Chances): CrisisGroup {
   if (listed) return listed;
   if (likeliest !== "notBreathing") return likeliest;
   // The classifier alone never opens CPR. The guide for someone unresponsive checks their breathing, and leads to it.
-  return states(STILL_FIGHTING) ? "strugglingToBreathe" : "unresponsive";
+  return states(AWAKE) && states(STILL_FIGHTING) ? "strugglingToBreathe" : "unresponsive";
 }
